@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+
+// Set only by scripts/builds.ts, for the builds that tests, the demo and the benchmark drive.
+const swaps = JSON.parse(process.env.MODULE_SWAPS ?? '{}');
+config.resolver.resolveRequest = (context, name, platform) => {
+  const standIn = swaps[name] && path.join(__dirname, swaps[name]);
+  return standIn && standIn !== context.originModulePath
+    ? { type: 'sourceFile', filePath: standIn }
+    : context.resolveRequest(context, name, platform);
+};
+
+module.exports = config;

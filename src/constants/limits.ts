@@ -1,0 +1,15 @@
+export const MAX_PHOTOS = 6;
+export const PHOTO_LIMIT_MESSAGE = `Limit of ${MAX_PHOTOS} photos reached`;
+export const MAX_CAPTION_LENGTH = 200;
+
+export const FIX_MAX_AGE_MS = 30_000;
+export const FIX_WAIT_MS = 20_000;
+export const WEAK_ACCURACY_M = 50;
+export const FAR_DISTANCE_M = 100;
+export const ADDRESS_TIMEOUT_MS = 5_000;
+
+export const STAMPED_EDGE_PX = 2048;
+export const THUMBNAIL_EDGE_PX = 480;
+export const JPEG_QUALITY = 0.85;
+/** Above the 200 MP of the largest phone sensors. */
+export const MAX_MEGAPIXELS = 250;

@@ -1,0 +1,24 @@
+import type { ShutterFacts } from '@/types/photo.types';
+import { formatAccuracy, formatCoordinates, pointOf } from './coordinates';
+import { captureMoment, formatMinute, formatMoment } from './time';
+
+export const NO_LOCATION_TEXT = 'Location unavailable';
+export const MOCKED_TEXT = 'Mocked location';
+
+/** `18.520400° N, 73.856700° E ±8 m` */
+export function positionText(facts: ShutterFacts): string {
+  const point = pointOf(facts);
+  return point
+    ? `${formatCoordinates(point, facts.coordFormat)} ${formatAccuracy(facts.accuracyM)}`
+    : NO_LOCATION_TEXT;
+}
+
+export function timeText(facts: ShutterFacts): string {
+  return formatMoment(captureMoment(facts));
+}
+
+/** `10:42 · ±8 m` */
+export function briefText(facts: ShutterFacts): string {
+  const time = formatMinute(captureMoment(facts));
+  return pointOf(facts) ? `${time} · ${formatAccuracy(facts.accuracyM)}` : time;
+}

@@ -1,0 +1,42 @@
+import type { Moment } from '@/types/place.types';
+
+// Formatted by hand because Intl differs between phones, and the stamp must not.
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+export function momentOf(date: Date): Moment {
+  const minutes = Math.round(-date.getTimezoneOffset());
+  const hoursAndMinutes = new Date(Math.abs(minutes) * 60_000).toISOString().slice(11, 16);
+  return { at: date.toISOString(), tzOffset: `${minutes < 0 ? '-' : '+'}${hoursAndMinutes}` };
+}
+
+export function captureMoment(photo: { capturedAt: string; tzOffset: string }): Moment {
+  return { at: photo.capturedAt, tzOffset: photo.tzOffset };
+}
+
+/** The wall clock in the moment's own offset: `2027-01-06` and `10:42:07`. */
+export function wallClock({ at, tzOffset }: Moment): { day: string; time: string } {
+  const offsetMs = -Date.parse(`1970-01-01T00:00:00${tzOffset}`);
+  const text = new Date(Date.parse(at) + offsetMs).toISOString();
+  return { day: text.slice(0, 10), time: text.slice(11, 19) };
+}
+
+/** `06 Jan 2027` */
+export function formatDay(moment: Moment): string {
+  const [year, month, day] = wallClock(moment).day.split('-');
+  return `${day} ${MONTHS[Number(month) - 1]} ${year}`;
+}
+
+/** `10:42` */
+export function formatMinute(moment: Moment): string {
+  return wallClock(moment).time.slice(0, 5);
+}
+
+/** `06 Jan 2027 10:42:07 +05:30` */
+export function formatMoment(moment: Moment): string {
+  return `${formatDay(moment)} ${wallClock(moment).time} ${moment.tzOffset}`;
+}
+
+/** `20270106_1042` */
+export function formatForFileName(moment: Moment): string {
+  return `${wallClock(moment).day}_${formatMinute(moment)}`.replace(/[-:]/g, '');
+}

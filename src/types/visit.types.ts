@@ -1,0 +1,47 @@
+import type { Photo } from './photo.types';
+
+/** The Visit Form's fields, as text. */
+export interface VisitFields {
+  inspectorName: string;
+  pfNumber: string;
+  branchCode: string;
+  activity: string;
+  loanAccountNo: string;
+  loanAmountText: string;
+  loanType: string;
+  remarks: string;
+}
+
+export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
+  id: string;
+  status: 'draft' | 'finalized' | 'erasing';
+  loanAccountNo: string | null;
+  loanAmount: number | null;
+  loanType: string | null;
+  signaturePath: string | null;
+  signerName: string | null;
+  pdfPath: string | null;
+  /** Whether the current PDF has a copy in public storage. */
+  pdfCopied: boolean;
+  /** Set from finalizing until the public copies have been tried. */
+  copiesDue: boolean;
+  createdAt: string;
+  createdOffset: string;
+  updatedAt: string;
+  finalizedAt: string | null;
+  finalizedOffset: string | null;
+}
+
+/** A visit with all its photos, in any state: the unit that is read and changed. */
+export interface VisitRecord {
+  visit: Visit;
+  photos: Photo[];
+}
+
+export interface VisitSummary extends Pick<
+  Visit,
+  'id' | 'status' | 'activity' | 'branchCode' | 'createdAt' | 'createdOffset'
+> {
+  photoCount: number;
+  firstAddress: string | null;
+}

@@ -1,0 +1,16 @@
+import type { Size } from '@/types/geometry.types';
+
+/** The largest size of the same shape that fits in `frame`. */
+export function containIn(shape: Size, frame: Size): Size {
+  const scale = Math.min(frame.width / shape.width, frame.height / shape.height);
+  return { width: shape.width * scale, height: shape.height * scale };
+}
+
+/** Whole pixels with the longest edge at most `edge`, never enlarged. */
+export function shrinkToEdge(size: Size, edge: number): Size {
+  const scale = Math.min(1, edge / Math.max(size.width, size.height));
+  return {
+    width: Math.max(1, Math.round(size.width * scale)),
+    height: Math.max(1, Math.round(size.height * scale)),
+  };
+}

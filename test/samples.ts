@@ -1,0 +1,70 @@
+import type { Photo } from '@/types/photo.types';
+import type { Visit } from '@/types/visit.types';
+
+export const FIELDS = {
+  inspectorName: 'Test Inspector',
+  pfNumber: '007A12',
+  branchCode: '01234',
+  activity: 'Stock inspection',
+  loanAccountNo: '',
+  loanAmountText: '',
+  loanType: '',
+  remarks: '',
+};
+
+export const FACTS = {
+  lat: 18.5204,
+  lon: 73.8567,
+  accuracyM: 8,
+  altitudeM: 560,
+  mocked: false,
+  capturedAt: '2027-01-06T05:12:07.000Z',
+  tzOffset: '+05:30',
+  coordFormat: 'decimal' as const,
+  showMap: true,
+};
+
+export const NO_POSITION = { lat: null, lon: null, accuracyM: null, altitudeM: null };
+
+export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
+  ...FACTS,
+  id: 'photo',
+  visitId: 'visit',
+  lineageId: 'photo',
+  state: 'live',
+  slot: 1,
+  formerSlot: null,
+  removedAs: null,
+  caption: null,
+  landmark: 'City Hall',
+  address: '1 Main Rd, Pune 411001',
+  addressSource: 'online',
+  originalPath: 'original.jpg',
+  stampedPath: 'stamped.jpg',
+  thumbPath: 'thumb.jpg',
+  width: 1536,
+  height: 2048,
+  needsSweep: false,
+  galleryAssetId: null,
+  ...changes,
+});
+
+export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
+  ...FIELDS,
+  id: 'visit',
+  status: 'draft',
+  loanAccountNo: null,
+  loanAmount: null,
+  loanType: null,
+  signaturePath: null,
+  signerName: null,
+  pdfPath: null,
+  pdfCopied: false,
+  copiesDue: false,
+  createdAt: FACTS.capturedAt,
+  createdOffset: FACTS.tzOffset,
+  updatedAt: FACTS.capturedAt,
+  finalizedAt: null,
+  finalizedOffset: null,
+  ...changes,
+});
