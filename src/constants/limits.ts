@@ -8,6 +8,8 @@ export const WEAK_ACCURACY_M = 50;
 export const FAR_DISTANCE_M = 100;
 export const ADDRESS_TIMEOUT_MS = 5_000;
 
+/** iOS crops a photo to the camera's view and Android does not; at 3:4 both save what is shown. */
+export const PHONE_FRAME = { width: 3, height: 4 };
 export const STAMPED_EDGE_PX = 2048;
 export const THUMBNAIL_EDGE_PX = 480;
 export const JPEG_QUALITY = 0.85;

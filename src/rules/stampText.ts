@@ -1,9 +1,21 @@
 import type { ShutterFacts } from '@/types/photo.types';
+import type { Fix } from '@/types/place.types';
+import type { InspectorProfile } from '@/types/profile.types';
 import { formatAccuracy, formatCoordinates, pointOf } from './coordinates';
-import { captureMoment, formatMinute, formatMoment } from './time';
+import { captureMoment, formatMinute, formatMoment, momentOf } from './time';
 
 export const NO_LOCATION_TEXT = 'Location unavailable';
 export const MOCKED_TEXT = 'Mocked location';
+const NO_FIX = { lat: null, lon: null, accuracyM: null, altitudeM: null, mocked: false };
+
+export function shutterFacts(
+  fix: Fix | null,
+  now: Date,
+  { coordFormat, showMap }: InspectorProfile,
+): ShutterFacts {
+  const { at: capturedAt, tzOffset } = momentOf(now);
+  return { ...(fix ?? NO_FIX), capturedAt, tzOffset, coordFormat, showMap };
+}
 
 /** `18.520400° N, 73.856700° E ±8 m` */
 export function positionText(facts: ShutterFacts): string {

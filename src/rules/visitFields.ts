@@ -1,11 +1,8 @@
-import mapValues from 'lodash/mapValues';
-import pickBy from 'lodash/pickBy';
 import type { Visit, VisitFields } from '@/types/visit.types';
 import { formatAmount, readAmount } from './amount';
 import { lengthOf, lengthProblem, tidyCode, tidyLine, tidyLines } from './typedText';
 
 export type FieldName = keyof VisitFields;
-export type FieldProblems = Partial<Record<FieldName, string>>;
 
 interface FieldRule {
   label: string;
@@ -26,7 +23,12 @@ export const VISIT_FIELDS: Record<FieldName, FieldRule> = {
   remarks: { label: 'Remarks', kind: 'lines', min: 0, max: 1000 },
 };
 export const FIELD_NAMES = Object.keys(VISIT_FIELDS) as FieldName[];
-export const BLANK_FIELDS: VisitFields = mapValues(VISIT_FIELDS, () => '');
+
+function eachField<T>(valueOf: (name: FieldName) => T): Record<FieldName, T> {
+  return Object.fromEntries(FIELD_NAMES.map((name) => [name, valueOf(name)])) as Record<FieldName, T>;
+}
+
+export const BLANK_FIELDS: VisitFields = eachField(() => '');
 
 export function tidyField(name: FieldName, typed: string): string {
   switch (VISIT_FIELDS[name].kind) {
@@ -54,17 +56,17 @@ export function fieldProblem(name: FieldName, typed: string): string | null {
   return (kind === 'amount' ? readAmount(text).problem : null) ?? lengthProblem(label, text, max);
 }
 
-export function fieldProblems(fields: VisitFields): FieldProblems {
-  return pickBy(mapValues(VISIT_FIELDS, (_, name: FieldName) => fieldProblem(name, fields[name])));
+export function firstInvalidField(fields: VisitFields): FieldName | undefined {
+  return FIELD_NAMES.find((name) => fieldProblem(name, fields[name]) !== null);
 }
 
 export function fieldsOf(visit: Visit): VisitFields {
-  return mapValues(VISIT_FIELDS, (_, name: FieldName) => visit[name] ?? '');
+  return eachField((name) => visit[name] ?? '');
 }
 
 /** What a draft stores. Invalid text is kept too, so that nothing typed is lost. */
 export function storedFields(typed: VisitFields): Pick<Visit, FieldName | 'loanAmount'> {
-  const tidy = mapValues(VISIT_FIELDS, (_, name: FieldName) => tidyField(name, typed[name]));
+  const tidy = eachField((name) => tidyField(name, typed[name]));
   return {
     ...tidy,
     loanAccountNo: tidy.loanAccountNo || null,

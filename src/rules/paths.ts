@@ -1,0 +1,37 @@
+import type { Photo } from '@/types/photo.types';
+import type { Moment } from '@/types/place.types';
+import type { Visit } from '@/types/visit.types';
+import { captureMoment, formatForFileName } from './time';
+
+// Relative, because the app's folder moves between iOS updates. Each `version` makes a new name:
+// no file is ever overwritten, and no image cache can show an old one.
+
+type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
+
+export const visitFolder = (visitId: string): string => `visits/${visitId}`;
+export const photoFolder = (photo: PhotoKey): string => `${visitFolder(photo.visitId)}/${photo.id}`;
+export const originalPathOf = (photo: PhotoKey): string => `${photoFolder(photo)}/original.jpg`;
+export const folderOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
+export const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+export function stampPaths(photo: Photo, version: string): { stampedPath: string; thumbPath: string } {
+  const tag = version.slice(-8);
+  return {
+    // The gallery shows this name.
+    stampedPath: `${photoFolder(photo)}/Photo_${formatForFileName(captureMoment(photo))}_${tag}.jpg`,
+    thumbPath: `${photoFolder(photo)}/thumb_${tag}.jpg`,
+  };
+}
+
+export function signaturePathOf(visitId: string, version: string): string {
+  return `${visitFolder(visitId)}/signature_${version}.svg`;
+}
+
+/** A folder of its own lets two reports of one minute both keep the specified name. */
+export function reportPathOf(visit: Visit, generated: Moment, version: string): string {
+  return `${visitFolder(visit.id)}/report_${version}/Visit_${visit.branchCode}_${formatForFileName(generated)}.pdf`;
+}
+
+/** What will print; until the stamp is made, the original. */
+export const largeImageOf = (photo: Photo): string => photo.stampedPath ?? photo.originalPath;
+export const smallImageOf = (photo: Photo): string => photo.thumbPath ?? largeImageOf(photo);

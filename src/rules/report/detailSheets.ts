@@ -1,0 +1,62 @@
+import { formatMoment } from '@/rules/time';
+import { FIELD_NAMES, fieldsOf, VISIT_FIELDS } from '@/rules/visitFields';
+import type { ReportContent } from '@/types/report.types';
+import { BODY, INK, type Sheet } from './page';
+import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
+
+export const REPORT_TITLE = 'Field Visit Report';
+const HEADER_HEIGHT = 70;
+const LABEL_WIDTH = 145;
+const PADDING = 7;
+const TEXT_SIZE = 10.5;
+const BOTTOM = BODY.y + BODY.height;
+
+function header({ generated }: ReportContent): Sheet {
+  const title = { text: REPORT_TITLE, size: 22, bold: true, color: INK.heading };
+  const date = { text: `Generated ${formatMoment(generated)}`, size: TEXT_SIZE, color: INK.muted };
+  return [...setLines([title, date], BODY.x, BODY.y), ruleAt(BODY.y + HEADER_HEIGHT - 2, 2, INK.heading)];
+}
+
+function tableRows({ visit, photos }: ReportContent): [label: string, value: string][] {
+  const fields = fieldsOf(visit);
+  return [
+    ['Visit started', formatMoment({ at: visit.createdAt, tzOffset: visit.createdOffset })],
+    ['Photos', String(photos.length)],
+    ...FIELD_NAMES.map((name): [string, string] => [VISIT_FIELDS[name].label, fields[name] || '–']),
+  ];
+}
+
+/** The header and the details table. A long value carries on over as many sheets as it needs. */
+export function detailSheets(content: ReportContent): Sheet[] {
+  const sheets = [header(content)];
+  let y = BODY.y + HEADER_HEIGHT;
+  for (const [label, text] of tableRows(content)) {
+    const value = { text, size: TEXT_SIZE, color: INK.text };
+    const waiting = wrapLines(value, BODY.width - LABEL_WIDTH - 2 * PADDING);
+    for (let heading = label; waiting.length > 0;) {
+      const room = Math.floor((BOTTOM - y - 2 * PADDING) / heightOf([value]));
+      if (room < 1) {
+        sheets.push([]);
+        y = BODY.y;
+        continue;
+      }
+      const lines = waiting.splice(0, room);
+      const height = heightOf(lines) + 2 * PADDING;
+      sheets
+        .at(-1)
+        ?.push(
+          { kind: 'box', color: INK.shade, x: BODY.x, y, width: LABEL_WIDTH, height },
+          ...setLines(
+            [{ ...value, text: heading, bold: true, color: INK.heading }],
+            BODY.x + PADDING,
+            y + PADDING,
+          ),
+          ...setLines(lines, BODY.x + LABEL_WIDTH + PADDING, y + PADDING),
+          ruleAt(y + height - 0.6),
+        );
+      y += height;
+      heading = `${label} (continued)`;
+    }
+  }
+  return sheets;
+}

@@ -1,0 +1,66 @@
+import escape from 'lodash/escape';
+import { SIGNATURE_STROKE_WIDTH } from '@/rules/signature';
+import type { ReportContent } from '@/types/report.types';
+import { detailSheets, REPORT_TITLE } from './detailSheets';
+import { BODY, INK, SHEET, type Mark, type Sheet } from './page';
+import { photoSheets } from './photoSheets';
+import { setLines } from './textBlock';
+
+// Each page is an inline SVG that scales with the paper's width. Phones disagree on the size of a
+// millimetre, run no script while printing and lack page counters, so no flow is left to them.
+
+const STYLE = `
+@page { size: A4; margin: 0 }
+body { margin: 0; -webkit-text-size-adjust: none }
+svg { display: block; width: 100%; height: auto; background: #fff; break-inside: avoid; font-family: Helvetica, Arial, sans-serif }
+svg + svg { break-before: page; page-break-before: always }
+@media screen { body { background: ${INK.heading} } svg + svg { margin-top: 8px } }`;
+
+function element(name: string, attributes: Record<string, string | number>, content = ''): string {
+  const pairs = Object.entries(attributes).map(([key, value]) => {
+    return ` ${key}="${typeof value === 'number' ? Number(value.toFixed(2)) : value}"`;
+  });
+  return `<${name}${pairs.join('')}>${content}</${name}>`;
+}
+
+/** Only text comes from the inspector, and it is escaped. Attributes are the app's own. */
+function markup(mark: Mark): string {
+  const { x, y } = mark;
+  switch (mark.kind) {
+    case 'text': {
+      const font = { 'font-size': mark.size, 'font-weight': mark.bold ? 'bold' : 'normal' };
+      return element('text', { x, y, ...font, fill: mark.color }, escape(mark.text));
+    }
+    case 'box':
+      return element('rect', { x, y, width: mark.width, height: mark.height, fill: mark.color });
+    case 'photo':
+      return element('image', { x, y, width: mark.width, height: mark.height, href: mark.source });
+    case 'ink':
+      return element('path', {
+        d: mark.path,
+        transform: `matrix(${mark.scale} 0 0 ${mark.scale} ${x} ${y})`,
+        fill: 'none',
+        stroke: INK.heading,
+        'stroke-width': SIGNATURE_STROKE_WIDTH,
+        'stroke-linecap': 'round',
+        'stroke-linejoin': 'round',
+      });
+  }
+}
+
+export function reportSheets(content: ReportContent): Sheet[] {
+  return [...detailSheets(content), ...photoSheets(content)].map((sheet, index, { length }) => {
+    const number = { text: `${index + 1} of ${length}`, size: 9, color: INK.muted };
+    return [...sheet, ...setLines([number], SHEET.width / 2 - 13, BODY.y + BODY.height + 14)];
+  });
+}
+
+export function reportHtml(content: ReportContent): string {
+  const viewBox = `0 0 ${SHEET.width} ${SHEET.height}`;
+  const pages = reportSheets(content).map((sheet) =>
+    element('svg', { viewBox, ...SHEET }, sheet.map(markup).join('\n')),
+  );
+  return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${REPORT_TITLE}</title><style>${STYLE}</style></head><body>${pages.join('')}</body></html>`;
+}

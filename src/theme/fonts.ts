@@ -1,0 +1,1 @@
+export const fontFamily = { regular: 'SlabRegular', bold: 'SlabBold' } as const;

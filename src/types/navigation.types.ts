@@ -1,0 +1,24 @@
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+type InVisit = { visitId: string };
+/** By lineage, so that a screen follows its photo through retakes. */
+type OnPhoto = InVisit & { lineageId: string };
+
+export type Routes = {
+  Visits: undefined;
+  Settings: undefined;
+  /** `isNew` until the first change is stored. */
+  VisitForm: InVisit & { isNew?: 'yes' };
+  Camera: InVisit;
+  Review: InVisit;
+  Preview: OnPhoto;
+  Retake: OnPhoto;
+  Compare: OnPhoto & { previousId: string };
+  Removed: InVisit;
+  RemovedPhoto: InVisit & { photoId: string };
+  Signature: InVisit;
+  Report: InVisit;
+};
+
+export type Navigation = NativeStackNavigationProp<Routes>;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
