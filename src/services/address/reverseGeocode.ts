@@ -1,0 +1,18 @@
+import { askGeocoder } from '@/services/device/geocoder';
+import type { Place } from '@/types/place.types';
+import { withDeadline } from '@/utils/async';
+
+/** Null on a timeout, an error or no result. The device's geocoder has no timeout of its own. */
+export async function reverseGeocode(
+  lat: number,
+  lon: number,
+  { timeoutMs, onTimeout }: { timeoutMs: number; onTimeout?: () => void },
+): Promise<Place | null> {
+  const timeout = new Error('the address lookup timed out');
+  try {
+    return await withDeadline(askGeocoder(lat, lon), timeoutMs, timeout);
+  } catch (error) {
+    if (error === timeout) onTimeout?.();
+    return null;
+  }
+}

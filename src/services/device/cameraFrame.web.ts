@@ -1,0 +1,14 @@
+import type { View } from 'react-native';
+import type { Size } from '@/types/geometry.types';
+
+/** expo-camera reports ready before its video has data, and mirrors any camera of unknown facing. */
+export function followFrames(container: View, isMirrored: boolean, onFrames: (frame: Size) => void): void {
+  const video = (container as unknown as HTMLElement).querySelector('video');
+  if (!video) return;
+  video.style.transform = isMirrored ? 'scaleX(-1)' : 'none';
+  video.oncanplaythrough = video.onresize = () => {
+    if (video.isConnected && video.readyState === video.HAVE_ENOUGH_DATA) {
+      onFrames({ width: video.videoWidth, height: video.videoHeight });
+    }
+  };
+}

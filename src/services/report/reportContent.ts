@@ -1,0 +1,23 @@
+import { STAMPED_EDGE_PX } from '@/constants/limits';
+import { largeImageOf } from '@/rules/paths';
+import { reportHtml } from '@/rules/report/reportHtml';
+import { livePhotos } from '@/rules/slots';
+import { readSignature } from '@/services/drafts';
+import { files } from '@/services/storage/files';
+import type { Moment } from '@/types/place.types';
+import type { VisitRecord } from '@/types/visit.types';
+import { Refusal } from '@/utils/refusal';
+
+/** The HTML that is printed, and shown as the preview. Every live photo must be stamped. */
+export async function composeReport({ visit, photos }: VisitRecord, generated: Moment): Promise<string> {
+  const signature = await readSignature(visit);
+  if (visit.signaturePath && !signature)
+    throw new Refusal('The saved signature is damaged. Please sign again.');
+  const shown = livePhotos(photos).map(async (photo) => ({
+    photo,
+    source: await files.htmlSource(largeImageOf(photo)),
+    width: photo.width ?? STAMPED_EDGE_PX,
+    height: photo.height ?? STAMPED_EDGE_PX,
+  }));
+  return reportHtml({ visit, photos: await Promise.all(shown), signature, generated });
+}

@@ -1,0 +1,172 @@
+import { folderOf, reportPathOf } from '@/rules/paths';
+import { livePhotos, patchPhoto } from '@/rules/slots';
+import { momentOf } from '@/rules/time';
+import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visitFields';
+import { newId } from '@/services/device/ids';
+import { printPdf } from '@/services/device/printer';
+import { publicStorage } from '@/services/device/publicStorage';
+import { describeFailure, isDiskFull, reasonOf } from '@/services/failures';
+import type { Stamper } from '@/services/photos/stamper';
+import { files } from '@/services/storage/files';
+import { requireDraft, withVisit, type VisitStore } from '@/services/storage/visitStore';
+import type { Photo } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
+import { bestEffort, createQueue } from '@/utils/async';
+import { createObservable } from '@/utils/observable';
+import { Refusal } from '@/utils/refusal';
+import { composeReport } from './reportContent';
+
+export type ReportProgress =
+  | { step: 'stamping' | 'printing' }
+  /** With `photoId` when one photo is the cause. */
+  | { step: 'failed'; message: string; photoId?: string };
+
+class UnstampablePhoto extends Refusal {
+  constructor(
+    readonly photo: Photo,
+    cause: unknown,
+  ) {
+    super(`Photo ${photo.slot} could not be stamped: ${reasonOf(cause)}. Retake or delete it.`);
+  }
+}
+
+const printedContent = ({ visit, photos }: VisitRecord): string =>
+  JSON.stringify([
+    visit,
+    livePhotos(photos).map(({ id, caption, stampedPath }) => [id, caption, stampedPath]),
+  ]);
+
+function requireReportable(record: VisitRecord): void {
+  requireDraft(record);
+  const fields = fieldsOf(record.visit);
+  const invalid = firstInvalidField(fields);
+  if (invalid) throw new Refusal(`Check the visit's details: ${fieldProblem(invalid, fields[invalid])}`);
+  if (livePhotos(record.photos).length === 0) throw new Refusal('A report needs at least one photo');
+}
+
+async function isWholePdf(path: string): Promise<boolean> {
+  const file = await files.open(path);
+  const tail = await file?.read(Math.max(0, file.size - 32), 32);
+  return String.fromCharCode(...(tail ?? [])).includes('%%EOF');
+}
+
+/** Turns a draft into a finalized visit with its PDF, and makes the public copies. */
+export class Reporter {
+  /** By visit id, while a report is being made or has failed. */
+  readonly progress = createObservable<Record<string, ReportProgress | undefined>>({});
+  private readonly oneCopyAtATime = createQueue();
+
+  constructor(
+    private readonly visits: VisitStore,
+    private readonly stamps: Stamper,
+  ) {}
+
+  /** Never rejects: the outcome is in the visit's status, or in `progress`. */
+  async finalize(visitId: string): Promise<void> {
+    const underway = this.progress.get()[visitId];
+    if (underway && underway.step !== 'failed') return;
+    try {
+      this.report(visitId, { step: 'stamping' });
+      await this.finishStamps(visitId);
+      this.report(visitId, { step: 'printing' });
+      await this.printAndCommit(visitId);
+      this.report(visitId, undefined);
+    } catch (error) {
+      const photoId = error instanceof UnstampablePhoto ? error.photo.id : undefined;
+      this.report(visitId, {
+        step: 'failed',
+        message: await describeFailure('create report', error),
+        photoId,
+      });
+      return;
+    }
+    if (publicStorage.isAutomatic) await bestEffort(this.copyToPublic(visitId, 'finalize'));
+  }
+
+  /**
+   * Copies to the gallery what is not there yet, and the PDF to the inspector's folder. A resumed run
+   * asks nothing. Resolves to whether storage took everything.
+   */
+  copyToPublic(visitId: string, occasion: 'finalize' | 'resume' | 'request'): Promise<boolean> {
+    return this.oneCopyAtATime(async () => {
+      const { visit, photos } = await this.visits.require(visitId);
+      const { pdfPath } = visit;
+      if (!pdfPath) return false;
+      const mayAsk = occasion !== 'resume';
+      let { pdfCopied } = visit;
+      try {
+        // A failure with the gallery must not cost the PDF its copy.
+        const gallery = this.copyPhotos(livePhotos(photos), mayAsk);
+        await bestEffort(gallery);
+        const isSaved =
+          (pdfCopied && occasion !== 'request') || (await publicStorage.savePdf(pdfPath, mayAsk));
+        pdfCopied ||= isSaved;
+        return (await gallery) && isSaved;
+      } finally {
+        await this.visits.edit(visitId, (record) =>
+          record.visit.pdfPath === pdfPath ? withVisit(record, { pdfCopied, copiesDue: false }) : record,
+        );
+      }
+    });
+  }
+
+  private async copyPhotos(photos: Photo[], mayAsk: boolean): Promise<boolean> {
+    const due = photos.filter(({ galleryAssetId }) => galleryAssetId === null);
+    if (due.length > 0 && (await publicStorage.galleryAccess(mayAsk)) !== 'granted') return false;
+    for (const { id, visitId, stampedPath } of due) {
+      const galleryAssetId = stampedPath && (await publicStorage.savePhoto(stampedPath));
+      await this.visits.editPhotos(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
+    }
+    return true;
+  }
+
+  private async finishStamps(visitId: string): Promise<void> {
+    const record = await this.visits.require(visitId);
+    requireReportable(record);
+    const stamp = (photo: Photo): Promise<void> =>
+      this.stamps.ensure(photo).catch(async (error) => {
+        throw (await isDiskFull(error)) ? error : new UnstampablePhoto(photo, error);
+      });
+    await Promise.all(livePhotos(record.photos).map(stamp));
+  }
+
+  private async printAndCommit(visitId: string): Promise<void> {
+    const printed = await this.visits.require(visitId);
+    const changed = new Refusal('The visit changed while its report was being made. Generate it again.');
+    requireReportable(printed);
+    if (livePhotos(printed.photos).some(({ stampedPath }) => !stampedPath)) throw changed;
+    const generated = momentOf(new Date());
+    const pdfPath = reportPathOf(printed.visit, generated, newId());
+    const pdfUri = await printPdf(await composeReport(printed, generated));
+
+    await this.stamps.exclusively(async () => {
+      // The visit may have been deleted meanwhile, and its folder must not come back.
+      await this.visits.require(visitId);
+      try {
+        await files.adopt(pdfUri, pdfPath);
+        if (!(await isWholePdf(pdfPath))) throw new Error('the PDF was cut off');
+        await this.visits.edit(visitId, (record) => {
+          if (printedContent(record) !== printedContent(printed)) throw changed;
+          const times = {
+            updatedAt: generated.at,
+            finalizedAt: generated.at,
+            finalizedOffset: generated.tzOffset,
+          };
+          return withVisit(record, {
+            status: 'finalized',
+            pdfPath,
+            copiesDue: publicStorage.isAutomatic,
+            ...times,
+          });
+        });
+      } catch (error) {
+        await bestEffort(files.removeFolder(folderOf(pdfPath)));
+        throw error;
+      }
+    });
+  }
+
+  private report(visitId: string, progress: ReportProgress | undefined): void {
+    this.progress.set({ ...this.progress.get(), [visitId]: progress });
+  }
+}

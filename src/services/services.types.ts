@@ -1,0 +1,16 @@
+import type { AddressBook } from './address/addressBook';
+import type { Stamper } from './photos/stamper';
+import type { Reporter } from './report/reporter';
+import type { Database } from './storage/database';
+import type { ProfileStore } from './storage/profileStore';
+import type { VisitStore } from './storage/visitStore';
+
+/** The parts that hold state for as long as the app runs. */
+export interface Services {
+  database: Database;
+  profile: ProfileStore;
+  visits: VisitStore;
+  addresses: AddressBook;
+  stamps: Stamper;
+  reports: Reporter;
+}

@@ -1,0 +1,42 @@
+import { bestEffort } from '@/utils/async';
+import { AddressBook } from './address/addressBook';
+import { dropPhoto, originalProblem, settlePending } from './photos/capture';
+import { finishErasingPhoto, finishErasingVisit } from './photos/erase';
+import { Stamper } from './photos/stamper';
+import { Reporter } from './report/reporter';
+import type { Services } from './services.types';
+import { claimStorage } from './storage/claimStorage';
+import { openDatabase } from './storage/database';
+import { openProfileStore } from './storage/profileStore';
+import { listUnfinishedVisits } from './storage/queries';
+import { VisitStore } from './storage/visitStore';
+
+/** Settles interrupted captures before any screen shows; stamps, erasures and copies go on behind it. */
+async function resumeVisit(services: Services, visitId: string): Promise<void> {
+  const { visit, photos } = await services.visits.require(visitId);
+  for (const photo of photos) {
+    if (photo.state === 'pending') {
+      if (await originalProblem(photo)) await dropPhoto(services, photo);
+      else await settlePending(services, photo, true);
+    }
+    if (photo.state === 'erasing') bestEffort(finishErasingPhoto(services, photo));
+    else if (photo.needsSweep || !photo.stampedPath) bestEffort(services.stamps.ensure(photo));
+  }
+  if (visit.copiesDue) bestEffort(services.reports.copyToPublic(visitId, 'resume'));
+}
+
+/** Opens what is stored, never resetting it, and picks up whatever a kill interrupted. */
+export async function startServices(): Promise<Services> {
+  await claimStorage();
+  const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
+  const visits = new VisitStore(database);
+  const addresses = new AddressBook(database, profile);
+  const stamps = new Stamper(visits, addresses);
+  const services = { database, profile, visits, addresses, stamps, reports: new Reporter(visits, stamps) };
+
+  for (const { id, status } of await listUnfinishedVisits(database)) {
+    if (status === 'erasing') bestEffort(finishErasingVisit(services, id));
+    else await bestEffort(resumeVisit(services, id));
+  }
+  return services;
+}

@@ -1,0 +1,49 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { FileStore } from './files.types';
+
+const fileAt = (path: string): File => new File(Paths.document, path);
+const folderAt = (path: string): Directory => new Directory(Paths.document, path);
+
+function newFileAt(path: string): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function removeEntry(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+function readRange(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+export const files: FileStore = {
+  // A rename. On Android the async `move` queues behind the geocoder, which blocks Expo's one module thread.
+  adopt: async (sourceUri, path) => new File(sourceUri).moveSync(newFileAt(path)),
+  write: async (path, content) => newFileAt(path).write(content),
+  async open(path) {
+    const file = fileAt(path);
+    return file.exists
+      ? { size: file.size, read: async (offset, length) => readRange(file, offset, length) }
+      : null;
+  },
+  readText: async (path) => (fileAt(path).exists ? fileAt(path).text() : null),
+  async list(folder) {
+    const directory = folderAt(folder);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  remove: async (path) => removeEntry(fileAt(path)),
+  removeFolder: async (folder) => removeEntry(folderAt(folder)),
+  uri: async (path) => fileAt(path).uri,
+  knownUri: (path) => fileAt(path).uri,
+  // The print engines cannot read the app's files.
+  htmlSource: async (path) => `data:image/jpeg;base64,${await fileAt(path).base64()}`,
+  freeBytes: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,76 @@
+import { folderOf, nameOf } from '@/rules/paths';
+import type { FileStore } from './files.types';
+
+// The origin private file system, where expo-sqlite keeps the database too.
+
+const objectUrls = new Map<string, string>();
+
+function nullIfMissing(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of path.split('/')) folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+export async function storedFile(path: string): Promise<File> {
+  const folder = await folderAt(folderOf(path));
+  return (await folder.getFileHandle(nameOf(path))).getFile();
+}
+
+async function write(path: string, content: FileSystemWriteChunkType): Promise<void> {
+  const folder = await folderAt(folderOf(path), true);
+  const stream = await (await folder.getFileHandle(nameOf(path), { create: true })).createWritable();
+  await stream.write(content);
+  await stream.close();
+}
+
+async function remove(path: string): Promise<void> {
+  for (const [known, url] of objectUrls) {
+    if (known !== path && !known.startsWith(`${path}/`)) continue;
+    URL.revokeObjectURL(url);
+    objectUrls.delete(known);
+  }
+  await folderAt(folderOf(path))
+    .then((folder) => folder.removeEntry(nameOf(path), { recursive: true }))
+    .catch(nullIfMissing);
+}
+
+async function uri(path: string): Promise<string> {
+  const file = await storedFile(path);
+  const url = objectUrls.get(path) ?? URL.createObjectURL(file);
+  objectUrls.set(path, url);
+  return url;
+}
+
+export const files: FileStore = {
+  async adopt(sourceUri, path) {
+    await write(path, await (await fetch(sourceUri)).blob());
+    URL.revokeObjectURL(sourceUri);
+  },
+  write,
+  async open(path) {
+    const file = await storedFile(path).catch(nullIfMissing);
+    if (!file) return null;
+    const read = async (offset: number, length: number): Promise<Uint8Array> =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+    return { size: file.size, read };
+  },
+  readText: (path) => storedFile(path).then((file) => file.text(), nullIfMissing),
+  async list(folder) {
+    const handle = await folderAt(folder).catch(nullIfMissing);
+    return handle ? Array.fromAsync(handle.keys()) : [];
+  },
+  remove,
+  removeFolder: remove,
+  uri,
+  knownUri: (path) => objectUrls.get(path),
+  htmlSource: uri,
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};

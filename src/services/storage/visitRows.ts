@@ -1,0 +1,63 @@
+import type { SQLiteBindValue } from 'expo-sqlite';
+import type { Photo } from '@/types/photo.types';
+import type { Visit, VisitRecord } from '@/types/visit.types';
+import type { Sql } from './database';
+
+const BOOLEAN_COLUMNS = ['pdfCopied', 'copiesDue', 'mocked', 'showMap', 'needsSweep'];
+
+function fromRow<T>({ seq, ...row }: Record<string, unknown>): T {
+  const entries = Object.entries(row).map(([column, value]) => {
+    return [column, BOOLEAN_COLUMNS.includes(column) ? Boolean(value) : value];
+  });
+  return Object.fromEntries(entries) as T;
+}
+
+export async function selectRecord(sql: Sql, visitId: string): Promise<VisitRecord | null> {
+  const [visit, photos] = await Promise.all([
+    sql.getFirstAsync<Record<string, unknown>>("SELECT * FROM visits WHERE id = ? AND status != 'erasing'", [
+      visitId,
+    ]),
+    sql.getAllAsync<Record<string, unknown>>('SELECT * FROM photos WHERE visitId = ? ORDER BY seq', [
+      visitId,
+    ]),
+  ]);
+  return visit && { visit: fromRow<Visit>(visit), photos: photos.map((row) => fromRow<Photo>(row)) };
+}
+
+const placeholders = (count: number): string => Array(count).fill('?').join();
+
+async function upsert<Row extends Visit | Photo>(sql: Sql, table: string, rows: Row[]): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  await sql.runAsync(
+    `INSERT INTO ${table} (${columns.join()}) VALUES ${rows.map(() => `(${placeholders(columns.length)})`).join()}
+     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+    rows.flatMap((row) => columns.map((column) => row[column as keyof Row] as SQLiteBindValue)),
+  );
+}
+
+/** Writes what differs between two versions of a record. Call it inside a transaction. */
+export async function writeChanges(sql: Sql, before: VisitRecord | null, after: VisitRecord): Promise<void> {
+  const forIds = async (statement: string, photos: Photo[]): Promise<void> => {
+    if (photos.length === 0) return;
+    const ids = photos.map(({ id }) => id);
+    await sql.runAsync(`${statement} WHERE id IN (${placeholders(ids.length)})`, ids);
+  };
+  const earlier = before?.photos ?? [];
+  const now = new Map(after.photos.map((photo) => [photo.id, photo]));
+  await upsert(sql, 'visits', after.visit === before?.visit ? [] : [after.visit]);
+  await forIds(
+    'DELETE FROM photos',
+    earlier.filter(({ id }) => !now.has(id)),
+  );
+  // SQLite checks uniqueness row by row, so photos leave their slots before any takes a new one.
+  await forIds(
+    "UPDATE photos SET state = 'removed', slot = NULL",
+    earlier.filter(({ id, slot }) => slot !== null && now.get(id)?.slot !== slot),
+  );
+  await upsert(
+    sql,
+    'photos',
+    after.photos.filter((photo) => !earlier.includes(photo)),
+  );
+}

@@ -1,0 +1,125 @@
+import type { Photo } from '@/types/photo.types';
+import type { Visit, VisitRecord } from '@/types/visit.types';
+import { createObservable, type Observable, type Writable } from '@/utils/observable';
+import { Refusal } from '@/utils/refusal';
+import { inTransaction, type Database, type Sql } from './database';
+import { selectRecord, writeChanges } from './visitRows';
+
+/** Undefined while loading, null for a visit that does not exist, or the reason it could not be read. */
+export type WatchedRecord = VisitRecord | null | undefined | Error;
+type Change = (record: VisitRecord) => VisitRecord;
+
+export const VISIT_GONE = 'This visit is no longer on this phone';
+
+export function requireDraft({ visit }: VisitRecord): void {
+  if (visit.status !== 'draft')
+    throw new Refusal('This visit is finalized. Reopen it as a draft to change it.');
+}
+
+export function withVisit(record: VisitRecord, changes: Partial<Visit>): VisitRecord {
+  return { ...record, visit: { ...record.visit, ...changes } };
+}
+
+const isSame = (a: VisitRecord, b: VisitRecord): boolean =>
+  a.visit === b.visit &&
+  a.photos.length === b.photos.length &&
+  a.photos.every((photo, i) => photo === b.photos[i]);
+
+/** Every change to a visit or its photos is a pure function of its record, written in one transaction. */
+export class VisitStore {
+  /** Counts committed changes, for lists to refresh by. */
+  readonly revision = createObservable(0);
+  private readonly watched = new Map<string, { state: Writable<WatchedRecord>; watchers: number }>();
+
+  constructor(private readonly database: Database) {}
+
+  /** The record stays in memory while it is watched, so the next screen opens without a query. */
+  watch(visitId: string): Observable<WatchedRecord> {
+    return {
+      get: () => this.watched.get(visitId)?.state.get(),
+      subscribe: (listener) => {
+        const entry = this.watched.get(visitId) ?? this.startWatching(visitId);
+        entry.watchers += 1;
+        const unsubscribe = entry.state.subscribe(listener);
+        listener();
+        return () => {
+          unsubscribe();
+          entry.watchers -= 1;
+          // A screen that replaces this one subscribes in the same tick.
+          queueMicrotask(() => {
+            if (entry.watchers === 0 && this.watched.get(visitId) === entry) this.watched.delete(visitId);
+          });
+        };
+      },
+    };
+  }
+
+  read(visitId: string): Promise<VisitRecord | null> {
+    return this.database((sql) => this.current(sql, visitId));
+  }
+
+  async require(visitId: string): Promise<VisitRecord> {
+    const record = await this.read(visitId);
+    if (!record) throw new Refusal(VISIT_GONE);
+    return record;
+  }
+
+  /** With `orCreate`, a visit that does not exist yet starts from that. */
+  edit(visitId: string, change: Change, orCreate?: () => Visit): Promise<VisitRecord> {
+    return this.apply(visitId, change, { orCreate });
+  }
+
+  /** For the app's own bookkeeping, which a finalized visit needs too. */
+  editPhotos(visitId: string, change: (photos: Photo[]) => Photo[]): Promise<VisitRecord> {
+    return this.edit(visitId, (record) => ({ ...record, photos: change(record.photos) }));
+  }
+
+  /** For the inspector's changes. They show at once, and are taken back if the write fails. */
+  arrangePhotos(visitId: string, change: (photos: Photo[]) => Photo[]): Promise<VisitRecord> {
+    const arrange: Change = (record) => {
+      requireDraft(record);
+      return { ...record, photos: change(record.photos) };
+    };
+    return this.apply(visitId, arrange, { showEarly: true });
+  }
+
+  private apply(
+    visitId: string,
+    change: Change,
+    { orCreate, showEarly }: { orCreate?: () => Visit; showEarly?: boolean },
+  ): Promise<VisitRecord> {
+    return this.database(async (sql) => {
+      const before = await this.current(sql, visitId);
+      const base = before ?? (orCreate && { visit: orCreate(), photos: [] });
+      if (!base) throw new Refusal(VISIT_GONE);
+      const after = change(base);
+      if (before && isSame(before, after)) return before;
+      if (showEarly) this.show(visitId, after);
+      try {
+        await inTransaction(sql, () => writeChanges(sql, before, after));
+      } catch (error) {
+        this.show(visitId, before);
+        throw error;
+      }
+      this.show(visitId, after.visit.status === 'erasing' ? null : after);
+      this.revision.set(this.revision.get() + 1);
+      return after;
+    });
+  }
+
+  private startWatching(visitId: string): { state: Writable<WatchedRecord>; watchers: number } {
+    const entry = { state: createObservable<WatchedRecord>(undefined), watchers: 0 };
+    this.watched.set(visitId, entry);
+    this.database(async (sql) => entry.state.set(await this.current(sql, visitId))).catch(entry.state.set);
+    return entry;
+  }
+
+  private async current(sql: Sql, visitId: string): Promise<VisitRecord | null> {
+    const known = this.watched.get(visitId)?.state.get();
+    return known === undefined || known instanceof Error ? selectRecord(sql, visitId) : known;
+  }
+
+  private show(visitId: string, record: VisitRecord | null): void {
+    this.watched.get(visitId)?.state.set(record);
+  }
+}
