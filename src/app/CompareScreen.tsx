@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { PhotoGone } from '@/components/review/PhotoGone';
+import { TakeCard } from '@/components/review/TakeCard';
+import { Button, ButtonRow } from '@/components/shared/Button';
+import { Screen, ScrollingBody } from '@/components/shared/Screen';
+import { Warning } from '@/components/shared/Warning';
+import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { useNotices } from '@/contexts/NoticeContext';
+import { usePhotoActions } from '@/hooks/usePhotoActions';
+import { formatDistance } from '@/rules/coordinates';
+import { compareTakes } from '@/rules/photoFlags';
+
+function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): ReactNode {
+  const { visitId, lineageId, previousId } = route.params;
+  const { restore } = usePhotoActions();
+  const { notify } = useNotices();
+  const takes = record.photos.filter((photo) => photo.lineageId === lineageId);
+  const [previous, latest] = [takes.find(({ id }) => id === previousId), takes.at(-1)];
+  const slot = previous?.slot ?? latest?.slot;
+  if (!previous || !latest || !slot) return <PhotoGone visitId={visitId} />;
+
+  const { distanceM, warning } = compareTakes(previous, latest);
+  // The new take is already in the visit, so Back and a kill keep it too.
+  const keepNew = async (): Promise<void> => {
+    if (latest.state === 'live') notify('New photo kept. The previous one is in Removed.');
+    else await restore(latest);
+    navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title={`Photo ${slot} replaced`}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {warning && <Warning text={warning} />}
+          <ButtonRow>
+            <Button
+              label="Keep previous"
+              onPress={async () => (await restore(previous)) && navigation.goBack()}
+            />
+            <Button
+              label="Retake again"
+              onPress={() => navigation.replace('Retake', { visitId, lineageId })}
+            />
+          </ButtonRow>
+          <Button label="Keep new" kind="main" onPress={keepNew} />
+        </>
+      }
+    >
+      <ScrollingBody>
+        <TakeCard name="Previous" photo={previous} />
+        <TakeCard
+          name="New"
+          photo={latest}
+          note={distanceM === null ? undefined : `${formatDistance(distanceM)} from the previous photo`}
+        />
+      </ScrollingBody>
+    </Screen>
+  );
+}
+
+export const CompareScreen = withVisitRecord(Compare, { needsDraft: true });

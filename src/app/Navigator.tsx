@@ -1,0 +1,52 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { CrashBoundary } from '@/components/shared/CrashBoundary';
+import { palette } from '@/theme/colors';
+import type { Routes } from '@/types/navigation.types';
+import { browserLinks } from './browserLinks';
+import { CameraScreen } from './CameraScreen';
+import { CompareScreen } from './CompareScreen';
+import { PreviewScreen } from './PreviewScreen';
+import { RemovedPhotoScreen } from './RemovedPhotoScreen';
+import { RemovedScreen } from './RemovedScreen';
+import { ReportScreen } from './ReportScreen';
+import { RetakeScreen } from './RetakeScreen';
+import { ReviewScreen } from './ReviewScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { SignatureScreen } from './SignatureScreen';
+import { VisitFormScreen } from './VisitFormScreen';
+import { VisitsScreen } from './VisitsScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
+// iOS's back swipe would take a stroke, a pan or a capture in progress.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+export function Navigator(): ReactNode {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer theme={THEME} linking={browserLinks} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      >
+        <Stack.Screen name="Visits" component={VisitsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="VisitForm" component={VisitFormScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Removed" component={RemovedScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Group screenOptions={NO_SWIPE_BACK}>
+          <Stack.Screen name="Camera" component={CameraScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Retake" component={RetakeScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="RemovedPhoto" component={RemovedPhotoScreen} />
+          <Stack.Screen name="Signature" component={SignatureScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

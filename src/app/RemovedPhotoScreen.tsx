@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { OriginalToggle } from '@/components/review/OriginalToggle';
+import { PhotoGone } from '@/components/review/PhotoGone';
+import { PhotoViewer } from '@/components/review/PhotoViewer';
+import { RemovedActions } from '@/components/review/RemovedActions';
+import { StampDetails } from '@/components/review/StampDetails';
+import { Label } from '@/components/shared/Label';
+import { Screen } from '@/components/shared/Screen';
+import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { useStampCheck } from '@/hooks/useStampCheck';
+import { positionFlags } from '@/rules/photoFlags';
+import { removedPhotos } from '@/rules/slots';
+
+function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPhoto'>): ReactNode {
+  const { visitId, photoId } = route.params;
+  const [showsOriginal, setShowsOriginal] = useState(false);
+  const photo = removedPhotos(record.photos).find(({ id }) => id === photoId);
+  const troubles = useStampCheck(visitId, photo ? [photo] : []);
+  if (!photo) return <PhotoGone visitId={visitId} list="Removed" />;
+  return (
+    <Screen
+      title="Removed photo"
+      onBack={navigation.goBack}
+      headerEnd={<OriginalToggle isOn={showsOriginal} onChange={setShowsOriginal} />}
+      footer={record.visit.status === 'draft' && <RemovedActions photo={photo} />}
+    >
+      <PhotoViewer photo={photo} label="Removed photo" showsOriginal={showsOriginal} testID="removed-image" />
+      <StampDetails photo={photo} flags={positionFlags(photo)} trouble={troubles[photo.id]}>
+        {photo.caption && <Label size={14}>{photo.caption}</Label>}
+      </StampDetails>
+    </Screen>
+  );
+}
+
+export const RemovedPhotoScreen = withVisitRecord(RemovedPhoto);

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { CameraWorkspace } from '@/components/camera/CameraWorkspace';
+import { PhotoGone } from '@/components/review/PhotoGone';
+import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { liveTake } from '@/rules/slots';
+
+function Retake({ navigation, route, record }: VisitScreenProps<'Retake'>): ReactNode {
+  const { visitId, lineageId } = route.params;
+  const retaken = liveTake(record.photos, lineageId);
+  if (!useIsFocused()) return null;
+  if (!retaken) return <PhotoGone visitId={visitId} />;
+  // Replacing the screen keeps repeated retakes from piling up behind Back.
+  const compare = (): void => navigation.replace('Compare', { visitId, lineageId, previousId: retaken.id });
+  return <CameraWorkspace record={record} retaken={retaken} onStored={compare} onClose={navigation.goBack} />;
+}
+
+export const RetakeScreen = withVisitRecord(Retake, { needsDraft: true });

@@ -1,0 +1,53 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Button } from '@/components/shared/Button';
+import { Explanation } from '@/components/shared/Explanation';
+import { TapShield } from '@/components/shared/TapShield';
+import { StampStage } from '@/components/stamp/StampStage';
+import { NoticeProvider } from '@/contexts/NoticeContext';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { useStartup } from '@/hooks/useStartup';
+import { holdSplash, restartApp } from '@/services/device/system';
+import { palette } from '@/theme/colors';
+import { Navigator } from './Navigator';
+
+holdSplash();
+
+export function Root(): ReactNode {
+  const startup = useStartup();
+  return (
+    <GestureHandlerRootView style={styles.ground}>
+      <StatusBar style="light" />
+      <View style={styles.column}>
+        <SafeAreaProvider>
+          {startup && 'failure' in startup && (
+            <Explanation
+              icon="error-outline"
+              title={startup.failure}
+              text="Nothing has been changed or deleted."
+            >
+              <Button label="Try again" kind="main" onPress={restartApp} />
+            </Explanation>
+          )}
+          {startup && 'services' in startup && (
+            <ServicesContext value={startup.services}>
+              <NoticeProvider>
+                <Navigator />
+              </NoticeProvider>
+            </ServicesContext>
+          )}
+        </SafeAreaProvider>
+      </View>
+      <StampStage />
+      <TapShield />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: palette.navy },
+  column: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
+});

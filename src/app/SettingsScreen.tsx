@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ChoiceRow, Section, StatusRow } from '@/components/settings/SettingRows';
+import { Screen, ScrollingBody } from '@/components/shared/Screen';
+import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
+import { VisitField } from '@/components/visit/VisitField';
+import { useNotices } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useObservable } from '@/hooks/useObservable';
+import { usePermissionList } from '@/hooks/usePermissionList';
+import { formatCoordinates } from '@/rules/coordinates';
+import { fieldProblem, tidyField } from '@/rules/visitFields';
+import type { ScreenProps } from '@/types/navigation.types';
+import type { InspectorProfile } from '@/types/profile.types';
+
+const DEFAULTS = [
+  ['name', 'inspectorName'],
+  ['pfNumber', 'pfNumber'],
+  ['branchCode', 'branchCode'],
+] as const;
+const FORMATS = [
+  ['decimal', 'Decimal'],
+  ['dms', 'DMS'],
+] as const;
+const EXAMPLE_POINT = { lat: 18.5204, lon: 73.8567 };
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const store = useServices().profile;
+  const profile = useObservable(store);
+  const permissions = usePermissionList();
+  const { attempt } = useNotices();
+  const change = (changes: Partial<InspectorProfile>): void =>
+    void attempt('save the setting', () => store.change(changes));
+
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <ScrollingBody>
+        <Section title="Defaults for new visits">
+          {DEFAULTS.map(([key, name]) => (
+            <VisitField
+              key={key}
+              name={name}
+              value={profile[key]}
+              problem={profile[key] === '' ? null : fieldProblem(name, profile[key])}
+              onChangeText={(text) => change({ [key]: text })}
+              onBlur={() => change({ [key]: tidyField(name, profile[key]) })}
+            />
+          ))}
+        </Section>
+        <Section title="Stamp on new photos">
+          <ChoiceRow
+            role="switch"
+            label="Map thumbnail"
+            isOn={profile.showMap}
+            onPress={() => change({ showMap: !profile.showMap })}
+          />
+          {FORMATS.map(([coordFormat, label]) => (
+            <ChoiceRow
+              key={coordFormat}
+              role="radio"
+              label={label}
+              note={formatCoordinates(EXAMPLE_POINT, coordFormat)}
+              isOn={profile.coordFormat === coordFormat}
+              onPress={() => change({ coordFormat })}
+            />
+          ))}
+          <ChoiceRow
+            role="switch"
+            label="Online address lookup"
+            note="Sends coordinates to the phone's address service. Nothing else leaves the phone."
+            isOn={profile.onlineLookup}
+            onPress={() => change({ onlineLookup: !profile.onlineLookup })}
+          />
+        </Section>
+        <Section title="Permissions">
+          {permissions.map((permission) => (
+            <StatusRow key={permission.name} {...permission} />
+          ))}
+          <SystemSettingsButton />
+        </Section>
+      </ScrollingBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect, type ReactNode } from 'react';
+import { VisitForm } from '@/components/visit/VisitForm';
+import { WithVisit } from '@/components/visit/WithVisit';
+import { useVisitRecord } from '@/hooks/useVisitRecord';
+import type { ScreenProps } from '@/types/navigation.types';
+
+export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>): ReactNode {
+  const { visitId, isNew } = route.params;
+  const isStored = Boolean(useVisitRecord(visitId));
+  useEffect(() => {
+    if (isNew && isStored) navigation.setParams({ isNew: undefined });
+  }, [isNew, isStored, navigation]);
+
+  return (
+    <WithVisit visitId={visitId} needsDraft whenAbsent={isNew && <VisitForm visitId={visitId} />}>
+      {({ visit }) => <VisitForm visitId={visitId} stored={visit} />}
+    </WithVisit>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/shared/Button';
+import { Explanation } from '@/components/shared/Explanation';
+import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
+
+export const CAMERA_TROUBLES = {
+  refused: {
+    title: 'Camera access is denied',
+    text: 'The app needs the camera to photograph the site. Allow it in system settings.',
+  },
+  missing: { title: 'No camera found', text: 'This device has no camera that the app can use.' },
+  failed: {
+    title: 'The camera did not start',
+    text: 'Another app may be using it. Close that app, then try again.',
+  },
+};
+
+export function CameraTrouble({
+  trouble,
+  onRetry,
+}: {
+  trouble: keyof typeof CAMERA_TROUBLES;
+  onRetry: () => void;
+}): ReactNode {
+  return (
+    <Explanation icon="no-photography" {...CAMERA_TROUBLES[trouble]}>
+      {trouble === 'refused' && <SystemSettingsButton />}
+      {trouble === 'failed' && <Button label="Try again" kind="main" onPress={onRetry} />}
+    </Explanation>
+  );
+}

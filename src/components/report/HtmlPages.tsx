@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { WebView } from 'react-native-webview';
+import { palette } from '@/theme/colors';
+
+/** Android's WebView cannot show a PDF, so the preview is the HTML that was printed. */
+export function HtmlPages({ html }: { html: string }): ReactNode {
+  return (
+    <WebView
+      aria-label="Report preview"
+      source={{ html }}
+      originWhitelist={['about:*']}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+      textZoom={100}
+      style={{ backgroundColor: palette.navy }}
+    />
+  );
+}

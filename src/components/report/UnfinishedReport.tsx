@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Button, ButtonRow } from '@/components/shared/Button';
+import { Explanation } from '@/components/shared/Explanation';
+import { Screen } from '@/components/shared/Screen';
+import { useServices } from '@/contexts/ServicesContext';
+import { useObservable } from '@/hooks/useObservable';
+import { usePhotoActions } from '@/hooks/usePhotoActions';
+import { livePhotos } from '@/rules/slots';
+import { palette } from '@/theme/colors';
+import type { Navigation } from '@/types/navigation.types';
+import type { VisitRecord } from '@/types/visit.types';
+
+const STEPS = { stamping: 'Step 1 of 2: finishing the stamps', printing: 'Step 2 of 2: writing the PDF' };
+
+/** The report of a draft: being made, failed, or interrupted. */
+export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode {
+  const navigation = useNavigation<Navigation>();
+  const { reports } = useServices();
+  const { remove } = usePhotoActions();
+  const visitId = record.visit.id;
+  const progress = useObservable(reports.progress)[visitId];
+
+  if (progress && progress.step !== 'failed') {
+    return (
+      <Screen title="Report" onBack={navigation.goBack}>
+        <Explanation icon="picture-as-pdf" title="Creating the report" text={STEPS[progress.step]}>
+          <ActivityIndicator color={palette.detail} aria-label="Creating the report" />
+        </Explanation>
+      </Screen>
+    );
+  }
+  const culprit = livePhotos(record.photos).find(({ id }) => id === progress?.photoId);
+  const toReview = (): void => navigation.popTo('Review', { visitId });
+  return (
+    <Screen
+      title="Report"
+      onBack={navigation.goBack}
+      footer={<Button label="Generate PDF" kind="main" onPress={() => reports.finalize(visitId)} />}
+    >
+      <Explanation
+        icon="error-outline"
+        title={progress?.message ?? 'There is no report yet'}
+        text="The visit is still a draft, with everything in it."
+      >
+        {culprit && (
+          <ButtonRow>
+            <Button label="Delete" kind="danger" onPress={() => remove(culprit).then(toReview)} />
+            <Button
+              label="Retake"
+              onPress={() => {
+                toReview();
+                navigation.navigate('Retake', { visitId, lineageId: culprit.lineageId });
+              }}
+            />
+          </ButtonRow>
+        )}
+      </Explanation>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { Label } from '@/components/shared/Label';
+import { Pill } from '@/components/shared/Pill';
+import { Tappable } from '@/components/shared/Tappable';
+import { Warning } from '@/components/shared/Warning';
+import type { PhotoFlag } from '@/rules/photoFlags';
+import { photoStatus } from '@/rules/photoStatus';
+import { briefText } from '@/rules/stampText';
+import { cardStyle } from '@/theme/metrics';
+import type { Photo, StampTrouble } from '@/types/photo.types';
+import { Thumbnail } from './Thumbnail';
+
+interface PhotoTileProps {
+  photo: Photo;
+  flags: PhotoFlag[];
+  trouble?: StampTrouble;
+  onOpen: () => void;
+  /** Absent when the visit is finalized. */
+  onRetake?: () => void;
+}
+
+export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTileProps): ReactNode {
+  const status = photoStatus(photo, trouble);
+  const warnings = [...(status?.isTrouble ? [status] : []), ...flags].map(({ text }) => text);
+  const progress = status?.isTrouble === false ? status.text : null;
+  const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...warnings]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View style={styles.tile}>
+      <Tappable testID={`photo-tile-${photo.slot}`} aria-label={name} style={styles.fill} onPress={onOpen}>
+        <Thumbnail photo={photo} style={styles.picture} />
+        <View style={styles.badges}>
+          <Pill tone="white">{photo.slot}</Pill>
+          {progress && <Pill tone="detail">{progress}</Pill>}
+        </View>
+        <View style={styles.words}>
+          <Label size={13} color={photo.caption ? 'white' : 'muted'} numberOfLines={1}>
+            {photo.caption ?? 'No caption'}
+          </Label>
+          <Label size={12} color="detail">
+            {briefText(photo)}
+          </Label>
+          {warnings[0] && (
+            <Warning size={12} text={warnings[0] + (warnings.length > 1 ? ` +${warnings.length - 1}` : '')} />
+          )}
+        </View>
+      </Tappable>
+      {trouble === 'lost' && onRetake && (
+        <Button label="Retake" kind="main" style={styles.retake} onPress={onRetake} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { ...cardStyle, flexGrow: 1, overflow: 'hidden' },
+  fill: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 60 },
+  badges: { position: 'absolute', top: 5, left: 5, right: 5, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  words: { paddingHorizontal: 8, paddingVertical: 4 },
+  retake: { position: 'absolute', top: 6, right: 6 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/shared/Label';
+import { Tappable } from '@/components/shared/Tappable';
+import { Warning } from '@/components/shared/Warning';
+import { photoStatus } from '@/rules/photoStatus';
+import { liveTake } from '@/rules/slots';
+import { timeText } from '@/rules/stampText';
+import { cardStyle, GUTTER } from '@/theme/metrics';
+import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
+import { RemovedActions } from './RemovedActions';
+import { Thumbnail } from './Thumbnail';
+
+const REASONS = { deleted: 'Deleted photo', replaced: 'Replaced photo', unplaced: 'Interrupted photo' };
+
+interface RemovedCardProps {
+  photo: Photo;
+  record: VisitRecord;
+  trouble?: StampTrouble;
+  onOpen: () => void;
+}
+
+export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps): ReactNode {
+  const current = liveTake(record.photos, photo.lineageId);
+  const title = current ? `Other take of photo ${current.slot}` : REASONS[photo.removedAs ?? 'deleted'];
+  const status = photoStatus(photo, trouble);
+  return (
+    <View style={styles.card} testID="removed-photo">
+      <Tappable accessibilityHint="Shows the photo" style={styles.summary} onPress={onOpen}>
+        <Thumbnail photo={photo} style={styles.picture} />
+        <View style={styles.words}>
+          <Label bold>{title}</Label>
+          {photo.caption && (
+            <Label size={14} numberOfLines={2}>
+              {photo.caption}
+            </Label>
+          )}
+          <Label size={13} color="detail">
+            {timeText(photo)}
+          </Label>
+          {status?.isTrouble && <Warning size={13} text={status.text} />}
+        </View>
+      </Tappable>
+      {record.visit.status === 'draft' && <RemovedActions photo={photo} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardStyle, padding: 10, gap: 10 },
+  summary: { flexDirection: 'row', gap: GUTTER },
+  picture: { width: 104, height: 92, borderRadius: 6 },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/shared/Label';
+import { Pill } from '@/components/shared/Pill';
+import { Warning } from '@/components/shared/Warning';
+import { positionFlags } from '@/rules/photoFlags';
+import { briefText } from '@/rules/stampText';
+import { palette } from '@/theme/colors';
+import { cardStyle } from '@/theme/metrics';
+import type { Photo } from '@/types/photo.types';
+import { PhotoViewer } from './PhotoViewer';
+
+/** One of the two takes that are compared after a retake. */
+export function TakeCard({
+  photo,
+  name,
+  note,
+}: {
+  photo: Photo;
+  name: 'Previous' | 'New';
+  note?: string;
+}): ReactNode {
+  return (
+    <View style={[styles.card, name === 'New' && styles.chosen]}>
+      <View style={styles.picture}>
+        <PhotoViewer photo={photo} label={`${name} take`} testID={`take-${name.toLowerCase()}`} />
+      </View>
+      <Pill tone="white" style={styles.name}>
+        {name}
+      </Pill>
+      <View style={styles.words}>
+        <Label size={13} color="detail">
+          {[briefText(photo), note].filter(Boolean).join(' · ')}
+        </Label>
+        {positionFlags(photo).map(({ text }) => (
+          <Warning key={text} size={13} text={text} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardStyle, flexGrow: 1, overflow: 'hidden' },
+  chosen: { borderColor: palette.tealEdge, borderWidth: 2 },
+  picture: { flexGrow: 1, minHeight: 130 },
+  name: { position: 'absolute', top: 6, left: 6 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingHorizontal: 8, paddingVertical: 5 },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { palette } from '@/theme/colors';
+import { fontFamily } from '@/theme/fonts';
+import { RADIUS, textSize } from '@/theme/metrics';
+import { Label } from './Label';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  problem?: string | null;
+  /** Shown after the label. */
+  note?: string;
+  /** Shows the label inside the empty input, where there is no room above it. */
+  isCompact?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, problem, note, isCompact, ...props }: FieldProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      {!isCompact && (
+        <Label size={14}>
+          {label}
+          {note && <Label size={13} color="muted">{`  ${note}`}</Label>}
+        </Label>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        placeholder={isCompact ? label : undefined}
+        placeholderTextColor={palette.mutedOnPaper}
+        autoComplete="off"
+        {...props}
+        style={[styles.input, props.multiline && styles.multiline, problem ? styles.invalid : null]}
+      />
+      {problem && (
+        <Label size={14} color="error" role="alert" aria-live="polite">
+          {problem}
+        </Label>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  input: {
+    minHeight: 50,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: palette.white,
+    backgroundColor: palette.white,
+    color: palette.navy,
+    fontFamily: fontFamily.regular,
+    fontSize: textSize(16),
+  },
+  multiline: { minHeight: 110, maxHeight: 220, paddingVertical: 12, textAlignVertical: 'top' },
+  invalid: { borderColor: palette.error },
+});

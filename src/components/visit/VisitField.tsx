@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
+import { Field, type FieldProps } from '@/components/shared/Field';
+import { VISIT_FIELDS, type FieldName } from '@/rules/visitFields';
+
+const CODE: TextInputProps = { autoCapitalize: 'characters', autoCorrect: false };
+const KEYPADS: Partial<Record<FieldName, TextInputProps>> = {
+  inspectorName: { autoCapitalize: 'words', autoCorrect: false },
+  pfNumber: CODE,
+  branchCode: CODE,
+  loanAccountNo: CODE,
+  loanAmountText: { inputMode: 'decimal' },
+  remarks: { multiline: true, returnKeyType: 'default', submitBehavior: 'newline' },
+};
+
+/** One of the form's fields, with its label and keypad. Settings shares the first three. */
+export function VisitField({ name, ...props }: Omit<FieldProps, 'label'> & { name: FieldName }): ReactNode {
+  const { label, min } = VISIT_FIELDS[name];
+  return <Field label={label} note={min === 0 ? 'optional' : undefined} {...props} {...KEYPADS[name]} />;
+}

@@ -1,0 +1,73 @@
+import { createContext, useContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { describeFailure } from '@/services/failures';
+
+export interface Notice {
+  message: string;
+  undo?: () => void;
+}
+
+interface Notices {
+  notify: (message: string, undo?: () => void) => void;
+  dismiss: () => void;
+  /** Runs `work`, and says why if it fails. `action` completes "Could not …". Resolves to success. */
+  attempt: (action: string, work: () => Promise<unknown>) => Promise<boolean>;
+}
+
+type NoticeEvent = { type: 'show' | 'expire'; notice: Notice } | { type: 'dismiss' };
+
+const CurrentNotice = createContext<Notice | null>(null);
+const NoticeActions = createContext<Notices | null>(null);
+
+function nextNotice(current: Notice | null, event: NoticeEvent): Notice | null {
+  if (event.type === 'show') return event.notice;
+  return event.type === 'expire' && event.notice !== current ? current : null;
+}
+
+/** Android and browsers read live regions; iOS has to be told. */
+export function announce(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
+  const [notice, dispatch] = useReducer(nextNotice, null);
+
+  useEffect(() => {
+    if (!notice) return;
+    announce(notice.message);
+    const readingMs = notice.undo ? 10_000 : 2_500 + notice.message.length * 70;
+    const timer = setTimeout(() => dispatch({ type: 'expire', notice }), readingMs);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  const actions = useMemo((): Notices => {
+    const notify: Notices['notify'] = (message, undo) =>
+      dispatch({ type: 'show', notice: { message, undo } });
+    const attempt: Notices['attempt'] = async (action, work) => {
+      try {
+        await work();
+        return true;
+      } catch (error) {
+        notify(await describeFailure(action, error));
+        return false;
+      }
+    };
+    return { notify, attempt, dismiss: () => dispatch({ type: 'dismiss' }) };
+  }, []);
+
+  return (
+    <NoticeActions value={actions}>
+      <CurrentNotice value={notice}>{children}</CurrentNotice>
+    </NoticeActions>
+  );
+}
+
+export function useNotices(): Notices {
+  const actions = useContext(NoticeActions);
+  if (!actions) throw new Error('useNotices needs a NoticeProvider above it');
+  return actions;
+}
+
+export function useCurrentNotice(): Notice | null {
+  return useContext(CurrentNotice);
+}

@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useNotices } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { lengthProblem, tidyLine } from '@/rules/typedText';
+import { VISIT_FIELDS } from '@/rules/visitFields';
+import { readSignature, saveSignature } from '@/services/drafts';
+import type { Visit } from '@/types/visit.types';
+import { bestEffort, createQueue } from '@/utils/async';
+
+export interface SignatureDraft {
+  ink: string;
+  signer: string;
+  signerProblem: string | null;
+  draw: (change: (ink: string) => string) => void;
+  changeSigner: (name: string) => void;
+  /** Stores what the pad shows. False, with the reason on screen, if it could not. */
+  save: () => Promise<boolean>;
+  clear: () => Promise<boolean>;
+}
+
+export function useSignature(visit: Visit): SignatureDraft {
+  const { visits } = useServices();
+  const { attempt } = useNotices();
+  const [ink, setInk] = useState('');
+  const [signer, setSigner] = useState(visit.signerName ?? visit.inspectorName);
+  const [inOrder] = useState(createQueue);
+  const latestInk = useRef('');
+
+  const draw: SignatureDraft['draw'] = (change) => {
+    latestInk.current = change(latestInk.current);
+    setInk(latestInk.current);
+  };
+  const load = useEffectEvent(() =>
+    inOrder(async () => {
+      const saved = await readSignature(visit);
+      draw((drawn) => (saved ?? '') + drawn);
+    }),
+  );
+  useEffect(() => void bestEffort(load()), []);
+
+  const name = tidyLine(signer);
+  const signerProblem =
+    name === ''
+      ? 'Signer name is required'
+      : lengthProblem('Signer name', name, VISIT_FIELDS.inspectorName.max);
+  const store = (): Promise<boolean> =>
+    attempt('save the signature', () =>
+      inOrder(() => saveSignature(visits, visit.id, latestInk.current, name)),
+    );
+
+  return {
+    ink,
+    signer,
+    signerProblem: ink === '' ? null : signerProblem,
+    draw,
+    changeSigner: setSigner,
+    save: async () => (latestInk.current === '' || !signerProblem) && store(),
+    clear() {
+      draw(() => '');
+      return store();
+    },
+  };
+}
