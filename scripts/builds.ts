@@ -1,0 +1,28 @@
+import { expo } from './expo';
+
+const STAND_IN_GEOCODER = { '@/services/device/geocoder': 'e2e/support/standInGeocoder.ts' };
+
+/** The modules that each web build replaces. The release, like `npm start`, replaces none. */
+const SWAPS = {
+  release: {},
+  test: STAND_IN_GEOCODER,
+  bench: {
+    ...STAND_IN_GEOCODER,
+    '@/services/start': 'bench/inPage/start.ts',
+    '@/rules/paths': 'bench/inPage/paths.ts',
+    './SettingsScreen': 'bench/inPage/EmptyScreen.tsx',
+  },
+};
+export type BuildName = keyof typeof SWAPS;
+
+export const folderOfBuild = (name: BuildName): string => `${process.env.BUILD_ROOT ?? 'build'}/web-${name}`;
+
+export function buildWeb(name: BuildName): string {
+  const folder = folderOfBuild(name);
+  expo(['export', '--platform', 'web', '--output-dir', folder], {
+    MODULE_SWAPS: JSON.stringify(SWAPS[name]),
+  });
+  return folder;
+}
+
+if (require.main === module) process.argv.slice(2).forEach((name) => buildWeb(name as BuildName));
