@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { cameraAccess } from '@/services/device/permissions';
+import { cameraAccess, wasCameraGranted } from '@/services/device/permissions';
 import type { CameraAccess } from '@/types/access.types';
 import { bestEffort } from '@/utils/async';
 
@@ -7,7 +7,7 @@ const CHECK_INTERVAL_MS = 1_500;
 
 /** Asks once, then keeps looking: the permission can change in system settings at any time. */
 export function useCameraAccess(isActive: boolean): CameraAccess {
-  const [access, setAccess] = useState<CameraAccess>('unasked');
+  const [access, setAccess] = useState<CameraAccess>(wasCameraGranted() ? 'granted' : 'unasked');
   const question = useRef<Promise<void>>(null);
 
   useEffect(() => {

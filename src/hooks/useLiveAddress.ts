@@ -8,6 +8,7 @@ import { bestEffort } from '@/utils/async';
 
 // GPS jitter keeps changing the cache key, which is only 11 m wide.
 const LOOKUP_INTERVAL_MS = 4_000;
+const PAUSE_AFTER_TIMEOUT_MS = 30_000;
 const JITTER_M = 25;
 
 export interface LiveAddress {
@@ -35,6 +36,7 @@ export function useLiveAddress(point: LatLon | null): LiveAddress {
     const lookUp = (): void => {
       nextLookupAt.current = performance.now() + LOOKUP_INTERVAL_MS;
       const asked = addresses.find(point).then((answer) => {
+        if (answer.outcome === 'timeout') nextLookupAt.current = performance.now() + PAUSE_AFTER_TIMEOUT_MS;
         // Shown even after jitter has moved the key on, or a restless fix would never get an address.
         setLast((shown) => (isCurrent || !shown || shown === last ? { point, answer } : shown));
       });

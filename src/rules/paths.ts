@@ -1,12 +1,10 @@
-import type { Photo } from '@/types/photo.types';
+import type { Photo, PhotoKey } from '@/types/photo.types';
 import type { Moment } from '@/types/place.types';
 import type { Visit } from '@/types/visit.types';
 import { captureMoment, formatForFileName } from './time';
 
 // Relative, because the app's folder moves between iOS updates. Each `version` makes a new name:
 // no file is ever overwritten, and no image cache can show an old one.
-
-type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
 
 export const visitFolder = (visitId: string): string => `visits/${visitId}`;
 export const photoFolder = (photo: PhotoKey): string => `${visitFolder(photo.visitId)}/${photo.id}`;

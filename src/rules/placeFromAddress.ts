@@ -32,7 +32,15 @@ export function placeFromAddress(found: GeocodedAddress): Place | null {
   const address = tidyLine(found.formattedAddress || composed).replace(PLUS_CODE, '');
   // `name` is often only a house number, a plus code or a part of the address.
   const name = tidyLine(found.name ?? '');
-  const repeats = [street, found.street, joined([found.street, found.streetNumber], ' '), found.city];
+  const repeats = [
+    street,
+    found.street,
+    joined([found.street, found.streetNumber], ' '),
+    found.city,
+    found.region,
+    found.country,
+    'Unnamed Road',
+  ];
   const isLandmark = !PLUS_CODE.test(name) && !HOUSE_NUMBER.test(name) && !repeats.includes(name);
   return address === '' ? null : { landmark: isLandmark ? name : null, address };
 }

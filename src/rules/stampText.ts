@@ -1,8 +1,8 @@
 import type { ShutterFacts } from '@/types/photo.types';
-import type { Fix } from '@/types/place.types';
+import type { Fix, Moment } from '@/types/place.types';
 import type { InspectorProfile } from '@/types/profile.types';
 import { formatAccuracy, formatCoordinates, pointOf } from './coordinates';
-import { captureMoment, formatMinute, formatMoment, momentOf } from './time';
+import { captureMoment, formatMinute, formatMoment } from './time';
 
 export const NO_LOCATION_TEXT = 'Location unavailable';
 export const MOCKED_TEXT = 'Mocked location';
@@ -10,10 +10,9 @@ const NO_FIX = { lat: null, lon: null, accuracyM: null, altitudeM: null, mocked:
 
 export function shutterFacts(
   fix: Fix | null,
-  now: Date,
+  { at: capturedAt, tzOffset }: Moment,
   { coordFormat, showMap }: InspectorProfile,
 ): ShutterFacts {
-  const { at: capturedAt, tzOffset } = momentOf(now);
   return { ...(fix ?? NO_FIX), capturedAt, tzOffset, coordFormat, showMap };
 }
 

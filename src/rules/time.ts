@@ -3,8 +3,16 @@ import type { Moment } from '@/types/place.types';
 // Formatted by hand because Intl differs between phones, and the stamp must not.
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-export function momentOf(date: Date): Moment {
-  const minutes = Math.round(-date.getTimezoneOffset());
+/** Minutes ahead of UTC. Reads only the digits of Intl's answer, since its punctuation varies. */
+export function offsetInZone(date: Date, timeZone: string): number {
+  const parts = { day: 'numeric', hour: 'numeric', minute: 'numeric', hour12: false } as const;
+  const text = new Intl.DateTimeFormat('en-GB', { timeZone, ...parts }).format(date);
+  const [day = 0, hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  const ahead = ((hour % 24) - date.getUTCHours()) * 60 + minute - date.getUTCMinutes();
+  return day === date.getUTCDate() ? ahead : ahead + (ahead > 0 ? -1440 : 1440);
+}
+
+export function momentOf(date: Date, minutes: number): Moment {
   const hoursAndMinutes = new Date(Math.abs(minutes) * 60_000).toISOString().slice(11, 16);
   return { at: date.toISOString(), tzOffset: `${minutes < 0 ? '-' : '+'}${hoursAndMinutes}` };
 }

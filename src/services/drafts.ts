@@ -1,10 +1,11 @@
 import { signaturePathOf, visitFolder } from '@/rules/paths';
 import { inkOf, signatureSvg } from '@/rules/signature';
-import { momentOf } from '@/rules/time';
+
 import { tidyLine } from '@/rules/typedText';
 import { FIELD_NAMES, storedFields } from '@/rules/visitFields';
 import type { Visit, VisitFields } from '@/types/visit.types';
 import { bestEffort } from '@/utils/async';
+import { currentMoment } from './device/clock';
 import { newId } from './device/ids';
 import { files } from './storage/files';
 import { requireDraft, withVisit, type VisitStore } from './storage/visitStore';
@@ -19,7 +20,7 @@ const UNREPORTED = {
 };
 
 function newVisit(id: string, fields: VisitFields): Visit {
-  const { at, tzOffset } = momentOf(new Date());
+  const { at, tzOffset } = currentMoment();
   const times = { createdAt: at, createdOffset: tzOffset, updatedAt: at };
   return { id, status: 'draft', ...storedFields(fields), ...UNSIGNED, ...UNREPORTED, ...times };
 }

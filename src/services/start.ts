@@ -7,6 +7,7 @@ import { Reporter } from './report/reporter';
 import type { Services } from './services.types';
 import { claimStorage } from './storage/claimStorage';
 import { openDatabase } from './storage/database';
+import { files } from './storage/files';
 import { openProfileStore } from './storage/profileStore';
 import { listUnfinishedVisits } from './storage/queries';
 import { VisitStore } from './storage/visitStore';
@@ -17,7 +18,8 @@ async function resumeVisit(services: Services, visitId: string): Promise<void> {
   for (const photo of photos) {
     if (photo.state === 'pending') {
       if (await originalProblem(photo)) await dropPhoto(services, photo);
-      else await settlePending(services, photo, true);
+      // An interrupted retake goes to Removed: nobody saw it, so it must not replace anything.
+      else await settlePending(services, photo, photo.lineageId === photo.id);
     }
     if (photo.state === 'erasing') bestEffort(finishErasingPhoto(services, photo));
     else if (photo.needsSweep || !photo.stampedPath) bestEffort(services.stamps.ensure(photo));
@@ -28,6 +30,7 @@ async function resumeVisit(services: Services, visitId: string): Promise<void> {
 /** Opens what is stored, never resetting it, and picks up whatever a kill interrupted. */
 export async function startServices(): Promise<Services> {
   await claimStorage();
+  await bestEffort(files.discardAll());
   const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
   const visits = new VisitStore(database);
   const addresses = new AddressBook(database, profile);

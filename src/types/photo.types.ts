@@ -40,4 +40,6 @@ export interface Photo extends StampFacts {
   galleryAssetId: string | null;
 }
 
+export type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
+
 export type StampTrouble = 'failed' | 'lost';

@@ -3,6 +3,7 @@ import { StampBand } from '@/components/stamp/StampBand';
 import { useServices } from '@/contexts/ServicesContext';
 import { layoutBand } from '@/rules/stampBand';
 import { shutterFacts } from '@/rules/stampText';
+import { currentMoment } from '@/services/device/clock';
 import type { Size } from '@/types/geometry.types';
 import type { Fix, Place } from '@/types/place.types';
 
@@ -17,9 +18,9 @@ export function LiveStamp({
   frame: Size;
 }): ReactNode {
   const { profile } = useServices();
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(currentMoment);
   useEffect(() => {
-    const timer = setTimeout(() => setNow(new Date()), 1000 - now.getMilliseconds());
+    const timer = setTimeout(() => setNow(currentMoment()), 1000 - (Date.parse(now.at) % 1000));
     return () => clearTimeout(timer);
   }, [now]);
   const facts = { ...shutterFacts(fix, now, profile.get()), landmark: null, address: null, ...place };

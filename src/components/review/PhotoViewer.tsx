@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ImageProps } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -33,6 +33,13 @@ interface PhotoViewerProps {
   testID?: string;
   /** More buttons, to go above Zoom. */
   children?: ReactNode;
+}
+
+/** Phones decode an image at the size of its view, which zooming would only enlarge. */
+function fullDetail({ width, height }: Size): Pick<ImageProps, 'resizeMethod' | 'style'> {
+  if (Platform.OS !== 'ios') return { resizeMethod: 'none' };
+  const enlarged = { width: width * BUTTON_ZOOM, height: height * BUTTON_ZOOM };
+  return { style: { ...enlarged, transformOrigin: 'top left', transform: [{ scale: 1 / BUTTON_ZOOM }] } };
 }
 
 function Pages({
@@ -95,8 +102,12 @@ function Pages({
     const path = showsOriginal ? shown.originalPath : largeImageOf(shown);
     return (
       <View key={shown.id} style={[styles.page, area, { left, top: (fitted.height - area.height) / 2 }]}>
-        {/* Decoded at full size, or zooming would only enlarge a screen-sized copy. */}
-        <StoredImage key={path} path={path} resizeMethod="none" {...named} />
+        <StoredImage
+          key={path}
+          path={path}
+          {...(offset === 0 || !showsOriginal ? fullDetail(area) : null)}
+          {...named}
+        />
       </View>
     );
   };

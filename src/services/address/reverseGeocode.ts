@@ -9,9 +9,11 @@ export async function reverseGeocode(
   { timeoutMs, onTimeout }: { timeoutMs: number; onTimeout?: () => void },
 ): Promise<Place | null> {
   const timeout = new Error('the address lookup timed out');
+  const giveUp = new AbortController();
   try {
-    return await withDeadline(askGeocoder(lat, lon), timeoutMs, timeout);
+    return await withDeadline(askGeocoder(lat, lon, giveUp.signal), timeoutMs, timeout);
   } catch (error) {
+    giveUp.abort();
     if (error === timeout) onTimeout?.();
     return null;
   }

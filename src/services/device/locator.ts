@@ -4,7 +4,7 @@ import type { LocationAccess } from '@/types/access.types';
 import type { Fix } from '@/types/place.types';
 import { bestEffort } from '@/utils/async';
 import { locationAccess } from './permissions';
-import { singleFix, streamFixes } from './position';
+import { requestOneFix, streamFixes } from './position';
 
 const CHECK_INTERVAL_MS = 1_000;
 const SILENCE_MS = 15_000;
@@ -76,7 +76,7 @@ export class Locator {
       this.stopStream ??= streamFixes(this.receive, () => this.endStream());
       if (performance.now() - this.lastHeardAt >= SILENCE_MS) {
         this.lastHeardAt = performance.now();
-        bestEffort(singleFix().then(this.receive));
+        requestOneFix(this.receive);
       }
     } else {
       this.endStream();

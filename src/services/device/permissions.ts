@@ -8,11 +8,19 @@ export function accessOf({ status }: { status: string }): Access {
   return status === 'denied' ? 'refused' : 'unasked';
 }
 
+let lastCameraAccess: Access = 'unasked';
+
+/** Lets the camera open again without waiting for the system's answer. */
+export const wasCameraGranted = (): boolean => lastCameraAccess === 'granted';
+
 export async function cameraAccess(ask: boolean): Promise<CameraAccess> {
   // Phones report a missing camera only when the view mounts.
   if (Platform.OS === 'web' && !(await CameraView.isAvailableAsync())) return 'missing';
   const current = await Camera.getCameraPermissionsAsync();
-  return accessOf(ask && !current.granted ? await Camera.requestCameraPermissionsAsync() : current);
+  lastCameraAccess = accessOf(
+    ask && !current.granted ? await Camera.requestCameraPermissionsAsync() : current,
+  );
+  return lastCameraAccess;
 }
 
 export async function locationAccess(ask: boolean): Promise<LocationAccess> {

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import type { FixReport } from '@/rules/fixFreshness';
+import { bestEffort } from '@/utils/async';
 
 // Android's defaults report only after 25 m of movement, and open a settings dialog of their own.
 const OPTIONS = {
@@ -9,21 +10,18 @@ const OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
-function reportOf({ coords, timestamp, mocked }: Location.LocationObject): FixReport {
-  // Unknown accuracy is 0 on Android and negative on iOS, where the altitude is then made up too.
-  const known = (accuracy: number | null): number | null =>
-    accuracy !== null && accuracy > 0 ? accuracy : null;
-  const hasAltitude = known(coords.altitudeAccuracy) !== null;
-  return {
+function passOn(
+  { coords, timestamp, mocked }: Location.LocationObject,
+  onFix: (report: FixReport) => void,
+): void {
+  // On iOS a negative accuracy marks its value as invalid. On Android 0 means unknown.
+  if ((coords.accuracy ?? 0) < 0) return;
+  const altitudeM = (coords.altitudeAccuracy ?? 0) > 0 ? coords.altitude : null;
+  const point = { lat: coords.latitude, lon: coords.longitude };
+  onFix({
     timestamp,
-    fix: {
-      lat: coords.latitude,
-      lon: coords.longitude,
-      accuracyM: known(coords.accuracy),
-      altitudeM: hasAltitude ? coords.altitude : null,
-      mocked: mocked === true,
-    },
-  };
+    fix: { ...point, accuracyM: coords.accuracy || null, altitudeM, mocked: mocked === true },
+  });
 }
 
 /** Returns the way to stop. `onEnded` tells that the stream died, as it does on iOS after any error. */
@@ -32,7 +30,7 @@ export function streamFixes(onFix: (report: FixReport) => void, onEnded: () => v
   const end = (): void => void (isStopped || onEnded());
   const subscription = Location.watchPositionAsync(
     OPTIONS,
-    (location) => isStopped || onFix(reportOf(location)),
+    (location) => isStopped || passOn(location, onFix),
     end,
   );
   subscription.catch(end);
@@ -42,6 +40,6 @@ export function streamFixes(onFix: (report: FixReport) => void, onEnded: () => v
   };
 }
 
-export async function singleFix(): Promise<FixReport> {
-  return reportOf(await Location.getCurrentPositionAsync(OPTIONS));
+export function requestOneFix(onFix: (report: FixReport) => void): void {
+  bestEffort(Location.getCurrentPositionAsync(OPTIONS).then((location) => passOn(location, onFix)));
 }

@@ -21,8 +21,6 @@ export function streamFixes(onFix: (report: FixReport) => void, onEnded: () => v
   return () => navigator.geolocation.clearWatch(watchId);
 }
 
-export function singleFix(): Promise<FixReport> {
-  return new Promise((resolve, reject) => {
-    navigator.geolocation.getCurrentPosition((position) => resolve(reportOf(position)), reject, OPTIONS);
-  });
+export function requestOneFix(onFix: (report: FixReport) => void): void {
+  navigator.geolocation.getCurrentPosition((position) => onFix(reportOf(position)), null, OPTIONS);
 }

@@ -44,11 +44,14 @@ export const publicStorage: PublicStorage = {
     if (!folder) return false;
     const pdf = new File(await files.uri(path));
     const bytes = await pdf.bytes();
-    const copy = folder.createFile(freeName(folder, pdf.name), PDF);
+    let copy;
     try {
+      copy = folder.createFile(freeName(folder, pdf.name), PDF);
       copy.write(bytes);
     } catch (error) {
-      copy.delete();
+      // The next try offers another folder.
+      await AsyncStorage.removeItem(FOLDER_KEY);
+      copy?.delete();
       throw error;
     }
     return true;

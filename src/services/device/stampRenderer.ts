@@ -9,8 +9,9 @@ import { files } from '@/services/storage/files';
 import type { Size } from '@/types/geometry.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { StampedImages } from '@/types/stamp.types';
-import { withDeadline } from '@/utils/async';
+import { bestEffort, withDeadline } from '@/utils/async';
 import { shrinkToEdge } from '@/utils/size';
+import { loadFonts } from './fonts';
 import { stageScene } from './stampStage';
 
 const STAGE_TIMEOUT_MS = 20_000;
@@ -78,6 +79,8 @@ async function captureStage({ uri: imageUri, size: pixels }: Shrunk, facts: Stam
 
 /** Burns the band into an upright copy of the original. Call it for one photo at a time. */
 export async function renderStamp(originalPath: string, facts: StampFacts): Promise<StampedImages> {
+  // A stamp resumed at the start must not be burned in the system's font.
+  await bestEffort(loadFonts());
   const original = await files.uri(originalPath);
   const capture = await withShrunk(original, STAMPED_EDGE_PX, INTERIM_QUALITY, (copy) =>
     captureStage(copy, facts),

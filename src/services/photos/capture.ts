@@ -3,6 +3,7 @@ import { wholeJpegSize } from '@/rules/jpeg';
 import { originalPathOf, photoFolder } from '@/rules/paths';
 import { hasRoomFor, placePhoto, setAside } from '@/rules/slots';
 import { shutterFacts } from '@/rules/stampText';
+import { currentMoment } from '@/services/device/clock';
 import { newId } from '@/services/device/ids';
 import type { Services } from '@/services/services.types';
 import { files } from '@/services/storage/files';
@@ -85,7 +86,7 @@ async function salvage(services: Services, photo: Photo): Promise<void> {
 
 /** Resolves to the new photo's id once its original is stored. Stamping follows in the background. */
 export async function capturePhoto(services: Services, shot: Shot): Promise<string> {
-  const photo = pendingPhoto(shot, shutterFacts(shot.fix, new Date(), services.profile.get()));
+  const photo = pendingPhoto(shot, shutterFacts(shot.fix, currentMoment(), services.profile.get()));
 
   // The row is on its way to the database while the camera works.
   const recorded = services.visits.edit(shot.visitId, (record) => {
@@ -94,17 +95,19 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<stri
     const caption = record.photos.find(({ lineageId }) => lineageId === photo.lineageId)?.caption ?? null;
     return { ...record, photos: [...record.photos, { ...photo, caption }] };
   });
-  const picture = withDeadline(shot.takePicture(), CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));
+  const taken = shot.takePicture();
+  const picture = withDeadline(taken, CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));
   bestEffort(picture);
-  await recorded;
 
   let isPlaced;
   try {
+    await recorded;
     await files.adopt(await picture, photo.originalPath);
     const problem = await originalProblem(photo);
     if (problem) throw problem;
     isPlaced = await settlePending(services, photo, !shot.isAbandoned?.());
   } catch (error) {
+    bestEffort(taken.then(files.discard));
     await bestEffort(salvage(services, photo));
     throw error;
   }

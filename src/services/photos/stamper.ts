@@ -8,15 +8,13 @@ import { newId } from '@/services/device/ids';
 import { renderStamp } from '@/services/device/stampRenderer';
 import { files } from '@/services/storage/files';
 import { requireDraft, type VisitStore } from '@/services/storage/visitStore';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, PhotoKey, StampTrouble } from '@/types/photo.types';
 import { bestEffort, createQueue } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 
 const RETRY_DELAYS_MS = [1_000, 5_000, 30_000, 120_000];
 
-type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
-
-export class PhotoLost extends Error {
+class PhotoLost extends Error {
   constructor() {
     super('its files are missing or damaged');
   }

@@ -1,7 +1,8 @@
 import { folderOf, reportPathOf } from '@/rules/paths';
 import { livePhotos, patchPhoto } from '@/rules/slots';
-import { momentOf } from '@/rules/time';
+
 import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visitFields';
+import { currentMoment } from '@/services/device/clock';
 import { newId } from '@/services/device/ids';
 import { printPdf } from '@/services/device/printer';
 import { publicStorage } from '@/services/device/publicStorage';
@@ -123,10 +124,14 @@ export class Reporter {
   private async finishStamps(visitId: string): Promise<void> {
     const record = await this.visits.require(visitId);
     requireReportable(record);
+    // Twice, since locking the phone can time a stamp out.
     const stamp = (photo: Photo): Promise<void> =>
-      this.stamps.ensure(photo).catch(async (error) => {
-        throw (await isDiskFull(error)) ? error : new UnstampablePhoto(photo, error);
-      });
+      this.stamps
+        .ensure(photo)
+        .catch(() => this.stamps.ensure(photo))
+        .catch(async (error) => {
+          throw (await isDiskFull(error)) ? error : new UnstampablePhoto(photo, error);
+        });
     await Promise.all(livePhotos(record.photos).map(stamp));
   }
 
@@ -135,14 +140,14 @@ export class Reporter {
     const changed = new Refusal('The visit changed while its report was being made. Generate it again.');
     requireReportable(printed);
     if (livePhotos(printed.photos).some(({ stampedPath }) => !stampedPath)) throw changed;
-    const generated = momentOf(new Date());
+    const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
     const pdfUri = await printPdf(await composeReport(printed, generated));
 
     await this.stamps.exclusively(async () => {
-      // The visit may have been deleted meanwhile, and its folder must not come back.
-      await this.visits.require(visitId);
       try {
+        // The visit may have been deleted meanwhile, and its folder must not come back.
+        await this.visits.require(visitId);
         await files.adopt(pdfUri, pdfPath);
         if (!(await isWholePdf(pdfPath))) throw new Error('the PDF was cut off');
         await this.visits.edit(visitId, (record) => {
@@ -160,6 +165,7 @@ export class Reporter {
           });
         });
       } catch (error) {
+        await bestEffort(files.discard(pdfUri));
         await bestEffort(files.removeFolder(folderOf(pdfPath)));
         throw error;
       }

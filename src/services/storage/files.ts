@@ -1,6 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from './files.types';
 
+const LIBRARY_CACHES = ['Camera', 'ImageManipulator', 'Print'];
+
 const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
 
@@ -27,6 +29,8 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
 export const files: FileStore = {
   // A rename. On Android the async `move` queues behind the geocoder, which blocks Expo's one module thread.
   adopt: async (sourceUri, path) => new File(sourceUri).moveSync(newFileAt(path)),
+  discard: async (sourceUri) => removeEntry(new File(sourceUri)),
+  discardAll: async () => LIBRARY_CACHES.forEach((name) => removeEntry(new Directory(Paths.cache, name))),
   write: async (path, content) => newFileAt(path).write(content),
   async open(path) {
     const file = fileAt(path);

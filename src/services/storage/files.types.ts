@@ -4,6 +4,10 @@ import type { ByteSource } from '@/rules/jpeg';
 export interface FileStore {
   /** Takes over a file that a device library produced. */
   adopt: (sourceUri: string, path: string) => Promise<void>;
+  /** Deletes such a file, if it was not taken over. */
+  discard: (sourceUri: string) => Promise<void>;
+  /** Deletes all such files. Only for the start, when none is in use. */
+  discardAll: () => Promise<void>;
   write: (path: string, content: Uint8Array<ArrayBuffer> | string) => Promise<void>;
   /** Null if there is no such file. */
   open: (path: string) => Promise<ByteSource | null>;

@@ -51,6 +51,9 @@ export const files: FileStore = {
     await write(path, await (await fetch(sourceUri)).blob());
     URL.revokeObjectURL(sourceUri);
   },
+  discard: async (sourceUri) => URL.revokeObjectURL(sourceUri),
+  // They end with the page.
+  discardAll: async () => undefined,
   write,
   async open(path) {
     const file = await storedFile(path).catch(nullIfMissing);

@@ -1,0 +1,12 @@
+import { getCalendars } from 'expo-localization';
+import { momentOf, offsetInZone } from '@/rules/time';
+import type { Moment } from '@/types/place.types';
+
+const zoneAtLaunch = getCalendars()[0].timeZone;
+
+/** Hermes's Date keeps the zone of the launch, so after a change the offset comes from the zone's name. */
+export function currentMoment(): Moment {
+  const now = new Date();
+  const zone = getCalendars()[0].timeZone;
+  return momentOf(now, zone && zone !== zoneAtLaunch ? offsetInZone(now, zone) : -now.getTimezoneOffset());
+}
