@@ -13,6 +13,7 @@
       #root {
         height: 100%;
         margin: 0;
+        overscroll-behavior: none;
         background: #023047;
       }
       body {

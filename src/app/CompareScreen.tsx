@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PhotoGone } from '@/components/review/PhotoGone';
 import { TakeCard } from '@/components/review/TakeCard';
 import { Button, ButtonRow } from '@/components/shared/Button';
+import { Label } from '@/components/shared/Label';
 import { Screen, ScrollingBody } from '@/components/shared/Screen';
 import { Warning } from '@/components/shared/Warning';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
@@ -20,6 +22,11 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   if (!previous || !latest || !slot) return <PhotoGone visitId={visitId} />;
 
   const { distanceM, warning } = compareTakes(previous, latest);
+  const isUpright = (previous.height ?? 0) > (previous.width ?? 0);
+  const facts = [
+    ...(distanceM === null ? [] : [`Taken ${formatDistance(distanceM)} from the previous photo.`]),
+    ...(takes.length > 2 ? ['Earlier takes are in Removed.'] : []),
+  ];
   // The new take is already in the visit, so Back and a kill keep it too.
   const keepNew = async (): Promise<void> => {
     if (latest.state === 'live') notify('New photo kept. The previous one is in Removed.');
@@ -29,7 +36,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
 
   return (
     <Screen
-      title={`Photo ${slot} replaced`}
+      title={latest.state === 'live' ? `Photo ${slot} replaced` : `Photo ${slot} kept`}
       onBack={navigation.goBack}
       footer={
         <>
@@ -41,7 +48,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
             />
             <Button
               label="Retake again"
-              onPress={() => navigation.replace('Retake', { visitId, lineageId })}
+              onPress={() => navigation.replace('Retake', { visitId, lineageId, isRepeat: 'yes' })}
             />
           </ButtonRow>
           <Button label="Keep new" kind="main" onPress={keepNew} />
@@ -49,15 +56,29 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
       }
     >
       <ScrollingBody>
-        <TakeCard name="Previous" photo={previous} />
-        <TakeCard
-          name="New"
-          photo={latest}
-          note={distanceM === null ? undefined : `${formatDistance(distanceM)} from the previous photo`}
-        />
+        <View style={[styles.takes, isUpright && styles.beside]}>
+          <View style={isUpright ? styles.half : styles.grow}>
+            <TakeCard name="Previous" photo={previous} />
+          </View>
+          <View style={isUpright ? styles.half : styles.grow}>
+            <TakeCard name="New" photo={latest} />
+          </View>
+        </View>
+        {facts.length > 0 && (
+          <Label size={13} color="detail">
+            {facts.join(' ')}
+          </Label>
+        )}
       </ScrollingBody>
     </Screen>
   );
 }
 
 export const CompareScreen = withVisitRecord(Compare, { needsDraft: true });
+
+const styles = StyleSheet.create({
+  takes: { flexGrow: 1, gap: 8 },
+  beside: { flexDirection: 'row' },
+  half: { flex: 1 },
+  grow: { flexGrow: 1 },
+});

@@ -1,8 +1,9 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
+import { useNotices } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
 import type { Routes } from '@/types/navigation.types';
 import { browserLinks } from './browserLinks';
@@ -24,10 +25,24 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette
 // iOS's back swipe would take a stroke, a pan or a capture in progress.
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
+const UNDO_SCREENS = ['Review', 'Preview', 'Removed'];
+
 export function Navigator(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
+  const { leaveScreen } = useNotices();
+  const shownKey = useRef<string>(undefined);
+  const onStateChange = (state?: NavigationState): void => {
+    const shown = state?.routes.at(-1);
+    if (shown && shown.key !== shownKey.current) leaveScreen(UNDO_SCREENS.includes(shown.name));
+    shownKey.current = shown?.key;
+  };
   return (
-    <NavigationContainer theme={THEME} linking={browserLinks} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      onStateChange={onStateChange}
+      theme={THEME}
+      linking={browserLinks}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation }}
         screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}

@@ -36,7 +36,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   return (
     <Screen
       title={title}
-      onBack={navigation.goBack}
+      onBack={isFullScreen ? () => setIsFullScreen(false) : navigation.goBack}
       headerEnd={<OriginalToggle isOn={showsOriginal} onChange={setShowsOriginal} />}
       footer={
         !isFullScreen &&

@@ -41,5 +41,5 @@ function Removed({ navigation, record }: VisitScreenProps<'Removed'>): ReactNode
 export const RemovedScreen = withVisitRecord(Removed);
 
 const styles = StyleSheet.create({
-  list: { gap: GUTTER, padding: GUTTER, paddingBottom: 72 },
+  list: { gap: GUTTER, padding: GUTTER },
 });

@@ -3,16 +3,22 @@ import type { ReactNode } from 'react';
 import { CameraWorkspace } from '@/components/camera/CameraWorkspace';
 import { PhotoGone } from '@/components/review/PhotoGone';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { useNotices } from '@/contexts/NoticeContext';
 import { liveTake } from '@/rules/slots';
 
 function Retake({ navigation, route, record }: VisitScreenProps<'Retake'>): ReactNode {
-  const { visitId, lineageId } = route.params;
+  const { visitId, lineageId, isRepeat } = route.params;
+  const { notify } = useNotices();
   const retaken = liveTake(record.photos, lineageId);
   if (!useIsFocused()) return null;
   if (!retaken) return <PhotoGone visitId={visitId} />;
   // Replacing the screen keeps repeated retakes from piling up behind Back.
   const compare = (): void => navigation.replace('Compare', { visitId, lineageId, previousId: retaken.id });
-  return <CameraWorkspace record={record} retaken={retaken} onStored={compare} onClose={navigation.goBack} />;
+  const cancel = (): void => {
+    if (isRepeat) notify(`Photo ${retaken.slot} is your latest take. Earlier ones are in Removed.`);
+    navigation.goBack();
+  };
+  return <CameraWorkspace record={record} retaken={retaken} onStored={compare} onClose={cancel} />;
 }
 
 export const RetakeScreen = withVisitRecord(Retake, { needsDraft: true });

@@ -11,13 +11,13 @@ import { useSignature } from '@/hooks/useSignature';
 
 function Signature({ navigation, record }: VisitScreenProps<'Signature'>): ReactNode {
   const { reports } = useServices();
-  const { notify, dismiss } = useNotices();
+  const { notify } = useNotices();
   const signature = useSignature(record.visit);
   const visitId = record.visit.id;
 
   const generateAfter = async (step: () => Promise<boolean>): Promise<void> => {
     if (!(await step())) return;
-    dismiss();
+
     reports.finalize(visitId);
     navigation.navigate('Report', { visitId });
   };

@@ -5,22 +5,34 @@ import { describeFailure } from '@/services/failures';
 export interface Notice {
   message: string;
   undo?: () => void;
+  shownAt: number;
 }
 
 interface Notices {
   notify: (message: string, undo?: () => void) => void;
   dismiss: () => void;
+  /** On a change of screen: drops the notice, unless it told of this very change or its Undo still belongs. */
+  leaveScreen: (keepsUndo: boolean) => void;
   /** Runs `work`, and says why if it fails. `action` completes "Could not …". Resolves to success. */
   attempt: (action: string, work: () => Promise<unknown>) => Promise<boolean>;
 }
 
-type NoticeEvent = { type: 'show' | 'expire'; notice: Notice } | { type: 'dismiss' };
+type NoticeEvent =
+  | { type: 'show' | 'expire'; notice: Notice }
+  | { type: 'dismiss' }
+  | { type: 'leave'; keepsUndo: boolean; at: number };
+
+const SAME_ACTION_MS = 400;
 
 const CurrentNotice = createContext<Notice | null>(null);
 const NoticeActions = createContext<Notices | null>(null);
 
 function nextNotice(current: Notice | null, event: NoticeEvent): Notice | null {
   if (event.type === 'show') return event.notice;
+  if (event.type === 'leave' && current) {
+    const belongs = current.undo ? event.keepsUndo : event.at - current.shownAt < SAME_ACTION_MS;
+    return belongs ? current : null;
+  }
   return event.type === 'expire' && event.notice !== current ? current : null;
 }
 
@@ -42,7 +54,7 @@ export function NoticeProvider({ children }: { children: ReactNode }): ReactNode
 
   const actions = useMemo((): Notices => {
     const notify: Notices['notify'] = (message, undo) =>
-      dispatch({ type: 'show', notice: { message, undo } });
+      dispatch({ type: 'show', notice: { message, undo, shownAt: performance.now() } });
     const attempt: Notices['attempt'] = async (action, work) => {
       try {
         await work();
@@ -52,7 +64,12 @@ export function NoticeProvider({ children }: { children: ReactNode }): ReactNode
         return false;
       }
     };
-    return { notify, attempt, dismiss: () => dispatch({ type: 'dismiss' }) };
+    return {
+      notify,
+      attempt,
+      dismiss: () => dispatch({ type: 'dismiss' }),
+      leaveScreen: (keepsUndo) => dispatch({ type: 'leave', keepsUndo, at: performance.now() }),
+    };
   }, []);
 
   return (

@@ -20,8 +20,9 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
       services.visits.arrangePhotos(photo.visitId, (photos) => {
         const placed = placePhoto(photos, photo.id);
         const slot = liveTake(placed, photo.lineageId)?.slot;
-        const isSwap = liveTake(photos, photo.lineageId) !== undefined;
-        notify(`Photo ${slot} restored${isSwap ? '. The other take is in Removed.' : ''}`);
+        const swapped = liveTake(photos, photo.lineageId);
+        if (swapped) notify(`Photo ${slot} restored. The other take is in Removed.`, () => restore(swapped));
+        else notify(`Photo ${slot} restored`);
         return placed;
       }),
     );

@@ -82,7 +82,7 @@ export function reviewFlags(
   }
   // Until the first stamp, the address is still being looked up.
   if (lacksAddress(photo) && photo.stampedPath !== null) {
-    flags.push({ kind: 'noAddress', text: 'No address', advice: 'Refresh it when you are online.' });
+    flags.push({ kind: 'noAddress', text: 'No address', advice: 'Refresh looks it up.' });
   }
   return flags;
 }

@@ -93,7 +93,6 @@ export function layoutBand(facts: StampFacts, image: Size): BandLayout {
     return { ...line, x, y, width: room.width, height: heightOf([line]), align: 'left' };
   });
   return {
-    top: image.height - height,
     width,
     height,
     shapes: [{ kind: 'box', color: palette.band, x: 0, y: 0, width, height }, ...(map?.shapes ?? [])],

@@ -29,7 +29,6 @@ export function timeText(facts: ShutterFacts): string {
 }
 
 /** `10:42 · ±8 m` */
-export function briefText(facts: ShutterFacts): string {
-  const time = formatMinute(captureMoment(facts));
+export function briefText(facts: ShutterFacts, time = formatMinute(captureMoment(facts))): string {
   return pointOf(facts) ? `${time} · ${formatAccuracy(facts.accuracyM)}` : time;
 }

@@ -12,7 +12,8 @@ export type Routes = {
   Camera: InVisit;
   Review: InVisit;
   Preview: OnPhoto;
-  Retake: OnPhoto;
+  /** `isRepeat` when it follows straight on another retake. */
+  Retake: OnPhoto & { isRepeat?: 'yes' };
   Compare: OnPhoto & { previousId: string };
   Removed: InVisit;
   RemovedPhoto: InVisit & { photoId: string };

@@ -15,7 +15,6 @@ export interface BandText extends Box {
 
 /** Drawing instructions, measured from the band's own top left corner. */
 export interface BandLayout extends Size {
-  top: number;
   shapes: BandShape[];
   texts: BandText[];
 }

@@ -132,13 +132,13 @@ export function CameraWorkspace({
         )}
         <View style={styles.overlay}>
           {!arePillsBelow && pills}
+          <NoticeBar />
           {obstacle === null && !shutter.isAsking && !(shutter.mayGoWithout && !location.fix) && (
             <ScrollView style={styles.card}>
               <LocationCard location={location} onGoWithout={shutter.ask} />
             </ScrollView>
           )}
         </View>
-        <NoticeBar />
       </View>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         {arePillsBelow && pills}

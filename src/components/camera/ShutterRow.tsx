@@ -63,7 +63,7 @@ export function ShutterRow({ obstacle, isBusy, onShoot, lastPhoto, exits }: Shut
             onPress={() => notify(obstacle)}
           >
             {obstacle === WAITING_FOR_GPS && (
-              <Label bold size={12} color="navy" allowFontScaling={false} style={styles.waitingText}>
+              <Label bold size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
                 {WAITING_FOR_GPS}
               </Label>
             )}

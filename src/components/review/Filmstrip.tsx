@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
+import { Label } from '@/components/shared/Label';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
 import { smallImageOf } from '@/rules/paths';
@@ -45,6 +46,9 @@ export function Filmstrip({
               resizeMode="cover"
               style={position !== index && styles.other}
             />
+            <Label bold size={12} maxFontSizeMultiplier={1} style={styles.number}>
+              {photo.slot}
+            </Label>
           </Tappable>
         ))}
       </ScrollView>
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   current: { borderColor: palette.white },
+  number: { alignSelf: 'flex-start', paddingHorizontal: 3, backgroundColor: palette.navy },
   other: { opacity: 0.7 },
 });

@@ -44,7 +44,10 @@ export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTile
             {briefText(photo)}
           </Label>
           {warnings[0] && (
-            <Warning size={12} text={warnings[0] + (warnings.length > 1 ? ` +${warnings.length - 1}` : '')} />
+            <Warning
+              size={12}
+              text={warnings[0] + (warnings.length > 1 ? `, +${warnings.length - 1} more` : '')}
+            />
           )}
         </View>
       </Tappable>
@@ -58,7 +61,7 @@ export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTile
 const styles = StyleSheet.create({
   tile: { ...cardStyle, flexGrow: 1, overflow: 'hidden' },
   fill: { flexGrow: 1 },
-  picture: { flexGrow: 1, minHeight: 60 },
+  picture: { flexGrow: 1, minHeight: 68 },
   badges: { position: 'absolute', top: 5, left: 5, right: 5, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   words: { paddingHorizontal: 8, paddingVertical: 4 },
   retake: { position: 'absolute', top: 6, right: 6 },

@@ -61,7 +61,7 @@ function Pages({
   const scale = useSharedValue(1);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * stride }] }));
 
-  useEffect(() => zoom.current?.reset(false), [photo.id, area]);
+  useEffect(() => zoom.current?.reset(false), [photo.id]);
 
   const [canGoBack, canGoOn] = [paging?.previous !== undefined, paging?.next !== undefined];
   const drag = (x: number): void => {

@@ -19,6 +19,9 @@ export function PreviewActions({ photo, onDelete, onRetake }: PreviewActionsProp
         key={photo.lineageId}
         isCompact
         label="Caption"
+        multiline
+        blurOnSubmit
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={caption.text}
         problem={caption.problem}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
+import { positionFlags } from '@/rules/photoFlags';
 import { photoStatus } from '@/rules/photoStatus';
 import { liveTake } from '@/rules/slots';
 import { timeText } from '@/rules/stampText';
@@ -12,7 +13,10 @@ import type { VisitRecord } from '@/types/visit.types';
 import { RemovedActions } from './RemovedActions';
 import { Thumbnail } from './Thumbnail';
 
-const REASONS = { deleted: 'Deleted photo', replaced: 'Replaced photo', unplaced: 'Interrupted photo' };
+function historyOf({ removedAs, formerSlot }: Photo): string {
+  if (removedAs === 'unplaced') return 'Interrupted capture';
+  return `Was photo ${formerSlot}, ${removedAs}`;
+}
 
 interface RemovedCardProps {
   photo: Photo;
@@ -23,7 +27,8 @@ interface RemovedCardProps {
 
 export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps): ReactNode {
   const current = liveTake(record.photos, photo.lineageId);
-  const title = current ? `Other take of photo ${current.slot}` : REASONS[photo.removedAs ?? 'deleted'];
+  const title = current ? `Other take of photo ${current.slot}` : historyOf(photo);
+  const isDraft = record.visit.status === 'draft';
   const status = photoStatus(photo, trouble);
   return (
     <View style={styles.card} testID="removed-photo">
@@ -39,10 +44,17 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
           <Label size={13} color="detail">
             {timeText(photo)}
           </Label>
-          {status?.isTrouble && <Warning size={13} text={status.text} />}
+          {[...(status?.isTrouble ? [status] : []), ...positionFlags(photo)].map(({ text }) => (
+            <Warning key={text} size={13} text={text} />
+          ))}
+          {current && isDraft && (
+            <Label size={13} color="muted">
+              Restoring swaps the two.
+            </Label>
+          )}
         </View>
       </Tappable>
-      {record.visit.status === 'draft' && <RemovedActions photo={photo} />}
+      {isDraft && <RemovedActions photo={photo} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Warning } from '@/components/shared/Warning';
 import type { PhotoFlag } from '@/rules/photoFlags';
@@ -8,6 +9,8 @@ import { positionText, timeText } from '@/rules/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
 
+const HEIGHT_SHARE = 0.14;
+
 interface StampDetailsProps {
   photo: Photo;
   flags: PhotoFlag[];
@@ -15,35 +18,46 @@ interface StampDetailsProps {
   children?: ReactNode;
 }
 
-/** The stamp in words, after whatever deserves a second look. */
+/** The stamp in words, after any warnings. Its height is steady, so that the photo above does not jump. */
 export function StampDetails({ photo, flags, trouble, children }: StampDetailsProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const height = useWindowDimensions().height * HEIGHT_SHARE;
   const status = photoStatus(photo, trouble);
   return (
-    <ScrollView tabIndex={0} persistentScrollbar style={styles.card} contentContainerStyle={styles.lines}>
-      {status?.isTrouble === false && (
-        <Label size={14} color="detail">{`${status.text} ${status.advice}`}</Label>
-      )}
-      {[...(status?.isTrouble ? [status] : []), ...flags].map(({ text, advice }) => (
-        <Warning key={text} size={13} text={`${text}. ${advice}`} />
-      ))}
-      {children}
-      {photo.landmark && (
-        <Label bold size={14}>
-          {photo.landmark}
+    <View style={[styles.card, isExpanded ? styles.expanded : { height }]}>
+      <ScrollView key={photo.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.lines}>
+        {status?.isTrouble === false && (
+          <Label size={13} color="detail">{`${status.text} ${status.advice}`}</Label>
+        )}
+        {[...(status?.isTrouble ? [status] : []), ...flags].map(({ text, advice }) => (
+          <Warning key={text} size={13} text={`${text}. ${advice}`} />
+        ))}
+        {children}
+        <Label size={13} color="detail">
+          {positionText(photo)}
         </Label>
-      )}
-      {photo.address && <Label size={13}>{photo.address}</Label>}
-      <Label size={13} color="detail">
-        {positionText(photo)}
-      </Label>
-      <Label size={13} color="detail">
-        {timeText(photo)}
-      </Label>
-    </ScrollView>
+        <Label size={13} color="detail">
+          {timeText(photo)}
+        </Label>
+        {photo.landmark && (
+          <Label bold size={13}>
+            {photo.landmark}
+          </Label>
+        )}
+        {photo.address && <Label size={13}>{photo.address}</Label>}
+      </ScrollView>
+      <IconButton
+        label={isExpanded ? 'Fewer details' : 'All details'}
+        icon={isExpanded ? 'unfold-less' : 'unfold-more'}
+        color="muted"
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardStyle, flexGrow: 0, maxHeight: '36%', marginHorizontal: GUTTER },
-  lines: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  card: { ...cardStyle, flexDirection: 'row', flexShrink: 1, marginHorizontal: GUTTER },
+  expanded: { height: '55%' },
+  lines: { gap: 1, paddingLeft: GUTTER, paddingVertical: 6 },
 });

@@ -5,23 +5,16 @@ import { Pill } from '@/components/shared/Pill';
 import { Warning } from '@/components/shared/Warning';
 import { positionFlags } from '@/rules/photoFlags';
 import { briefText } from '@/rules/stampText';
+import { captureMoment, wallClock } from '@/rules/time';
 import { palette } from '@/theme/colors';
 import { cardStyle } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 import { PhotoViewer } from './PhotoViewer';
 
 /** One of the two takes that are compared after a retake. */
-export function TakeCard({
-  photo,
-  name,
-  note,
-}: {
-  photo: Photo;
-  name: 'Previous' | 'New';
-  note?: string;
-}): ReactNode {
+export function TakeCard({ photo, name }: { photo: Photo; name: 'Previous' | 'New' }): ReactNode {
   return (
-    <View style={[styles.card, name === 'New' && styles.chosen]}>
+    <View style={[styles.card, photo.state === 'live' && styles.chosen]}>
       <View style={styles.picture}>
         <PhotoViewer photo={photo} label={`${name} take`} testID={`take-${name.toLowerCase()}`} />
       </View>
@@ -30,7 +23,7 @@ export function TakeCard({
       </Pill>
       <View style={styles.words}>
         <Label size={13} color="detail">
-          {[briefText(photo), note].filter(Boolean).join(' · ')}
+          {briefText(photo, wallClock(captureMoment(photo)).time)}
         </Label>
         {positionFlags(photo).map(({ text }) => (
           <Warning key={text} size={13} text={text} />
@@ -43,7 +36,7 @@ export function TakeCard({
 const styles = StyleSheet.create({
   card: { ...cardStyle, flexGrow: 1, overflow: 'hidden' },
   chosen: { borderColor: palette.tealEdge, borderWidth: 2 },
-  picture: { flexGrow: 1, minHeight: 130 },
+  picture: { flexGrow: 1, minHeight: 110 },
   name: { position: 'absolute', top: 6, left: 6 },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingHorizontal: 8, paddingVertical: 5 },
 });

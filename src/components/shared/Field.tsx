@@ -1,9 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { palette } from '@/theme/colors';
 import { fontFamily } from '@/theme/fonts';
 import { RADIUS, textSize } from '@/theme/metrics';
 import { Label } from './Label';
+
+// A phone's multi-line input does this by itself.
+const GROWS_WITH_TEXT: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -31,7 +34,12 @@ export function Field({ label, problem, note, isCompact, ...props }: FieldProps)
         placeholderTextColor={palette.mutedOnPaper}
         autoComplete="off"
         {...props}
-        style={[styles.input, props.multiline && styles.multiline, problem ? styles.invalid : null]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          props.multiline && !isCompact && styles.tall,
+          problem ? styles.invalid : null,
+        ]}
       />
       {problem && (
         <Label size={14} color="error" role="alert" aria-live="polite">
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
     fontFamily: fontFamily.regular,
     fontSize: textSize(16),
   },
-  multiline: { minHeight: 110, maxHeight: 220, paddingVertical: 12, textAlignVertical: 'top' },
+  multiline: { maxHeight: 112, paddingVertical: 12, textAlignVertical: 'top', ...GROWS_WITH_TEXT },
+  tall: { minHeight: 110, maxHeight: 220 },
   invalid: { borderColor: palette.error },
 });

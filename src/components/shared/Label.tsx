@@ -13,7 +13,7 @@ interface LabelProps extends TextProps {
 export function Label({ size = 15, bold, color = 'white', style, ...props }: LabelProps): ReactNode {
   const look = {
     fontFamily: bold ? fontFamily.bold : fontFamily.regular,
-    fontSize: textSize(size),
+    fontSize: textSize(size, props.maxFontSizeMultiplier ?? undefined),
     color: palette[color],
   };
   return <Text {...props} style={[look, style]} />;

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentNotice, useNotices } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import { IconButton } from './Button';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
 
-/** Floats at the bottom of its parent. Taps pass through it, except on Undo. */
+/** Takes room of its own, so that it hides nothing. */
 export function NoticeBar(): ReactNode {
   const notice = useCurrentNotice();
   const { dismiss } = useNotices();
@@ -17,10 +18,10 @@ export function NoticeBar(): ReactNode {
     notice?.undo?.();
   };
   return (
-    <View style={styles.anchor} aria-live="polite">
+    <View aria-live="polite">
       {notice && isFocused && (
         <View style={styles.bar} role="alert">
-          <Label color="navy" style={styles.message}>
+          <Label size={14} color="navy" style={styles.message}>
             {notice.message}
           </Label>
           {notice.undo && (
@@ -30,6 +31,7 @@ export function NoticeBar(): ReactNode {
               </Label>
             </Tappable>
           )}
+          <IconButton label="Dismiss" icon="close" color="mutedOnPaper" onPress={dismiss} />
         </View>
       )}
     </View>
@@ -37,16 +39,14 @@ export function NoticeBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: 4, pointerEvents: 'box-none' },
   bar: {
-    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    marginHorizontal: GUTTER,
+    marginTop: 6,
     borderRadius: RADIUS,
     backgroundColor: palette.paper,
-    boxShadow: `0 1px 6px ${palette.scrim}`,
-    pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingHorizontal: 14, paddingVertical: 8, pointerEvents: 'none' },
-  undo: { minHeight: TOUCH_TARGET, paddingHorizontal: 18, justifyContent: 'center' },
+  message: { flex: 1, paddingLeft: 14, paddingVertical: 4 },
+  undo: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, justifyContent: 'center' },
 });

@@ -46,8 +46,8 @@ export function Screen({ title, onBack, headerEnd, footer, children }: ScreenPro
           </Label>
           {headerEnd}
         </View>
-        <View style={styles.fill}>
-          {children}
+        <View style={styles.fill}>{children}</View>
+        <View style={!footer && styles.last}>
           <NoticeBar />
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4 },
   headerWithoutBack: { paddingLeft: GUTTER + 4 },
+  last: { paddingBottom: 6 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
   body: { flexGrow: 1, gap: GUTTER, padding: GUTTER },
 });

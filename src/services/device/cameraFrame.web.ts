@@ -5,9 +5,10 @@ import type { Size } from '@/types/geometry.types';
 export function followFrames(container: View, isMirrored: boolean, onFrames: (frame: Size) => void): void {
   const video = (container as unknown as HTMLElement).querySelector('video');
   if (!video) return;
-  video.style.transform = isMirrored ? 'scaleX(-1)' : 'none';
+
   video.oncanplaythrough = video.onresize = () => {
     if (video.isConnected && video.readyState === video.HAVE_ENOUGH_DATA) {
+      video.style.transform = isMirrored ? 'scaleX(-1)' : 'none';
       onFrames({ width: video.videoWidth, height: video.videoHeight });
     }
   };

@@ -4,7 +4,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { loadAsync } from 'expo-font';
 import { fontFamily } from '@/theme/fonts';
 
-export const FONT_FILES = {
+const FONT_FILES = {
   [fontFamily.regular]: RobotoSlab_400Regular,
   [fontFamily.bold]: RobotoSlab_700Bold,
 };

@@ -1,74 +1,51 @@
 import { JPEG_QUALITY, STAMPED_EDGE_PX, THUMBNAIL_EDGE_PX } from '@/constants/limits';
-import { layoutBand } from '@/rules/stampBand';
-import { fontFamily } from '@/theme/fonts';
-import type { StampFacts } from '@/types/photo.types';
-import type { BandLayout, StampedImages } from '@/types/stamp.types';
+import type { Size } from '@/types/geometry.types';
+import type { StampedImages } from '@/types/stamp.types';
 import { shrinkToEdge } from '@/utils/size';
 
-// The browser's stamping thread; see stampRenderer.web.ts.
+// The browser's stamping thread. It is sent an original and answers with the size it will have; it is
+// then sent the band for that size, and answers with the finished images.
 
-export type StampRequest =
-  { fontUrls: [family: string, url: string][] } | { original: Blob; facts: StampFacts };
-export type StampReply = StampedImages | { failure: string };
+export type StampRequest = { original: Blob } | { band: ImageBitmap };
+export type StampReply = Size | StampedImages | { failure: string };
 type Pen = OffscreenCanvasRenderingContext2D;
 
-let fontsLoaded: Promise<unknown> = Promise.resolve();
-
-function loadFont([family, url]: [string, string]): Promise<FontFace> {
-  const face = new FontFace(family, `url("${url}")`);
-  (self as unknown as { fonts: FontFaceSet }).fonts.add(face);
-  return face.load();
-}
+let photo: Pen | null = null;
 
 function shrunkCopy(source: ImageBitmap | OffscreenCanvas, edge: number): Pen {
   const { width, height } = shrinkToEdge(source, edge);
-  const pen = new OffscreenCanvas(width, height).getContext('2d', { alpha: false });
+  const pen = new OffscreenCanvas(width, height).getContext('2d', { alpha: false, willReadFrequently: true });
   if (!pen) throw new Error('there is not enough memory');
+  // Beyond halving, the quick filter skips pixels.
   pen.imageSmoothingQuality = source.width > 2 * width ? 'medium' : 'low';
   pen.drawImage(source, 0, 0, width, height);
   return pen;
 }
 
-function paintBand(pen: Pen, band: BandLayout): void {
-  pen.translate(0, band.top);
-  for (const shape of band.shapes) {
-    pen.fillStyle = shape.color;
-    pen.beginPath();
-    if (shape.kind === 'box') pen.rect(shape.x, shape.y, shape.width, shape.height);
-    else pen.arc(shape.x, shape.y, shape.radius, 0, 2 * Math.PI);
-    pen.fill();
-  }
-  pen.textBaseline = 'middle';
-  for (const { text, x, y, width, height, fontSize, bold, color, align } of band.texts) {
-    pen.font = `${fontSize}px ${bold ? fontFamily.bold : fontFamily.regular}, serif`;
-    pen.fillStyle = color;
-    pen.textAlign = align;
-    pen.fillText(text, align === 'center' ? x + width / 2 : x, y + height / 2, width);
-  }
-}
-
 async function jpegOf({ canvas }: Pen): Promise<Uint8Array<ArrayBuffer>> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  // Frees the pixels now rather than at some later collection.
+  canvas.width = 0;
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-async function stamp(original: Blob, facts: StampFacts): Promise<StampedImages> {
-  const [bitmap] = await Promise.all([createImageBitmap(original), fontsLoaded]);
-  const photo = shrunkCopy(bitmap, STAMPED_EDGE_PX);
+async function open(original: Blob): Promise<Size> {
+  const bitmap = await createImageBitmap(original);
+  photo = shrunkCopy(bitmap, STAMPED_EDGE_PX);
   bitmap.close();
-  paintBand(photo, layoutBand(facts, photo.canvas));
-  const [stamped, thumbnail] = await Promise.all([
-    jpegOf(photo),
-    jpegOf(shrunkCopy(photo.canvas, THUMBNAIL_EDGE_PX)),
-  ]);
+  return { width: photo.canvas.width, height: photo.canvas.height };
+}
+
+async function finish(band: ImageBitmap): Promise<StampedImages> {
+  if (!photo) throw new Error('the stamping worker was restarted');
+  photo.drawImage(band, 0, photo.canvas.height - band.height);
+  band.close();
+  const small = shrunkCopy(photo.canvas, THUMBNAIL_EDGE_PX);
+  const [stamped, thumbnail] = await Promise.all([jpegOf(photo), jpegOf(small)]);
   return { stamped, thumbnail };
 }
 
 self.onmessage = async ({ data }: MessageEvent<StampRequest>) => {
-  if ('fontUrls' in data) {
-    fontsLoaded = Promise.allSettled(data.fontUrls.map(loadFont));
-    return;
-  }
-  const reply = await stamp(data.original, data.facts).catch((error: Error) => ({ failure: error.message }));
-  self.postMessage(reply satisfies StampReply);
+  const work = 'original' in data ? open(data.original) : finish(data.band);
+  self.postMessage((await work.catch((error: Error) => ({ failure: error.message }))) satisfies StampReply);
 };
