@@ -1,3 +1,6 @@
+// A zone with a half-hour offset, the same on every machine.
+process.env.TZ = 'Asia/Kolkata';
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

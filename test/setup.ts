@@ -1,1 +1,43 @@
-export {};
+import { phone as mockPhone, resetPhone, storageStep as mockStep } from './phone/state';
+import { resetDatabase } from './phone/sqlite';
+
+jest.mock('expo-camera', () => jest.requireActual('./phone/camera'));
+jest.mock('expo-file-system', () => jest.requireActual('./phone/fileSystem'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./phone/imaging'));
+jest.mock('react-native-view-shot', () => jest.requireActual('./phone/imaging'));
+jest.mock('expo-location', () => jest.requireActual('./phone/location'));
+jest.mock('expo-media-library', () => jest.requireActual('./phone/output'));
+jest.mock('expo-print', () => jest.requireActual('./phone/output'));
+jest.mock('expo-sharing', () => jest.requireActual('./phone/output'));
+jest.mock('expo-sqlite', () => jest.requireActual('./phone/sqlite'));
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./phone/network'));
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  getItem: async (key: string) => mockPhone.settings.get(key) ?? null,
+  removeItem: async (key: string) => void mockPhone.settings.delete(key),
+  async setItem(key: string, value: string) {
+    mockStep('save setting');
+    mockPhone.settings.set(key, value);
+  },
+}));
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: async () => void (mockPhone.ticks += 1),
+}));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockPhone.timeZone }] }));
+jest.mock('expo-linking', () => ({ openSettings: async () => void (mockPhone.settingsOpened += 1) }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  resetPhone();
+  await resetDatabase();
+  jest.useFakeTimers({
+    now: new Date('2027-01-06T05:12:00Z'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+});

@@ -1,0 +1,40 @@
+import { placeFromAddress } from './placeFromAddress';
+
+const PARTS = {
+  streetNumber: '1',
+  street: 'Main Rd',
+  city: 'Pune',
+  district: 'Pune',
+  region: 'MH',
+  postalCode: '411001',
+  country: 'India',
+};
+
+test.each([
+  '1',
+  '12/4-B',
+  '221b',
+  'Plot No. 7',
+  '7JCM+2X',
+  'Main Rd',
+  '1 Main Rd',
+  'Unnamed Road',
+  'India',
+  null,
+])('%s is no landmark', (name) =>
+  expect(placeFromAddress({ ...PARTS, name })).toEqual({
+    landmark: null,
+    address: '1 Main Rd, Pune, MH 411001, India',
+  }),
+);
+
+test.each(['City Hall', 'शनिवार वाडा', '7 Hills Hospital'])('%s is a landmark', (name) => {
+  expect(placeFromAddress({ ...PARTS, name })?.landmark).toBe(name);
+});
+
+test("Android's own line is used without its plus code, and an empty answer is none", () => {
+  expect(placeFromAddress({ formattedAddress: 'GV94+5M2, Kasba Peth, Pune' })?.address).toBe(
+    'Kasba Peth, Pune',
+  );
+  expect(placeFromAddress({ name: 'Arabian Sea' })).toBeNull();
+});

@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import * as flags from '@/rules/photoFlags';
+import { pictureIn } from './phone/picture';
+import { rows } from './phone/sqlite';
+import { phone, storedBytes, storedPaths } from './phone/state';
+import { count, fill, launch, livePhotoRows, openCamera, relaunch, sees, take, tap, wait } from './screens';
+
+const scenes = () => livePhotoRows().map(({ stampedPath }) => pictureIn(storedBytes(stampedPath)).name);
+
+test('1. Fresh install, where an untouched form leaves no draft', async () => {
+  await launch();
+  await tap('New Visit', 'Save Draft', 'Back');
+  expect([sees('No visits yet'), rows('SELECT id FROM visits')]).toEqual([true, []]);
+});
+
+test('2. Form defaults, and 3. Validation', async () => {
+  await launch();
+  await tap('Settings');
+  expect(screen.getByTestId('permission-Storage')).toHaveTextContent(/Not asked yet/);
+  await fill({ 'Inspector name': 'Test Inspector', 'PF number': '007' });
+  await relaunch();
+  await tap('New Visit');
+  expect(screen.getByLabelText('PF number').props.value).toBe('007');
+  await fill({ Activity: ' Stock audit ', 'Loan amount': '1,5' });
+  await tap('Next');
+  expect([sees('Branch code is required'), sees(/comma or space is out of place/), sees('Camera')]).toEqual([
+    true,
+    true,
+    false,
+  ]);
+  expect(rows('SELECT * FROM visits')).toMatchObject([
+    { activity: 'Stock audit', loanAmountText: '1,5', loanAmount: null },
+  ]);
+  expect(phone.prompts).toEqual([]);
+});
+
+test('a whole visit: capture, delete, undo, retake, sign, share, reopen and delete', async () => {
+  await openCamera();
+  await take('a', 'b', 'c', 'd');
+  await tap('Review', /^Photo 2/, 'Delete');
+  expect([scenes(), sees('Photo 2 of 3')]).toEqual([['a', 'c', 'd'], true]);
+  if (Platform.OS === 'ios')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Photo 2 deleted');
+  await tap('Undo', 'Next photo');
+  await fill({ Caption: 'गोदाम <b>' });
+  // Each platform's way to decode more pixels than the view has.
+  const { resizeMethod, style } = screen.getByTestId('preview-image').props;
+  expect(Platform.OS === 'ios' ? StyleSheet.flatten(style).width : resizeMethod).toBe(
+    Platform.OS === 'ios' ? 1170 : 'none',
+  );
+  await tap('Retake');
+  await wait(1_000);
+  expect(screen.getAllByTestId('camera-view', { includeHiddenElements: true })).toHaveLength(1);
+  await take('c2');
+  await tap('Keep new', 'Back');
+  expect([scenes(), count()]).toEqual([['a', 'b', 'c2', 'd'], '4/6']);
+  await tap('Removed (1)', /Other take of photo 3/, 'Delete forever', 'Delete forever', 'Back', 'Continue');
+
+  const stroke = [
+    { state: State.BEGAN, x: 39, y: 52 },
+    { state: State.ACTIVE, x: 39, y: 52 },
+    { x: 195, y: 260 },
+  ];
+  act(() => fireGestureHandler(getByGestureTestId('signature-pen'), stroke));
+  await tap('Generate PDF');
+  expect(phone.printed[0].html).toMatch(/Photo 3: गोदाम &lt;b&gt;.*d="M60 36l0.1 0L300 180"/s);
+  expect(screen.getByLabelText('Report preview').props.source.html).toBe(phone.printed[0].html);
+  await tap('Share', 'Share');
+  expect(phone.shared).toEqual([
+    {
+      uri: expect.stringMatching(/Visit_01234_20270106_1042.pdf$/),
+      options: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+    },
+  ]);
+  expect([phone.gallery.length, sees(/Not everything was copied/)]).toEqual([4, false]);
+
+  await relaunch();
+  await tap(/Finalized/, 'Reopen as draft', 'Reopen as draft', 'Back');
+  expect(sees('Draft')).toBe(true);
+  fireEvent(screen.getByTestId('visit-card'), 'longPress');
+  await tap('Delete');
+  await relaunch();
+  expect([sees('No visits yet'), storedPaths(), phone.networkRequests]).toEqual([true, [], []]);
+});
+
+test.each([
+  ['a refused gallery', { answers: { camera: 'granted', location: 'granted', gallery: 'denied' } }],
+  ['a cancelled folder picker', { picksFolder: false }],
+])('%s shows the banner, Share works, and Save to storage mends it', async (_, refusal) => {
+  Object.assign(phone, refusal);
+  await openCamera();
+  await take('a');
+  await tap('Review', 'Continue', 'Skip', 'Share');
+  expect([sees(/Not everything was copied/), phone.shared.length]).toEqual([true, 1]);
+  Object.assign(phone, { picksFolder: true, answers: { gallery: 'granted' } });
+  await wait(2_000);
+  await tap('Save to storage');
+  expect([sees(/Not everything was copied/), phone.gallery.length]).toEqual([false, 1]);
+});
+
+test('an unexpected error shows a way back to the list', async () => {
+  await openCamera();
+  await take('a');
+  const spies = [jest.spyOn(console, 'error'), jest.spyOn(flags, 'reviewFlags')];
+  spies[0].mockImplementation(() => {});
+  spies[1].mockImplementation(() => {
+    throw new Error('boom');
+  });
+  await tap('Review');
+  spies.forEach((spy) => spy.mockRestore());
+  expect(sees('Something went wrong')).toBe(true);
+  await tap('Go to Visits');
+  expect(sees('1/6')).toBe(true);
+});
+
+test('a database from a newer version gets a clear message', async () => {
+  rows('PRAGMA user_version = 99');
+  await launch();
+  expect(sees(/saved by a newer version/)).toBe(true);
+});
