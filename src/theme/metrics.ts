@@ -1,9 +1,15 @@
 import { Platform, type ViewStyle } from 'react-native';
 import { palette } from './colors';
+import { FONT_NAMES, SCRIPT_FONTS } from './fonts';
 
 export const TOUCH_TARGET = 48;
 export const GUTTER = 12;
 export const RADIUS = 8;
+
+export function fontFamily(isBold = false): string {
+  const name = isBold ? FONT_NAMES.bold : FONT_NAMES.regular;
+  return Platform.OS === 'web' ? `${name}, ${SCRIPT_FONTS}, sans-serif` : name;
+}
 
 /** In a browser, rem follows the user's text size as points do on a phone. */
 export function textSize(points: number, maxScale = 10): number {

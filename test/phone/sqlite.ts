@@ -11,8 +11,8 @@ const statements = new Map<string, Statement>();
 /** Real SQLite: empty, or holding the file `bytes`. */
 export async function resetDatabase(bytes?: Uint8Array) {
   // sql.js would use Expo's polyfill, which is many times slower.
-Object.assign(globalThis, { TextDecoder });
-engine ??= await initSqlJs({ wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')) });
+  Object.assign(globalThis, { TextDecoder });
+  engine ??= await initSqlJs({ wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')) });
   statements.clear();
   database?.close();
   database = new engine.Database(bytes);

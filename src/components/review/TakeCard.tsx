@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
-import { Pill } from '@/components/shared/Pill';
+
 import { Warning } from '@/components/shared/Warning';
 import { positionFlags } from '@/rules/photoFlags';
 import { briefText } from '@/rules/stampText';
@@ -18,10 +18,10 @@ export function TakeCard({ photo, name }: { photo: Photo; name: 'Previous' | 'Ne
       <View style={styles.picture}>
         <PhotoViewer photo={photo} label={`${name} take`} testID={`take-${name.toLowerCase()}`} />
       </View>
-      <Pill tone="white" style={styles.name}>
-        {name}
-      </Pill>
       <View style={styles.words}>
+        <Label bold size={13}>
+          {name}
+        </Label>
         <Label size={13} color="detail">
           {briefText(photo, wallClock(captureMoment(photo)).time)}
         </Label>
@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   card: { ...cardStyle, flexGrow: 1, overflow: 'hidden' },
   chosen: { borderColor: palette.tealEdge, borderWidth: 2 },
   picture: { flexGrow: 1, minHeight: 110 },
-  name: { position: 'absolute', top: 6, left: 6 },
+
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingHorizontal: 8, paddingVertical: 5 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { palette } from '@/theme/colors';
-import { fontFamily } from '@/theme/fonts';
-import { RADIUS, textSize } from '@/theme/metrics';
+
+import { RADIUS, fontFamily, textSize } from '@/theme/metrics';
 import { Label } from './Label';
 
 // A phone's multi-line input does this by itself.
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderColor: palette.white,
     backgroundColor: palette.white,
     color: palette.navy,
-    fontFamily: fontFamily.regular,
+    fontFamily: fontFamily(),
     fontSize: textSize(16),
   },
   multiline: { maxHeight: 112, paddingVertical: 12, textAlignVertical: 'top', ...GROWS_WITH_TEXT },

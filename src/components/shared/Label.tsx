@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { palette } from '@/theme/colors';
-import { fontFamily } from '@/theme/fonts';
-import { textSize } from '@/theme/metrics';
+
+import { fontFamily, textSize } from '@/theme/metrics';
 
 interface LabelProps extends TextProps {
   size?: number;
@@ -12,7 +12,7 @@ interface LabelProps extends TextProps {
 
 export function Label({ size = 15, bold, color = 'white', style, ...props }: LabelProps): ReactNode {
   const look = {
-    fontFamily: bold ? fontFamily.bold : fontFamily.regular,
+    fontFamily: fontFamily(bold),
     fontSize: textSize(size, props.maxFontSizeMultiplier ?? undefined),
     color: palette[color],
   };

@@ -3,21 +3,32 @@ import { View } from 'react-native';
 import { useObservable } from '@/hooks/useObservable';
 import { createObservable } from '@/utils/observable';
 
-export const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 400;
 const REACH = 28;
 
-const lastTap = createObservable<{ x: number; y: number } | null>(null);
+/** A press by keyboard or screen reader has no place. */
+interface Press {
+  button: object;
+  x: number;
+  y: number;
+}
 
-export function shieldTapAt(x: number, y: number): void {
-  const tap = { x, y };
-  lastTap.set(tap);
-  setTimeout(() => lastTap.get() === tap && lastTap.set(null), DOUBLE_TAP_MS);
+const recentPress = createObservable<Press | null>(null);
+
+/** Notes a press, unless it is the second half of a double tap that came before the shield was up. */
+export function isFirstPress(press: Press): boolean {
+  const recent = recentPress.get();
+  if (recent?.button === press.button && Math.hypot(press.x - recent.x, press.y - recent.y) < REACH)
+    return false;
+  recentPress.set(press);
+  setTimeout(() => recentPress.get() === press && recentPress.set(null), DOUBLE_TAP_MS);
+  return true;
 }
 
 /** Takes the second half of a double tap, which would otherwise hit whatever the first one revealed. */
 export function TapShield(): ReactNode {
-  const tap = useObservable(lastTap);
-  if (!tap) return null;
-  const area = { left: tap.x - REACH, top: tap.y - REACH, width: 2 * REACH, height: 2 * REACH };
+  const press = useObservable(recentPress);
+  if (!press?.x) return null;
+  const area = { left: press.x - REACH, top: press.y - REACH, width: 2 * REACH, height: 2 * REACH };
   return <View style={{ position: 'absolute', ...area }} onStartShouldSetResponder={() => true} />;
 }

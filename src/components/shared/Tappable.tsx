@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { DOUBLE_TAP_MS, shieldTapAt } from './TapShield';
+import { isFirstPress } from './TapShield';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -17,15 +17,10 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 }
 
 export function Tappable({ onPress, style, repeatable, disabled, ...props }: TappableProps): ReactNode {
-  const pressedAt = useRef(-Infinity);
+  const button = useRef(null);
   const press = (event?: GestureResponderEvent): void => {
-    if (!repeatable) {
-      // A little shorter than the shield, so that a tap which gets past the shield always counts.
-      if (performance.now() - pressedAt.current < DOUBLE_TAP_MS - 20) return;
-      pressedAt.current = performance.now();
-      if (event?.nativeEvent.pageX) shieldTapAt(event.nativeEvent.pageX, event.nativeEvent.pageY);
-    }
-    onPress();
+    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+    if (repeatable || isFirstPress({ button, x, y })) onPress();
   };
   return (
     <Pressable

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { fontFamily } from '@/theme/fonts';
+import { fontFamily } from '@/theme/metrics';
 import type { BandLayout } from '@/types/stamp.types';
 
 export function StampBand({ band }: { band: BandLayout }): ReactNode {
@@ -35,7 +35,7 @@ export function StampBand({ band }: { band: BandLayout }): ReactNode {
               fontSize,
               color,
               textAlign: align,
-              fontFamily: bold ? fontFamily.bold : fontFamily.regular,
+              fontFamily: fontFamily(bold),
             }}
           >
             {text}

@@ -1,3 +1,4 @@
+import { SCRIPT_FONTS } from '@/theme/fonts';
 import type { Box, Size } from '@/types/geometry.types';
 
 export const A4_POINTS: Size = { width: 595, height: 842 };
@@ -5,6 +6,8 @@ export const A4_POINTS: Size = { width: 595, height: 842 };
 export const SHEET: Size = { width: A4_POINTS.width, height: 826 };
 /** Where content goes, above the footer. */
 export const BODY: Box = { x: 40, y: 40, width: 515, height: 744 };
+
+export const REPORT_FONTS = `Helvetica, Arial, ${SCRIPT_FONTS}, sans-serif`;
 
 export const INK = {
   text: '#111111',

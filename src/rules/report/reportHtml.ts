@@ -2,7 +2,7 @@ import escape from 'lodash/escape';
 import { SIGNATURE_STROKE_WIDTH } from '@/rules/signature';
 import type { ReportContent } from '@/types/report.types';
 import { detailSheets, REPORT_TITLE } from './detailSheets';
-import { BODY, INK, SHEET, type Mark, type Sheet } from './page';
+import { BODY, INK, REPORT_FONTS, SHEET, type Mark, type Sheet } from './page';
 import { photoSheets } from './photoSheets';
 import { setLines } from './textBlock';
 
@@ -12,7 +12,7 @@ import { setLines } from './textBlock';
 const STYLE = `
 @page { size: A4; margin: 0 }
 body { margin: 0; -webkit-text-size-adjust: none }
-svg { display: block; width: 100%; height: auto; background: #fff; break-inside: avoid; font-family: Helvetica, Arial, sans-serif }
+svg { display: block; width: 100%; height: auto; background: #fff; break-inside: avoid; font-family: ${REPORT_FONTS} }
 svg + svg { break-before: page; page-break-before: always }
 @media screen { body { background: ${INK.heading} } svg + svg { margin-top: 8px } }`;
 

@@ -2,11 +2,11 @@ import { RobotoSlab_400Regular } from '@expo-google-fonts/roboto-slab/400Regular
 import { RobotoSlab_700Bold } from '@expo-google-fonts/roboto-slab/700Bold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { loadAsync } from 'expo-font';
-import { fontFamily } from '@/theme/fonts';
+import { FONT_NAMES } from '@/theme/fonts';
 
 const FONT_FILES = {
-  [fontFamily.regular]: RobotoSlab_400Regular,
-  [fontFamily.bold]: RobotoSlab_700Bold,
+  [FONT_NAMES.regular]: RobotoSlab_400Regular,
+  [FONT_NAMES.bold]: RobotoSlab_700Bold,
 };
 
 export function loadFonts(): Promise<void> {

@@ -1,6 +1,6 @@
 import { layoutBand } from '@/rules/stampBand';
 import { storedFile } from '@/services/storage/files.web';
-import { fontFamily } from '@/theme/fonts';
+import { fontFamily } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { BandLayout, StampedImages } from '@/types/stamp.types';
@@ -9,7 +9,7 @@ import { loadFonts } from './fonts';
 import type { StampReply, StampRequest } from './stampWorker';
 
 // view-shot redraws the page with html2canvas, which blocks it for half a second a photo. Here a worker
-// handles the photo, and the page paints only the band: a worker's font fallback garbles Tamil.
+// handles the photo, and the page paints only the band, with the fonts that the overlay has.
 
 function startWorker(): Worker {
   const started = new Worker(new URL('./stampWorker', window.location.href));
@@ -31,8 +31,9 @@ function paintBand(band: BandLayout): ImageBitmap {
     pen.fill();
   }
   pen.textBaseline = 'middle';
+  pen.textRendering = 'geometricPrecision';
   for (const { text, x, y, width, height, fontSize, bold, color, align } of band.texts) {
-    pen.font = `${fontSize}px ${bold ? fontFamily.bold : fontFamily.regular}, serif`;
+    pen.font = `${fontSize}px ${fontFamily(bold)}`;
     pen.fillStyle = color;
     pen.textAlign = align;
     pen.fillText(text, align === 'center' ? x + width / 2 : x, y + height / 2, width);

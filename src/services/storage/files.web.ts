@@ -3,6 +3,7 @@ import type { FileStore } from './files.types';
 
 // The origin private file system, where expo-sqlite keeps the database too.
 
+const PROBE = 'scratch/room';
 const objectUrls = new Map<string, string>();
 
 function nullIfMissing(error: unknown): null {
@@ -72,8 +73,12 @@ export const files: FileStore = {
   uri,
   knownUri: (path) => objectUrls.get(path),
   htmlSource: uri,
-  async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
-  },
+  // Tried out, because browsers report a made-up quota.
+  hasRoomFor: (size) =>
+    write(PROBE, { type: 'truncate', size })
+      .then(
+        () => true,
+        () => false,
+      )
+      .finally(() => remove(PROBE)),
 };

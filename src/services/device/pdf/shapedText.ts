@@ -1,4 +1,4 @@
-import type { TextLine } from '@/rules/report/page';
+import { REPORT_FONTS, type TextLine } from '@/rules/report/page';
 
 // Any script, with no font to ship: the browser shapes the line, and the PDF gets it as a stencil
 // under invisible text that can be searched and copied.
@@ -21,7 +21,7 @@ function stencilOf({ text, size, bold }: TextLine): { bits: Uint8Array; columns:
   const em = size * DOTS_PER_POINT;
   const pen = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true });
   if (!pen) throw new Error('there is not enough memory');
-  const font = (pen.font = `${bold ? 'bold ' : ''}${em}px Helvetica, Arial, sans-serif`);
+  const font = (pen.font = `${bold ? 'bold ' : ''}${em}px ${REPORT_FONTS}`);
   const columns = Math.ceil((pen.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
   const rows = Math.ceil(HEIGHT_EM * em);
   Object.assign(pen.canvas, { width: columns, height: rows });

@@ -1,0 +1,35 @@
+import { extractImages, extractText, getDocumentProxy } from 'unpdf';
+import { nameOfColour } from './scenes';
+
+export interface PdfPage {
+  /** Width and height in whole points. */
+  size: number[];
+  text: string;
+  /** The colour at the middle of each photo, in drawing order. */
+  photos: string[];
+  hasSignature: boolean;
+}
+
+const SET_STROKE_WIDTH = 2;
+
+// Node 20 lacks this, and without it pdf.js silently drops the rest of a page at its first font.
+ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, length) {
+  return this.slice(0, length);
+};
+
+export async function readPdf(bytes: Buffer): Promise<PdfPage[]> {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const pages: PdfPage[] = [];
+  for (const [index, text] of (await extractText(pdf)).text.entries()) {
+    const page = await pdf.getPage(index + 1);
+    const photos = (await extractImages(pdf, index + 1)).map(({ data, width, height, channels }) => {
+      const at = (Math.floor(height * 0.4) * width + Math.floor(width / 2)) * channels;
+      return nameOfColour(data.slice(at, at + 3));
+    });
+    const { fnArray, argsArray } = await page.getOperatorList();
+    // The signature is the only stroked line. Chromium sets a stroke's width through a graphics state.
+    const hasSignature = fnArray.includes(SET_STROKE_WIDTH) || JSON.stringify(argsArray).includes('["LW",4]');
+    pages.push({ size: page.view.slice(2).map(Math.round), text, photos, hasSignature });
+  }
+  return pages;
+}
