@@ -3,7 +3,7 @@ import { launchOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  outputDir: process.env.E2E_OUTPUT ?? 'build/e2e-results',
+  outputDir: 'build/e2e-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '50%',

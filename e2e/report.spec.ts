@@ -17,8 +17,6 @@ const SHOTS: [Colour, number, number][] = [
 ];
 const MANY_LINES = Array.from({ length: 200 }, (_, line) => `L${line}`).join('\n');
 const INDIAN = 'स्टॉक की जाँच पूरी हुई, क्षेत्र प्रबंधक। கிடங்கு சரிபார்க்கப்பட்டது, பேருந்து வீதி. ';
-// .ci/run installs them.
-const HAS_INDIAN_FONTS = Boolean(process.env.CI);
 const squeezed = (pages: PdfPage[]) =>
   pages
     .map(({ text }) => text)
@@ -71,6 +69,17 @@ for (const [count, remarks] of [
     expect(overhang).toBeLessThan(575);
 
     const pdf = await page.pdf({ preferCSSPageSize: true });
+    // A word drawn as boxes changes width once the right font is named.
+    const boxed = await page.locator('text').evaluateAll((lines: any[]) =>
+      lines
+        .filter((line) => {
+          const width = line.getComputedTextLength();
+          line.style.fontFamily = 'Helvetica, Arial, "Noto Sans Devanagari", "Noto Sans Tamil", sans-serif';
+          return Math.abs(line.getComputedTextLength() - width) > 3;
+        })
+        .map((line) => line.textContent),
+    );
+    expect(boxed).toEqual([]);
     writeFileSync(info.outputPath('report.pdf'), pdf);
     const pages = await readPdf(pdf);
     expectSoundPages(
@@ -83,8 +92,6 @@ for (const [count, remarks] of [
     expect(squeezed(pages).match(/Flagged:\D{4}/g)).toEqual(
       ['Flagged:Nolo', 'Flagged:Mock', 'Flagged:Weak'].slice(0, count),
     );
-    // A word that was drawn as boxes reads as a run of NULs.
-    expect(HAS_INDIAN_FONTS && squeezed(pages).includes('\0\0\0\0')).toBe(false);
     expect(pages.at(-1)!.hasSignature).toBe(true);
     expect(jpegs.every((jpeg) => pdf.includes(jpeg.subarray(-2000)))).toBe(true);
   });

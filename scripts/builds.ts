@@ -15,13 +15,13 @@ const SWAPS = {
 };
 export type BuildName = keyof typeof SWAPS;
 
-export const folderOfBuild = (name: BuildName): string => `${process.env.BUILD_ROOT ?? 'build'}/web-${name}`;
+export const folderOfBuild = (name: BuildName): string => `build/web-${name}`;
 
 export function buildWeb(name: BuildName): string {
   const folder = folderOfBuild(name);
-  expo(['export', '--platform', 'web', '--output-dir', folder], {
-    MODULE_SWAPS: JSON.stringify(SWAPS[name]),
-  });
+  const env = { MODULE_SWAPS: JSON.stringify(SWAPS[name]) };
+  console.log(`Building ${folder}…`);
+  expo(['export', '--platform', 'web', '--output-dir', folder], { env, isQuiet: true });
   return folder;
 }
 

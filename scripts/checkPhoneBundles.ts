@@ -9,7 +9,9 @@ const STRAYS = ['begincodespacerange', 'html2canvas', 'geocoderScript', 'transfe
 
 // Hermes's compiler is not built for Arm Linux.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', FOLDER, ...bytecode]);
+expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', FOLDER, ...bytecode], {
+  isQuiet: true,
+});
 
 for (const platform of ['android', 'ios']) {
   const folder = path.join(FOLDER, '_expo/static/js', platform);
