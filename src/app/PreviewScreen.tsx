@@ -61,7 +61,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
           onPress={() => setIsFullScreen(!isFullScreen)}
         />
       </PhotoViewer>
-      <Filmstrip photos={photos} index={index} onPick={(picked) => show(photos[picked])} />
+      <Filmstrip photos={photos} index={index} onPick={show} />
       {!isFullScreen && (
         <StampDetails photo={photo} flags={reviewFlags(photo, photos)} trouble={troubles[photo.id]}>
           {isDraft && photo.stampedPath && (

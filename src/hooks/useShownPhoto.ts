@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { Navigation } from '@/types/navigation.types';
 import type { Photo } from '@/types/photo.types';
 
@@ -24,5 +24,9 @@ export function useShownPhoto(
     return () => clearTimeout(timer);
   }, [navigation, lineageId, opened]);
 
-  return { index, show: (photo) => photo && setWanted((last) => ({ ...last, lineageId: photo.lineageId })) };
+  const show = useCallback(
+    (photo?: Photo) => photo && setWanted((last) => ({ ...last, lineageId: photo.lineageId })),
+    [],
+  );
+  return { index, show };
 }

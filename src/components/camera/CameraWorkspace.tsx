@@ -72,7 +72,7 @@ export function CameraWorkspace({
 
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [area, measuring] = useMeasuredSize();
+  const [area, onLayout] = useMeasuredSize();
   const shape = frames ?? PHONE_FRAME;
   const frame = area && containIn(shape, area);
   const spareHeight =
@@ -110,7 +110,7 @@ export function CameraWorkspace({
         }}
         onClose={onClose}
       />
-      <View style={styles.area} {...measuring}>
+      <View style={styles.area} onLayout={onLayout}>
         {trouble && <CameraTrouble trouble={trouble} onRetry={() => setHasFailed(false)} />}
         {!trouble && frame && (
           <View style={[styles.frame, frame]} testID="camera-frame">

@@ -14,7 +14,7 @@ export function SignaturePad({
   ink: string;
   onDraw: (change: (ink: string) => string) => void;
 }): ReactNode {
-  const [size, measuring] = useMeasuredSize();
+  const [size, onLayout] = useMeasuredSize();
   const draw = (point: { x: number; y: number }, startsStroke: boolean): void => {
     if (size) onDraw((drawn) => addInk(drawn, point, size, startsStroke));
   };
@@ -35,7 +35,7 @@ export function SignaturePad({
         role="img"
         aria-label={ink ? 'Signature pad, signed' : 'Signature pad, empty'}
       >
-        <View testID="signature-pad" style={styles.pad} {...measuring}>
+        <View testID="signature-pad" style={styles.pad} onLayout={onLayout}>
           <Svg style={StyleSheet.absoluteFill} viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}>
             <Path
               d={ink}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { StoredImage } from '@/components/shared/StoredImage';
@@ -9,6 +9,32 @@ import { palette } from '@/theme/colors';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 
+type ShowPhoto = (photo?: Photo) => void;
+
+const Frame = memo(function Frame({
+  photo,
+  isCurrent,
+  onPick,
+}: {
+  photo: Photo;
+  isCurrent: boolean;
+  onPick: ShowPhoto;
+}): ReactNode {
+  return (
+    <Tappable
+      repeatable
+      aria-label={`Show photo ${photo.slot}${isCurrent ? ', current' : ''}`}
+      style={[styles.frame, isCurrent && styles.current]}
+      onPress={() => onPick(photo)}
+    >
+      <StoredImage path={smallImageOf(photo)} resizeMode="cover" />
+      <Label bold size={12} maxFontSizeMultiplier={1} style={styles.number}>
+        {photo.slot}
+      </Label>
+    </Tappable>
+  );
+});
+
 export function Filmstrip({
   photos,
   index,
@@ -16,48 +42,41 @@ export function Filmstrip({
 }: {
   photos: Photo[];
   index: number;
-  onPick: (index: number) => void;
+  onPick: ShowPhoto;
 }): ReactNode {
+  const strip = useRef<ScrollView>(null);
+  const overflow = (photos.length + 2) * TOUCH_TARGET - useWindowDimensions().width;
+  const offset = index < photos.length / 2 ? 0 : overflow;
+  useEffect(() => {
+    if (overflow > 0) strip.current?.scrollTo({ x: offset, animated: false });
+  }, [overflow, offset]);
+
+  const [previous, next] = [photos[index - 1], photos[index + 1]];
   return (
     <View style={styles.row}>
       <IconButton
         repeatable
         label="Previous photo"
         icon="chevron-left"
-        disabled={index === 0}
-        onPress={() => onPick(index - 1)}
+        disabled={!previous}
+        onPress={() => onPick(previous)}
       />
       <ScrollView
+        ref={strip}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.frames}
-        ref={(strip) => strip?.scrollTo({ x: (index - 2) * TOUCH_TARGET, animated: false })}
       >
         {photos.map((photo, position) => (
-          <Tappable
-            key={photo.id}
-            repeatable
-            aria-label={`Show photo ${photo.slot}${position === index ? ', current' : ''}`}
-            style={[styles.frame, position === index && styles.current]}
-            onPress={() => onPick(position)}
-          >
-            <StoredImage
-              path={smallImageOf(photo)}
-              resizeMode="cover"
-              style={position !== index && styles.other}
-            />
-            <Label bold size={12} maxFontSizeMultiplier={1} style={styles.number}>
-              {photo.slot}
-            </Label>
-          </Tappable>
+          <Frame key={photo.id} photo={photo} isCurrent={position === index} onPick={onPick} />
         ))}
       </ScrollView>
       <IconButton
         repeatable
         label="Next photo"
         icon="chevron-right"
-        disabled={index === photos.length - 1}
-        onPress={() => onPick(index + 1)}
+        disabled={!next}
+        onPress={() => onPick(next)}
       />
     </View>
   );
@@ -76,5 +95,4 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: palette.white },
   number: { alignSelf: 'flex-start', paddingHorizontal: 3, backgroundColor: palette.navy },
-  other: { opacity: 0.7 },
 });

@@ -1,17 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ImageProps } from 'react-native';
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated from 'react-native-reanimated';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '@/components/shared/Button';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { largeImageOf } from '@/rules/paths';
+import { useZoomPaging, type Paging } from '@/hooks/useZoomPaging';
+import { largeImageOf, smallImageOf } from '@/rules/paths';
 import { palette } from '@/theme/colors';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
@@ -20,8 +15,6 @@ import { containIn } from '@/utils/size';
 const MAX_ZOOM = 5;
 const BUTTON_ZOOM = 3;
 const PAGE_GAP = 16;
-const SWIPE_SHARE = 0.2;
-const FLICK_VELOCITY = 500;
 
 interface PhotoViewerProps {
   photo: Photo;
@@ -29,7 +22,7 @@ interface PhotoViewerProps {
   label: string;
   showsOriginal?: boolean;
   /** Lets a swipe move to the photos on either side. */
-  paging?: { previous?: Photo; next?: Photo; onTurn: (photo: Photo) => void };
+  paging?: Paging;
   testID?: string;
   /** More buttons, to go above Zoom. */
   children?: ReactNode;
@@ -42,89 +35,33 @@ function fullDetail({ width, height }: Size): Pick<ImageProps, 'resizeMethod' | 
   return { style: { ...enlarged, transformOrigin: 'top left', transform: [{ scale: 1 / BUTTON_ZOOM }] } };
 }
 
-function Pages({
-  photo,
-  label,
-  showsOriginal,
-  paging,
-  testID,
-  children,
-  area,
-}: PhotoViewerProps & { area: Size }): ReactNode {
+function Pages(props: PhotoViewerProps & { area: Size; onDrawn: () => void }): ReactNode {
+  const { photo, label, showsOriginal, paging, testID, children, area, onDrawn } = props;
   const zoom = useRef<ResumableZoomRefType>(null);
-  const [isZoomed, setIsZoomed] = useState(false);
-  // Pages lie relative to the current one, shifted by the swipes so far. So a swipe moves none of them,
-  // and the buttons and Delete act at once on the photo that is sliding in.
-  const [turns, setTurns] = useState(0);
   const stride = area.width + PAGE_GAP;
-  const position = useSharedValue(0);
-  const scale = useSharedValue(1);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * stride }] }));
-
+  const { isZoomed, turns, slide, handlers } = useZoomPaging(stride, paging);
   useEffect(() => zoom.current?.reset(false), [photo.id]);
-
-  const [canGoBack, canGoOn] = [paging?.previous !== undefined, paging?.next !== undefined];
-  const drag = (x: number): void => {
-    'worklet';
-    // While zoomed, a drag only pans.
-    if (scale.get() <= 1.01 && (x > 0 ? canGoBack : canGoOn)) position.set(turns - x / stride);
-  };
-  const release = ({
-    translationX,
-    translationY,
-    velocityX,
-  }: {
-    translationX: number;
-    translationY: number;
-    velocityX: number;
-  }): void => {
-    const isFar =
-      Math.abs(translationX) > area.width * SWIPE_SHARE ||
-      velocityX * Math.sign(translationX) > FLICK_VELOCITY;
-    const isSwipe = scale.get() <= 1.01 && isFar && Math.abs(translationX) > Math.abs(translationY);
-    const target = isSwipe ? (translationX < 0 ? paging?.next : paging?.previous) : undefined;
-    const rest = target ? turns - Math.sign(translationX) : turns;
-    position.set(withTiming(rest, { duration: 180 }));
-    setTurns(rest);
-    if (target) paging?.onTurn(target);
-  };
-  useAnimatedReaction(
-    () => scale.get() > 1.01,
-    (zoomed, before) => zoomed !== (before ?? false) && scheduleOnRN(setIsZoomed, zoomed),
-  );
 
   const fitted =
     photo.width && photo.height ? containIn({ width: photo.width, height: photo.height }, area) : area;
   const page = (shown: Photo | undefined, offset: number): ReactNode => {
     if (!shown) return null;
     const left = (turns + offset) * stride + (fitted.width - area.width) / 2;
-    const named = offset === 0 ? { testID, accessible: true, 'aria-label': label } : null;
+    const current =
+      offset === 0 ? { testID, accessible: true, 'aria-label': label, onLoadEnd: onDrawn } : null;
     const path = showsOriginal ? shown.originalPath : largeImageOf(shown);
+    // Three originals at full size would take 150 MB.
+    const detail = offset === 0 || !showsOriginal ? fullDetail(area) : null;
     return (
       <View key={shown.id} style={[styles.page, area, { left, top: (fitted.height - area.height) / 2 }]}>
-        <StoredImage
-          key={path}
-          path={path}
-          {...(offset === 0 || !showsOriginal ? fullDetail(area) : null)}
-          {...named}
-        />
+        <StoredImage key={path} path={path} {...detail} {...current} />
       </View>
     );
   };
 
   return (
-    <>
-      <ResumableZoom
-        ref={zoom}
-        extendGestures
-        maxScale={MAX_ZOOM}
-        onUpdate={(state) => {
-          'worklet';
-          scale.set(state.scale);
-        }}
-        onOverPanning={drag}
-        onPanEnd={release}
-      >
+    <View style={StyleSheet.absoluteFill}>
+      <ResumableZoom ref={zoom} extendGestures maxScale={MAX_ZOOM} {...handlers}>
         <Animated.View style={[fitted, slide]}>
           {[page(paging?.previous, -1), page(photo, 0), page(paging?.next, 1)]}
         </Animated.View>
@@ -138,20 +75,19 @@ function Pages({
           onPress={() => (isZoomed ? zoom.current?.reset() : zoom.current?.zoom(BUTTON_ZOOM))}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 /** A photo to pinch, double tap and pan, and to swipe past while it is not zoomed. */
 export function PhotoViewer(props: PhotoViewerProps): ReactNode {
-  const [area, measuring] = useMeasuredSize();
+  const [area, onLayout] = useMeasuredSize();
+  const [isDrawn, setIsDrawn] = useState(false);
   return (
-    <View style={styles.viewer} {...measuring}>
-      {area && (
-        <View style={StyleSheet.absoluteFill}>
-          <Pages {...props} area={area} />
-        </View>
-      )}
+    <View style={styles.viewer} onLayout={onLayout}>
+      {/* The thumbnail is already decoded, so it shows in the first frame. */}
+      {!isDrawn && <StoredImage path={smallImageOf(props.photo)} testID="viewer-thumbnail" />}
+      {area && <Pages {...props} area={area} onDrawn={() => setIsDrawn(true)} />}
     </View>
   );
 }

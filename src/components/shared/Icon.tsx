@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { palette } from '@/theme/colors';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
@@ -10,6 +10,6 @@ interface IconProps {
   color?: keyof typeof palette;
 }
 
-export function Icon({ name, size = 24, color = 'white' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'white' }: IconProps): ReactNode {
   return <MaterialIcons name={name} size={size} color={palette[color]} aria-hidden />;
-}
+});

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Image, StyleSheet, type ImageProps } from 'react-native';
 import { useFileUri } from '@/hooks/useFileUri';
 
 /** Fills its parent with a file of the app's. Without `aria-label` it is decoration. */
-export function StoredImage({
+export const StoredImage = memo(function StoredImage({
   path,
   style,
   ...props
@@ -19,4 +19,4 @@ export function StoredImage({
       style={[StyleSheet.absoluteFill, style]}
     />
   );
-}
+});

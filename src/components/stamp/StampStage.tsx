@@ -19,7 +19,7 @@ function Scene({ scene }: { scene: StageScene }): ReactNode {
   return (
     <View
       ref={view}
-      testID="stamp-stage"
+
       collapsable={false}
       aria-hidden
       style={[styles.stage, scene.size]}
