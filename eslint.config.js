@@ -46,6 +46,8 @@ module.exports = defineConfig([
   { ignores: ['dist/', 'build/', 'coverage/', 'demo-output/', 'android/', 'ios/', '.expo/'] },
   expo,
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // exifr and fast-check are used through their default exports.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -6,21 +6,19 @@ import { phone } from './phone/state';
 
 // The whole app, driven by its visible names on the simulated phone.
 
-Object.assign(View.prototype, { offsetWidth: 390, offsetHeight: 520 });
+View.prototype.componentDidMount = function () {
+  this.props.onLayout?.({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 520 } } });
+};
 const HIDDEN_TOO = { includeHiddenElements: true };
 
-/** Lets time pass, with the off-screen stage laying out and loading as a phone would. */
+/** Lets time pass, with the off-screen stage loading its photo as a phone would. */
 export async function wait(ms = 500) {
   for (let left = ms, step = 100; left > 0; left -= step, step = left > 3_000 ? 1_000 : 100) {
     await act(() => jest.advanceTimersByTimeAsync(step));
-    const stage = screen.queryByTestId('stamp-stage', HIDDEN_TOO);
-    if (!stage) continue;
-    const photo = screen.getByTestId('stamp-stage-photo', HIDDEN_TOO);
+    const photo = screen.queryByTestId('stamp-stage-photo', HIDDEN_TOO);
+    if (!photo) continue;
     if (photo.props.fadeDuration !== 0) throw new Error("Android's fade-in would be captured");
-    act(() => {
-      stage.props.onLayout();
-      photo.props.onLoad();
-    });
+    act(() => photo.props.onLoad());
   }
 }
 

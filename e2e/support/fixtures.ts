@@ -12,6 +12,7 @@ interface Fixtures {
 /** Every test also fails on an uncaught error, or on a request to any other address. */
 export const test = base.extend<Fixtures, { site: Site }>({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, provide) => {
       const site = await serve(folderOfBuild('test'));
       await provide(site);

@@ -13,6 +13,7 @@ export interface PdfPage {
 const SET_STROKE_WIDTH = 2;
 
 // Node 20 lacks this, and without it pdf.js silently drops the rest of a page at its first font.
+// eslint-disable-next-line no-extend-native
 ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, length) {
   return this.slice(0, length);
 };

@@ -1,0 +1,89 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import exifr from 'exifr';
+import { livePhotos, removedPhotos } from '@/rules/slots';
+import { readSignature, reopenVisit } from '@/services/drafts';
+import { listRecentActivities, listVisits } from '@/services/storage/queries';
+import { restart } from './field';
+import { resetDatabase } from './phone/sqlite';
+import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
+
+// What released versions stored, written by scripts/saveReleasedData.ts. Never edit those files, and
+// never weaken these tests: a change of format needs a migration that keeps them passing.
+
+async function install(version: string) {
+  const folder = path.join(__dirname, 'released', version);
+  await resetDatabase(readFileSync(path.join(folder, 'inspections.db')));
+  phone.settings = new Map(
+    Object.entries(JSON.parse(readFileSync(path.join(folder, 'settings.json'), 'utf8'))),
+  );
+  phone.folders.add(`${DOCUMENTS}visits/`);
+  for (const entry of readdirSync(path.join(folder, 'visits'), { recursive: true })) {
+    const [file, uri] = [
+      path.join(folder, 'visits', entry),
+      `${DOCUMENTS}visits/${entry.replaceAll(path.sep, '/')}`,
+    ];
+    if (statSync(file).isDirectory()) phone.folders.add(`${uri}/`);
+    else phone.disk.set(uri, new Uint8Array(readFileSync(file)));
+  }
+}
+
+test('what 0.1.0 stored opens whole', async () => {
+  await install('0.1.0');
+  const files = storedPaths();
+  const app = await restart();
+
+  const summaries = await listVisits(app.database, 9);
+  expect(summaries).toMatchObject([
+    { activity: 'Site survey', status: 'draft', photoCount: 1, firstAddress: null },
+    {
+      activity: 'Stock inspection',
+      status: 'finalized',
+      photoCount: 2,
+      firstAddress: '1 Main Rd, Pune 411001',
+    },
+  ]);
+  const [draft, done] = await Promise.all(summaries.map(({ id }) => app.visits.require(id)));
+  expect(draft).toMatchObject({
+    visit: { loanAmountText: '1,5', loanAmount: null, pdfPath: null },
+    photos: [{ slot: 1, lat: null, addressSource: 'none', coordFormat: 'dms' }],
+  });
+  expect(done.visit).toMatchObject({
+    inspectorName: 'Test Inspector',
+    pfNumber: '007A12',
+    branchCode: '01234',
+    loanAccountNo: '000123',
+    loanAmount: 150000.5,
+    loanType: 'Cash credit',
+    remarks: 'पहली पंक्ति\nSecond line',
+    signerName: 'Test Inspector',
+  });
+  const located = { lat: 18.5204, lon: 73.8567, accuracyM: 8, tzOffset: '+05:30', landmark: 'City Hall' };
+  expect(livePhotos(done.photos)).toMatchObject([
+    { ...located, slot: 1, caption: 'கடை முகப்பு', width: 300 },
+    { ...located, slot: 2, caption: null, width: 400 },
+  ]);
+  expect(removedPhotos(done.photos)).toMatchObject([
+    { removedAs: 'deleted', formerSlot: 2 },
+    { removedAs: 'replaced', lineageId: livePhotos(done.photos)[0].lineageId },
+  ]);
+
+  for (const photo of [...draft.photos, ...done.photos]) {
+    await app.stamps.ensure(photo);
+    expect(storedPaths()).toEqual(
+      expect.arrayContaining([photo.originalPath, photo.stampedPath, photo.thumbPath]),
+    );
+    const { DateTimeOriginal } = await exifr.parse(storedBytes(photo.stampedPath));
+    expect(DateTimeOriginal.toISOString().slice(0, 19)).toBe(photo.capturedAt.slice(0, 19));
+  }
+  expect(storedPaths()).toEqual(files);
+  expect(await readSignature(done.visit)).toMatch(/^M\d/);
+  expect(Buffer.from(storedBytes(done.visit.pdfPath)).toString()).toMatch(/^%PDF-.*%%EOF/s);
+  expect(app.profile.get()).toMatchObject({ branchCode: '0042', coordFormat: 'dms', onlineLookup: true });
+  expect(await listRecentActivities(app.database)).toEqual(['Site survey', 'Stock inspection']);
+  expect(await app.addresses.cached(located)).toMatchObject({ landmark: 'City Hall' });
+
+  await reopenVisit(app.visits, done.visit.id);
+  await app.reports.finalize(done.visit.id);
+  expect(phone.printed[0].html).toContain('1,50,000.50');
+});
