@@ -48,5 +48,5 @@ export function StampStage(): ReactNode {
 
 const styles = StyleSheet.create({
   // By position: a hidden or transparent view is captured blank.
-  stage: { position: 'absolute', left: -5000, top: 0, direction: 'ltr' },
+  stage: { position: 'absolute', left: -5000, top: 0 },
 });
