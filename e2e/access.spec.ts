@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { test } from './support/fixtures';
+import { preview, reviewOf, test } from './support/fixtures';
 import { tour } from './support/tour';
 
 test('axe finds no violation on any screen, and every target is at least 48 px', async ({ app, page }) => {
@@ -22,11 +22,37 @@ test('axe finds no violation on any screen, and every target is at least 48 px',
   await check('dialog');
 });
 
-test('with 200% text and reduced motion, every screen works and nothing sticks out', async ({
+test('with reduced motion a zoom does not animate, and full screen and all details have buttons', async ({
   app,
   page,
-}, info) => {
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await reviewOf(app, 'red');
+  await app.tile(1).click();
+  const height = async () => (await preview(app).boundingBox())!.height;
+  const usual = await height();
+  await app.tap('All details');
+  await expect.poll(height).toBeLessThan(usual);
+  await app.tap('Fewer details', 'Full screen');
+  await expect.poll(height).toBeGreaterThan(usual * 1.5);
+  await page.keyboard.press('Escape');
+  await expect.poll(height).toBe(usual);
+  const widths = await app.button('Zoom in').evaluate(async (button: HTMLElement) => {
+    const seen = new Set<number>();
+    button.click();
+    for (let frame = 0; frame < 30; frame += 1) {
+      await new Promise(requestAnimationFrame);
+      seen.add(
+        Math.round(document.querySelector('[data-testid=preview-image]')!.getBoundingClientRect().width),
+      );
+    }
+    return [...seen];
+  });
+  expect(widths.filter((width) => width !== 360)).toEqual([1080]);
+});
+
+test('with 200% text, every screen works and nothing sticks out', async ({ app, page }, info) => {
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await expect(app.text('New Visit')).toHaveCSS('font-size', '32px');
   await tour(app, async (screen, landmark) => {

@@ -165,6 +165,23 @@ test('a link to a visit, photo or screen that is gone leads back', async ({ app,
   await expect(page.getByTestId('visit-card')).toHaveCount(1);
 });
 
+test('a run of taps on Continue does not finalize, and one Back leaves a finalized report', async ({
+  app,
+  page,
+}) => {
+  await reviewOf(app, 'red');
+  const { x, y } = (await app.button('Continue').boundingBox())!;
+  await page.waitForTimeout(500);
+
+  await page.mouse.click(x + 40, y + 20, { clickCount: 6, delay: 60 });
+  await expect(page.getByTestId('signature-pad')).toBeVisible();
+  await app.tap('Skip');
+  await expect(app.button('Share')).toBeVisible();
+  await page.waitForTimeout(500);
+  await page.goBack();
+  await expect(page.getByTestId('visit-card')).toContainText('Finalized');
+});
+
 test('a double tap on any button acts once', async ({ app, page }) => {
   const twice = async (...names: string[]) => {
     for (const name of names) await app.button(name).last().dblclick({ delay: 30 });

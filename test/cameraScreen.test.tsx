@@ -192,6 +192,16 @@ test('the torch and the lens switch reach the camera', async () => {
   expect(count()).toBe('1/6');
 });
 
+test('a lookup that timed out is tried again after a pause', async () => {
+  phone.geocoder = 'hang';
+  await openCamera();
+  await wait(6_000);
+  phone.geocoder = 'answer';
+  expect(sees('Lookup timed out – coordinates only')).toBe(true);
+  await wait(31_000);
+  expect([sees('Address found'), phone.geocoderCalls.length]).toEqual([true, 2]);
+});
+
 test('a jittering fix does not flood the geocoder', async () => {
   await openCamera();
   for (let second = 1; second <= 12; second += 1) {

@@ -68,6 +68,8 @@ describe('stamping', () => {
       ({ stampedPath }) => /06 Jan[^|]*/.exec(shown(stampedPath).bands![0])![0],
     );
     expect(times).toEqual(['06 Jan 2027 10:42:00 +05:30', '06 Jan 2027 01:42:00 -03:30']);
+    phone.timeZone = 'Nowhere/Known';
+    expect((await shootAll(app, 'c'))[2].tzOffset).toBe('+05:30');
   });
 
   test('keeps the original after a failure and tries again', async () => {

@@ -56,6 +56,8 @@ if (Platform.OS === 'android') {
       '<device-transfer><exclude domain="root"',
     );
     expect(manifest).toContain('"com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"');
+    expect(manifest).toContain('WebView.MetricsOptOut" android:value="true"');
+    expect(manifest).toContain('WebView.EnableSafeBrowsing" android:value="false"');
     expect(linked.configuration.buildFromSource).toEqual(['expo-camera']);
     expect(read('gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
   });

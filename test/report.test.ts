@@ -30,6 +30,7 @@ test('finalizing waits for stamps, prints A4 without removed photos, and makes t
   await app.visits.arrangePhotos(VISIT, (photos) => deletePhoto(photos, first.id));
   phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
   await shoot(app, 'c');
+  await saveSignature(app.visits, VISIT, INK, ' Test Signer ');
   await Promise.all([app.reports.finalize(VISIT), app.reports.finalize(VISIT), pass(3_000)]);
 
   expect(phone.printed).toEqual([
@@ -81,6 +82,12 @@ test.each([
   expect([await app.visits.require(VISIT), storedPaths()]).toEqual(before);
 });
 
+test('a stray dot is no signature', async () => {
+  const app = await signedDraft();
+  await saveSignature(app.visits, VISIT, 'M10 10l0.1 0', 'Test Signer');
+  expect((await visitOf(app)).signaturePath).toBeNull();
+});
+
 test('a photo that cannot be stamped is named', async () => {
   const app = await signedDraft();
   const [, photo] = await live(app);
@@ -107,6 +114,19 @@ test('a change while printing, or an invalid form, leaves a draft', async () => 
     message: expect.stringContaining('Branch code'),
   });
   expect((await visitOf(app)).status).toBe('draft');
+});
+
+test('a change while stamps finish leaves a draft, and no signature outlives a change', async () => {
+  const app = await signedDraft();
+  const [photo] = await live(app);
+  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
+  await shoot(app, 'c');
+  expect((await visitOf(app)).signaturePath).toBeNull();
+  await saveSignature(app.visits, VISIT, INK, 'Test Signer');
+  const finalizing = app.reports.finalize(VISIT);
+  await app.visits.arrangePhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
+  await Promise.all([finalizing, pass(3_000)]);
+  expect([await visitOf(app), phone.printed]).toMatchObject([{ status: 'draft', signaturePath: null }, []]);
 });
 
 test('a finalized visit refuses changes, in the services and in SQLite itself', async () => {

@@ -32,6 +32,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
+  const value = function () {
+    mockPhone.networkRequests.push(name);
+  };
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
 beforeEach(async () => {
   jest.useRealTimers();
   resetPhone();

@@ -5,10 +5,19 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as flags from '@/rules/photoFlags';
 import { pictureIn } from './phone/picture';
 import { rows } from './phone/sqlite';
-import { phone, storedBytes, storedPaths } from './phone/state';
+import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
 import { count, fill, launch, livePhotoRows, openCamera, relaunch, sees, take, tap, wait } from './screens';
 
 const scenes = () => livePhotoRows().map(({ stampedPath }) => pictureIn(storedBytes(stampedPath)).name);
+
+function sign() {
+  const stroke = [
+    { state: State.BEGAN, x: 39, y: 52 },
+    { state: State.ACTIVE, x: 39, y: 52 },
+    { x: 195, y: 260 },
+  ];
+  act(() => fireGestureHandler(getByGestureTestId('signature-pen'), stroke));
+}
 
 test('1. Fresh install, where an untouched form leaves no draft', async () => {
   await launch();
@@ -42,8 +51,7 @@ test('a whole visit: capture, delete, undo, retake, sign, share, reopen and dele
   await take('a', 'b', 'c', 'd');
   await tap('Review', /^Photo 2/, 'Delete');
   expect([scenes(), sees('Photo 2 of 3')]).toEqual([['a', 'c', 'd'], true]);
-  if (Platform.OS === 'ios')
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Photo 2 deleted');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Photo 2 deleted');
   await tap('Undo', 'Next photo');
   await fill({ Caption: 'गोदाम <b>' });
   // Each platform's way to decode more pixels than the view has.
@@ -59,12 +67,7 @@ test('a whole visit: capture, delete, undo, retake, sign, share, reopen and dele
   expect([scenes(), count()]).toEqual([['a', 'b', 'c2', 'd'], '4/6']);
   await tap('Removed (1)', /Other take of photo 3/, 'Delete forever', 'Delete forever', 'Back', 'Continue');
 
-  const stroke = [
-    { state: State.BEGAN, x: 39, y: 52 },
-    { state: State.ACTIVE, x: 39, y: 52 },
-    { x: 195, y: 260 },
-  ];
-  act(() => fireGestureHandler(getByGestureTestId('signature-pen'), stroke));
+  sign();
   await tap('Generate PDF');
   expect(phone.printed[0].html).toMatch(/Photo 3: गोदाम &lt;b&gt;.*d="M60 36l0.1 0L300 180"/s);
   expect(screen.getByLabelText('Report preview').props.source.html).toBe(phone.printed[0].html);
@@ -99,6 +102,42 @@ test.each([
   await wait(2_000);
   await tap('Save to storage');
   expect([sees(/Not everything was copied/), phone.gallery.length]).toEqual([false, 1]);
+});
+
+test('Back from the progress screen calls the report off, and unsaved strokes survive Back', async () => {
+  await openCamera();
+  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 8_000));
+  await take('a');
+  await tap('Review', 'Continue');
+  sign();
+  await tap('Back', 'Continue');
+  expect(screen.getByLabelText('Signature pad, signed')).toBeOnTheScreen();
+  await tap('Generate PDF');
+  expect(sees('Step 1 of 2: finishing the stamps')).toBe(true);
+  await tap('Back');
+  await wait(10_000);
+  expect([rows('SELECT status FROM visits'), phone.printed]).toEqual([[{ status: 'draft' }], []]);
+  await tap('Generate PDF', 'Save to storage');
+  expect(sees(/The photos were added to the gallery earlier/)).toBe(true);
+});
+
+test('a damaged signature and a missing PDF are named', async () => {
+  await openCamera();
+  await take('a');
+  await tap('Review', 'Continue');
+  sign();
+  const lose = (ending: string) =>
+    phone.disk.delete(DOCUMENTS + storedPaths().find((path) => path.endsWith(ending)));
+  phone.printMishap = 'noFile';
+  await tap('Generate PDF');
+  lose('.svg');
+  phone.printMishap = null;
+  await tap('Generate PDF');
+  expect(sees(/signature is damaged/)).toBe(true);
+  await tap('Back', 'Skip', 'Back');
+  lose('.pdf');
+  await tap(/Finalized/, 'Share');
+  expect([sees(/PDF file is missing/), phone.shared]).toEqual([true, []]);
 });
 
 test('an unexpected error shows a way back to the list', async () => {

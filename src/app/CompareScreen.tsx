@@ -24,7 +24,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   const { distanceM, warning } = compareTakes(previous, latest);
   const isUpright = (previous.height ?? 0) > (previous.width ?? 0);
   const facts = [
-    ...(distanceM === null ? [] : [`Taken ${formatDistance(distanceM)} from the previous photo.`]),
+    ...(distanceM === null || warning ? [] : [`Taken ${formatDistance(distanceM)} from the previous photo.`]),
     ...(takes.length > 2 ? ['Earlier takes are in Removed.'] : []),
   ];
   // The new take is already in the visit, so Back and a kill keep it too.

@@ -8,6 +8,7 @@ import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithV
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignature } from '@/hooks/useSignature';
+import { isSigned } from '@/rules/signature';
 
 function Signature({ navigation, record }: VisitScreenProps<'Signature'>): ReactNode {
   const { reports } = useServices();
@@ -22,7 +23,7 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
     navigation.navigate('Report', { visitId });
   };
   const save = async (): Promise<void> => {
-    if (signature.ink === '') notify('The pad is empty. Sign first, or Skip.');
+    if (!isSigned(signature.ink)) notify('The pad is empty. Sign first, or Skip.');
     else if (await signature.save()) notify('Signature saved');
   };
 

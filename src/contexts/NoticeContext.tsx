@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { describeFailure } from '@/services/failures';
 
 export interface Notice {
@@ -36,9 +36,9 @@ function nextNotice(current: Notice | null, event: NoticeEvent): Notice | null {
   return event.type === 'expire' && event.notice !== current ? current : null;
 }
 
-/** Android and browsers read live regions; iOS has to be told. */
+/** For phones, where `aria-live` does not reach a text. Browsers read `aria-live` instead. */
 export function announce(message: string): void {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {

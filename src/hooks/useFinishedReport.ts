@@ -49,19 +49,19 @@ export function useFinishedReport(record: VisitRecord, pdfPath: string): Finishe
     isBusy.current = false;
   };
 
-  const isCopied =
-    visit.pdfCopied && livePhotos(photos).every(({ galleryAssetId }) => galleryAssetId !== null);
+  const isInGallery = livePhotos(photos).every(({ galleryAssetId }) => galleryAssetId !== null);
+  const savedText = isInGallery
+    ? 'Report saved. The photos were added to the gallery earlier.'
+    : 'Report and photos saved';
   return {
     html,
     bytes,
-    isOnlyPrivate: publicStorage.isAutomatic && !visit.copiesDue && !isCopied,
+    isOnlyPrivate: publicStorage.isAutomatic && !visit.copiesDue && !(visit.pdfCopied && isInGallery),
     share: () => alone('share the report', () => publicStorage.sharePdf(pdfPath)),
     save: () =>
       alone('save to storage', async () => {
         const isSaved = await reports.copyToPublic(visit.id, 'request');
-        notify(
-          isSaved ? 'Report and photos saved' : 'Not saved: storage was refused or no folder was picked',
-        );
+        notify(isSaved ? savedText : 'Not saved: storage was refused or no folder was picked');
       }),
   };
 }

@@ -49,7 +49,9 @@ export function useLiveAddress(point: LatLon | null): LiveAddress {
       clearTimeout(timer);
     };
   });
-  useEffect(() => follow(), [key, isOnline]);
+  // Each timeout is a new value, so it is tried again after the pause.
+  const timedOut = last?.answer.outcome === 'timeout' && last;
+  useEffect(() => follow(), [key, isOnline, timedOut]);
 
   if (!point) return { outcome: isOnline ? 'noFix' : 'offline', place: null };
   const answer = last && metresBetween(last.point, point) <= JITTER_M ? last.answer : null;

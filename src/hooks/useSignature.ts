@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -25,6 +26,8 @@ export function useSignature(visit: Visit): SignatureDraft {
   const [signer, setSigner] = useState(visit.signerName ?? visit.inspectorName);
   const [inOrder] = useState(createQueue);
   const latestInk = useRef('');
+  const storedInk = useRef('');
+  const navigation = useNavigation();
 
   const draw: SignatureDraft['draw'] = (change) => {
     latestInk.current = change(latestInk.current);
@@ -33,7 +36,8 @@ export function useSignature(visit: Visit): SignatureDraft {
   const load = useEffectEvent(() =>
     inOrder(async () => {
       const saved = await readSignature(visit);
-      draw((drawn) => (saved ?? '') + drawn);
+      storedInk.current = saved ?? '';
+      draw((drawn) => storedInk.current + drawn);
     }),
   );
   useEffect(() => void bestEffort(load()), []);
@@ -45,8 +49,15 @@ export function useSignature(visit: Visit): SignatureDraft {
       : lengthProblem('Signer name', name, VISIT_FIELDS.inspectorName.max);
   const store = (): Promise<boolean> =>
     attempt('save the signature', () =>
-      inOrder(() => saveSignature(visits, visit.id, latestInk.current, name)),
+      inOrder(() => saveSignature(visits, visit.id, (storedInk.current = latestInk.current), name)),
     );
+
+  const save = async (): Promise<boolean> => (latestInk.current === '' || !signerProblem) && store();
+  const keepUnsaved = useEffectEvent(() => {
+    const isUnsaved = latestInk.current !== storedInk.current || (ink !== '' && name !== visit.signerName);
+    if (isUnsaved && visit.status === 'draft') save();
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => keepUnsaved()), [navigation]);
 
   return {
     ink,
@@ -54,7 +65,7 @@ export function useSignature(visit: Visit): SignatureDraft {
     signerProblem: ink === '' ? null : signerProblem,
     draw,
     changeSigner: setSigner,
-    save: async () => (latestInk.current === '' || !signerProblem) && store(),
+    save,
     clear() {
       draw(() => '');
       return store();

@@ -4,7 +4,7 @@ import { compareTakes, reviewFlags } from './photoFlags';
 const north = (metres: number, accuracyM = 5) => samplePhoto({ lat: 18 + metres / 111_195, accuracyM });
 const flagsOf = (...photos: ReturnType<typeof samplePhoto>[]) =>
   photos.map((photo) =>
-    reviewFlags(photo, photos)
+    reviewFlags(photo, photos, true)
       .map(({ text }) => text)
       .join('; '),
   );
@@ -35,7 +35,7 @@ test('flags come worst first, and 50 m is not yet weak', () => {
   expect(flagsOf(north(0, 50), north(0), doubtful)).toEqual([
     '',
     '',
-    'Mocked location; Weak GPS ±51 m; 900 m from others; Taken another day; No address',
+    'Mocked location; Weak GPS ±51 m; 900 m from others; Taken another day; No address – refresh',
   ]);
 });
 

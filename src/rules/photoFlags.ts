@@ -10,7 +10,6 @@ import { MOCKED_TEXT } from './stampText';
 import { captureMoment, formatDay, wallClock } from './time';
 
 export interface PhotoFlag {
-  kind: 'noLocation' | 'mocked' | 'weak' | 'far' | 'otherDay' | 'noAddress';
   /** Short enough for a tile. */
   text: string;
   advice: string;
@@ -27,19 +26,18 @@ export function lacksAddress(photo: StampFacts): boolean {
 /** Doubts about a photo's own position, worst first. Review and the report share them. */
 export function positionFlags(photo: ShutterFacts): PhotoFlag[] {
   if (!pointOf(photo)) {
-    return [{ kind: 'noLocation', text: 'No location', advice: 'Retake it once GPS has a fix.' }];
+    return [{ text: 'No location', advice: 'Retake it once GPS has a fix.' }];
   }
   const flags: PhotoFlag[] = [];
   if (photo.mocked) {
     flags.push({
-      kind: 'mocked',
       text: MOCKED_TEXT,
       advice: 'Switch off the mock location app and retake it.',
     });
   }
   if (isWeak(photo.accuracyM)) {
     const text = `Weak GPS ${formatAccuracy(photo.accuracyM)}`;
-    flags.push({ kind: 'weak', text, advice: 'Retake it under open sky.' });
+    flags.push({ text, advice: 'Retake it under open sky.' });
   }
   return flags;
 }
@@ -67,6 +65,7 @@ function mainDayOf(photos: ShutterFacts[]): string | undefined {
 export function reviewFlags(
   photo: StampFacts & { stampedPath: string | null },
   visitPhotos: ShutterFacts[],
+  canRefresh: boolean,
 ): PhotoFlag[] {
   const flags = positionFlags(photo);
   const point = pointOf(photo);
@@ -74,15 +73,18 @@ export function reviewFlags(
   const distance = point && site ? metresBetween(point, site) : 0;
   if (distance - (photo.accuracyM ?? 0) > FAR_DISTANCE_M) {
     const text = `${formatDistance(distance)} from others`;
-    flags.push({ kind: 'far', text, advice: 'Check that it shows the same site.' });
+    flags.push({ text, advice: 'Check that it shows the same site.' });
   }
   if (dayOf(photo) !== (mainDayOf(visitPhotos) ?? dayOf(photo))) {
     const advice = `It was taken on ${formatDay(captureMoment(photo))}, unlike the others.`;
-    flags.push({ kind: 'otherDay', text: 'Taken another day', advice });
+    flags.push({ text: 'Taken another day', advice });
   }
   // Until the first stamp, the address is still being looked up.
   if (lacksAddress(photo) && photo.stampedPath !== null) {
-    flags.push({ kind: 'noAddress', text: 'No address', advice: 'Refresh looks it up.' });
+    flags.push({
+      text: canRefresh ? 'No address – refresh' : 'No address',
+      advice: 'The stamp has coordinates only.',
+    });
   }
   return flags;
 }

@@ -18,6 +18,9 @@ export function addInk(
   return startsStroke || path === '' ? `${path}M${x} ${y}l0.1 0` : `${path}L${x} ${y}`;
 }
 
+/** A stray touch leaves a dot, which is no signature. */
+export const isSigned = (path: string): boolean => path.includes('L');
+
 export function signatureSvg(path: string): string {
   const { width, height } = SIGNATURE_BOX;
   const pen = `fill="none" stroke="#023047" stroke-width="${SIGNATURE_STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"`;

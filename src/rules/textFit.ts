@@ -14,6 +14,10 @@ const EM_WIDTHS: [RegExp, number][] = [
 const WIDEST_EM = 1.3;
 const CLUSTER = /\P{M}\p{M}*|\p{M}+/gu;
 
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+
+export const isRightToLeft = (text: string): boolean => STARTS_RIGHT_TO_LEFT.test(text);
+
 /** The width of one line in Roboto Slab or the system's fallback font, in units of the font size. */
 export function emWidth(text: string): number {
   let width = 0;
@@ -42,5 +46,7 @@ export function wrapText(text: string, maxEm: number): string[] {
     const pieces = emWidth(word) > maxEm ? (word.match(CLUSTER) ?? []) : [word];
     pieces.forEach((piece, index) => append(piece, index === 0 ? ' ' : ''));
   }
-  return line === '' ? lines : [...lines, line];
+  if (line !== '') lines.push(line);
+  // Each line is drawn alone, so each must carry the paragraph's direction.
+  return isRightToLeft(text) ? lines.map((part) => `\u202b${part}\u202c`) : lines;
 }

@@ -5,6 +5,9 @@ const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', '
 
 /** Minutes ahead of UTC. Reads only the digits of Intl's answer, since its punctuation varies. */
 export function offsetInZone(date: Date, timeZone: string): number {
+  // Phones name a zone that has no place like this, and Intl may not know it.
+  const [, sign, hours, minutes] = /^GMT([+-])(\d\d):?(\d\d)$/.exec(timeZone) ?? [];
+  if (sign) return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
   const parts = { day: 'numeric', hour: 'numeric', minute: 'numeric', hour12: false } as const;
   const text = new Intl.DateTimeFormat('en-GB', { timeZone, ...parts }).format(date);
   const [day = 0, hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);

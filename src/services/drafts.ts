@@ -1,5 +1,5 @@
 import { signaturePathOf, visitFolder } from '@/rules/paths';
-import { inkOf, signatureSvg } from '@/rules/signature';
+import { inkOf, isSigned, signatureSvg } from '@/rules/signature';
 
 import { tidyLine } from '@/rules/typedText';
 import { FIELD_NAMES, storedFields } from '@/rules/visitFields';
@@ -57,7 +57,7 @@ export async function saveSignature(
   ink: string,
   signer: string,
 ): Promise<void> {
-  const signaturePath = ink === '' ? null : signaturePathOf(visitId, newId());
+  const signaturePath = isSigned(ink) ? signaturePathOf(visitId, newId()) : null;
   if (signaturePath) await files.write(signaturePath, signatureSvg(ink));
   const { visit } = await visits.edit(visitId, (record) => {
     requireDraft(record);

@@ -8,6 +8,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/useObservable';
 import { usePhotoActions } from '@/hooks/usePhotoActions';
 import { livePhotos } from '@/rules/slots';
+import { fieldsOf, firstInvalidField } from '@/rules/visitFields';
 import { palette } from '@/theme/colors';
 import type { Navigation } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';
@@ -44,6 +45,9 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
         title={progress?.message ?? 'There is no report yet'}
         text="The visit is still a draft, with everything in it."
       >
+        {firstInvalidField(fieldsOf(record.visit)) && (
+          <Button label="Edit details" onPress={() => navigation.popTo('VisitForm', { visitId })} />
+        )}
         {culprit && (
           <ButtonRow>
             <Button label="Delete" kind="danger" onPress={() => remove(culprit).then(toReview)} />

@@ -28,7 +28,7 @@ export function PhotoGrid({ photos, troubles, onOpen, changes }: PhotoGridProps)
       return (
         <PhotoTile
           photo={photo}
-          flags={reviewFlags(photo, photos)}
+          flags={reviewFlags(photo, photos, changes !== undefined)}
           trouble={troubles[photo.id]}
           onOpen={() => onOpen(photo)}
           onRetake={changes && (() => changes.onRetake(photo))}

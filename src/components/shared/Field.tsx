@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { announce } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
 
 import { RADIUS, fontFamily, textSize } from '@/theme/metrics';
@@ -19,6 +20,9 @@ export interface FieldProps extends TextInputProps {
 }
 
 export function Field({ label, problem, note, isCompact, ...props }: FieldProps): ReactNode {
+  const announceProblem = useEffectEvent(() => problem && announce(problem));
+  const isInvalid = Boolean(problem);
+  useEffect(() => void announceProblem(), [isInvalid]);
   return (
     <View style={styles.field}>
       {!isCompact && (
@@ -29,7 +33,7 @@ export function Field({ label, problem, note, isCompact, ...props }: FieldProps)
       )}
       <TextInput
         aria-label={label}
-        aria-invalid={Boolean(problem)}
+        aria-invalid={isInvalid}
         placeholder={isCompact ? label : undefined}
         placeholderTextColor={palette.mutedOnPaper}
         autoComplete="off"

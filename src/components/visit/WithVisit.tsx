@@ -25,6 +25,7 @@ function Finalized({ visitId }: { visitId: string }): ReactNode {
   return (
     <Screen
       title="Inspection Camera"
+      onBack={() => navigation.popTo('Visits')}
       footer={<Button label="Open the report" kind="main" onPress={toReport} />}
     >
       <Explanation

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import { positionFlags } from '@/rules/photoFlags';
 import { SIGNATURE_BOX } from '@/rules/signature';
 import { positionText, timeText } from '@/rules/stampText';
+import { isRightToLeft } from '@/rules/textFit';
 import type { Box } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
 import type { ReportContent, ReportPhoto } from '@/types/report.types';
@@ -18,7 +19,9 @@ function photoText(photo: Photo, size: number): TextLine[] {
   const flags = positionFlags(photo).map(({ text }) => text);
   return [
     {
-      text: [`Photo ${photo.slot}`, photo.caption].filter(Boolean).join(': '),
+      text: [`Photo ${photo.slot}`, photo.caption]
+        .filter(Boolean)
+        .join(isRightToLeft(photo.caption ?? '') ? ':\n' : ': '),
       size: size * 1.1,
       bold: true,
       color: INK.heading,
@@ -26,7 +29,7 @@ function photoText(photo: Photo, size: number): TextLine[] {
     ...flags.map((text) => ({ text: `Flagged: ${text}`, size, bold: true, color: INK.flag })),
     ...plain(positionText(photo)),
     ...plain(photo.landmark),
-    ...plain(photo.address),
+    ...plain(photo.address ?? 'Address not available'),
     ...plain(timeText(photo)),
   ];
 }

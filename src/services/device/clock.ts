@@ -8,5 +8,10 @@ const zoneAtLaunch = getCalendars()[0].timeZone;
 export function currentMoment(): Moment {
   const now = new Date();
   const zone = getCalendars()[0].timeZone;
-  return momentOf(now, zone && zone !== zoneAtLaunch ? offsetInZone(now, zone) : -now.getTimezoneOffset());
+  try {
+    if (zone && zone !== zoneAtLaunch) return momentOf(now, offsetInZone(now, zone));
+  } catch {
+    // An unknown zone. In the old offset, the stamp still names the right instant.
+  }
+  return momentOf(now, -now.getTimezoneOffset());
 }

@@ -1,4 +1,5 @@
 import { folderOf, reportPathOf } from '@/rules/paths';
+import { signedContent } from '@/rules/signedContent';
 import { livePhotos, patchPhoto } from '@/rules/slots';
 
 import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visitFields';
@@ -31,11 +32,12 @@ class UnstampablePhoto extends Refusal {
   }
 }
 
-const printedContent = ({ visit, photos }: VisitRecord): string =>
-  JSON.stringify([
-    visit,
-    livePhotos(photos).map(({ id, caption, stampedPath }) => [id, caption, stampedPath]),
-  ]);
+const CHANGED = 'The visit changed while its report was being made. Generate it again.';
+
+const stampsOf = ({ photos }: VisitRecord): string =>
+  livePhotos(photos)
+    .map(({ stampedPath }) => stampedPath)
+    .join();
 
 function requireReportable(record: VisitRecord): void {
   requireDraft(record);
@@ -55,6 +57,7 @@ async function isWholePdf(path: string): Promise<boolean> {
 export class Reporter {
   /** By visit id, while a report is being made or has failed. */
   readonly progress = createObservable<Record<string, ReportProgress | undefined>>({});
+  private readonly runs = new Map<string, object>();
   private readonly oneCopyAtATime = createQueue();
 
   constructor(
@@ -64,24 +67,34 @@ export class Reporter {
 
   /** Never rejects: the outcome is in the visit's status, or in `progress`. */
   async finalize(visitId: string): Promise<void> {
-    const underway = this.progress.get()[visitId];
-    if (underway && underway.step !== 'failed') return;
+    if (this.runs.has(visitId)) return;
+    const run = {};
+    this.runs.set(visitId, run);
+    const isWanted = (): boolean => this.runs.get(visitId) === run;
+    const report = (progress?: ReportProgress): void => void (isWanted() && this.report(visitId, progress));
     try {
-      this.report(visitId, { step: 'stamping' });
-      await this.finishStamps(visitId);
-      this.report(visitId, { step: 'printing' });
-      await this.printAndCommit(visitId);
-      this.report(visitId, undefined);
+      report({ step: 'stamping' });
+      const signed = await this.visits.require(visitId);
+      await this.finishStamps(signed);
+      report({ step: 'printing' });
+      await this.printAndCommit(
+        visitId,
+        (record) => isWanted() && signedContent(record) === signedContent(signed),
+      );
+      report();
     } catch (error) {
       const photoId = error instanceof UnstampablePhoto ? error.photo.id : undefined;
-      this.report(visitId, {
-        step: 'failed',
-        message: await describeFailure('create report', error),
-        photoId,
-      });
-      return;
+      return report({ step: 'failed', message: await describeFailure('create report', error), photoId });
+    } finally {
+      if (isWanted()) this.runs.delete(visitId);
     }
     if (publicStorage.isAutomatic) await bestEffort(this.copyToPublic(visitId, 'finalize'));
+  }
+
+  /** A report that is still being made is given up, and the visit stays a draft. */
+  callOff(visitId: string): void {
+    this.runs.delete(visitId);
+    this.report(visitId, undefined);
   }
 
   /**
@@ -121,8 +134,7 @@ export class Reporter {
     return true;
   }
 
-  private async finishStamps(visitId: string): Promise<void> {
-    const record = await this.visits.require(visitId);
+  private async finishStamps(record: VisitRecord): Promise<void> {
     requireReportable(record);
     // Twice, since locking the phone can time a stamp out.
     const stamp = (photo: Photo): Promise<void> =>
@@ -135,11 +147,9 @@ export class Reporter {
     await Promise.all(livePhotos(record.photos).map(stamp));
   }
 
-  private async printAndCommit(visitId: string): Promise<void> {
+  private async printAndCommit(visitId: string, isStillDue: (record: VisitRecord) => boolean): Promise<void> {
     const printed = await this.visits.require(visitId);
-    const changed = new Refusal('The visit changed while its report was being made. Generate it again.');
-    requireReportable(printed);
-    if (livePhotos(printed.photos).some(({ stampedPath }) => !stampedPath)) throw changed;
+    if (!isStillDue(printed)) throw new Refusal(CHANGED);
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
     const pdfUri = await printPdf(await composeReport(printed, generated));
@@ -151,7 +161,7 @@ export class Reporter {
         await files.adopt(pdfUri, pdfPath);
         if (!(await isWholePdf(pdfPath))) throw new Error('the PDF was cut off');
         await this.visits.edit(visitId, (record) => {
-          if (printedContent(record) !== printedContent(printed)) throw changed;
+          if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
           const times = {
             updatedAt: generated.at,
             finalizedAt: generated.at,

@@ -1,3 +1,4 @@
+import { unsignIfChanged } from '@/rules/signedContent';
 import type { Photo } from '@/types/photo.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable, type Observable, type Writable } from '@/utils/observable';
@@ -92,7 +93,7 @@ export class VisitStore {
       const before = await this.current(sql, visitId);
       const base = before ?? (orCreate && { visit: orCreate(), photos: [] });
       if (!base) throw new Refusal(VISIT_GONE);
-      const after = change(base);
+      const after = unsignIfChanged(base, change(base));
       if (before && isSame(before, after)) return before;
       if (showEarly) this.show(visitId, after);
       try {

@@ -39,22 +39,27 @@ function stencilOf({ text, size, bold }: TextLine): { bits: Uint8Array; columns:
 
 const hex = (value: number, digits: number): string => value.toString(16).padStart(digits, '0');
 
-/** A font of one empty glyph, which reads as the whole line. */
-function invisibleFont(pdf: Pdf, text: string): PDFKit.PDFKitReference {
-  const utf16 = text.split('').map((unit) => hex(unit.charCodeAt(0), 4));
+/** A font of empty glyphs, each of which reads as one of `pieces`, from code 1. */
+function invisibleFont(pdf: Pdf, pieces: string[]): PDFKit.PDFKitReference {
+  const utf16 = (piece: string): string =>
+    piece
+      .split('')
+      .map((unit) => hex(unit.charCodeAt(0), 4))
+      .join('');
+  const entries = pieces.map((piece, index) => `<${hex(index + 1, 2)}> <${utf16(piece)}>`);
   const meaning = `/CIDInit /ProcSet findresource begin 12 dict begin begincmap /CMapName /Line def /CMapType 2 def
-1 begincodespacerange <00> <ff> endcodespacerange 1 beginbfchar <41> <${utf16.join('')}> endbfchar
+1 begincodespacerange <00> <ff> endcodespacerange ${entries.length} beginbfchar ${entries.join(' ')} endbfchar
 endcmap CMapName currentdict /CMap defineresource pop end end`;
   return addObject(pdf, {
     Type: 'Font',
     Subtype: 'Type3',
     FontBBox: [0, -200, 500, 800],
     FontMatrix: [0.001, 0, 0, 0.001, 0, 0],
-    CharProcs: { line: addObject(pdf, {}, '500 0 d0') },
-    Encoding: { Type: 'Encoding', Differences: [0x41, 'line'] },
-    FirstChar: 0x41,
-    LastChar: 0x41,
-    Widths: [500],
+    CharProcs: { blank: addObject(pdf, {}, '500 0 d0') },
+    Encoding: { Type: 'Encoding', Differences: [1, ...pieces.map(() => 'blank')] },
+    FirstChar: 1,
+    LastChar: pieces.length,
+    Widths: pieces.map(() => 500),
     ToUnicode: addObject(pdf, {}, meaning),
   });
 }
@@ -72,7 +77,10 @@ export function drawShapedText(pdf: Pdf, line: TextLine, x: number, baseline: nu
   const stencil = addObject(pdf, mask, bits);
   const name = `Line${stencil.id}`;
   pdf.page.xobjects[name] = stencil;
-  pdf.page.fonts[name] = invisibleFont(pdf, line.text);
+  // Readers drop a glyph that stands for too long a text.
+  const pieces = line.text.replace(/[\u202b\u202c]/g, '').match(/.{1,24}/gu) ?? [' '];
+  const codes = pieces.map((_, index) => hex(index + 1, 2)).join('');
+  pdf.page.fonts[name] = invisibleFont(pdf, pieces);
 
   const [width, height] = [columns / DOTS_PER_POINT, rows / DOTS_PER_POINT];
   const pad = PAD_EM * line.size;
@@ -82,7 +90,7 @@ export function drawShapedText(pdf: Pdf, line: TextLine, x: number, baseline: nu
     .transform(width, 0, 0, -height, x - pad, bottom)
     .addContent(`/${name} Do`)
     .restore();
-  const stretch = ((width - 2 * pad) / (line.size / 2)) * 100;
+  const stretch = ((width - 2 * pad) / ((pieces.length * line.size) / 2)) * 100;
   pdf.save().transform(1, 0, 0, -1, x, baseline);
-  pdf.addContent(`BT 3 Tr /${name} ${line.size} Tf ${stretch.toFixed(1)} Tz (A) Tj ET`).restore();
+  pdf.addContent(`BT 3 Tr /${name} ${line.size} Tf ${stretch.toFixed(1)} Tz <${codes}> Tj ET`).restore();
 }
