@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { retried } from './retried';
 import type { GeocoderScript } from './standInGeocoder';
 
 export interface Position {
@@ -139,20 +140,22 @@ export class Inspector {
 
   /** The app's private files whose paths match, in order of writing. */
   async storedPaths(pattern = /./): Promise<string[]> {
-    const paths = await this.page.evaluate(async () => {
-      const found: [string, number][] = [];
-      const walk = async (folder: FileSystemDirectoryHandle, prefix: string): Promise<void> => {
-        for await (const entry of folder.values()) {
-          if (entry.kind === 'directory') await walk(entry, `${prefix}${entry.name}/`);
-          else found.push([prefix + entry.name, (await entry.getFile()).lastModified]);
-        }
-      };
-      await walk(
-        await (await navigator.storage.getDirectory()).getDirectoryHandle('visits', { create: true }),
-        'visits/',
-      );
-      return found.sort((a, b) => a[1] - b[1]).map(([name]) => name);
-    });
+    const paths = await retried(() =>
+      this.page.evaluate(async () => {
+        const found: [string, number][] = [];
+        const walk = async (folder: FileSystemDirectoryHandle, prefix: string): Promise<void> => {
+          for await (const entry of folder.values()) {
+            if (entry.kind === 'directory') await walk(entry, `${prefix}${entry.name}/`);
+            else found.push([prefix + entry.name, (await entry.getFile()).lastModified]);
+          }
+        };
+        await walk(
+          await (await navigator.storage.getDirectory()).getDirectoryHandle('visits', { create: true }),
+          'visits/',
+        );
+        return found.sort((a, b) => a[1] - b[1]).map(([name]) => name);
+      }),
+    );
     return paths.filter((name) => pattern.test(name));
   }
 

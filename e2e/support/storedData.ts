@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
+import { retried } from './retried';
 
 // expo-sqlite keeps each database in a file of a random name, after a header that holds the real one.
 const HEADER_BYTES = 4096;
@@ -19,7 +20,7 @@ export async function databaseFile(page: Page): Promise<Uint8Array> {
 
 export async function storedRows(page: Page, query: string): Promise<unknown[][]> {
   const { Database } = await initSqlJs();
-  return new Database(await databaseFile(page)).exec(query)[0]?.values ?? [];
+  return retried(async () => new Database(await databaseFile(page)).exec(query)[0]?.values ?? []);
 }
 
 /** Cuts a stored file short, or with no `keptBytes` deletes it. */
