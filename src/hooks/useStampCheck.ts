@@ -14,6 +14,7 @@ export function useStampCheck(visitId: string, photos: Photo[]): Record<string, 
   const ids = photos.map(({ id }) => id).join();
   useFocusEffect(
     useCallback(() => {
+      if (ids === '') return;
       const check = (): void => ids.split(',').forEach((id) => bestEffort(stamps.ensure({ id, visitId })));
       const timer = setTimeout(check, CHECK_DELAY_MS);
       return () => clearTimeout(timer);

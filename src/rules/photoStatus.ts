@@ -1,24 +1,18 @@
 import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { PhotoFlag } from './photoFlags';
 
-export interface PhotoStatus {
-  text: string;
-  advice: string;
-  isTrouble: boolean;
+export const STAMPING_TEXT = 'Stamping…';
+
+const TROUBLE_FLAGS: Record<StampTrouble, PhotoFlag> = {
+  lost: { text: 'Photo file is missing', advice: 'It cannot be rebuilt. Retake it.' },
+  failed: { text: 'Stamp failed', advice: 'The original is safe, and stamping is tried again.' },
+};
+
+export function isStamping(photo: Photo, trouble: StampTrouble | undefined): boolean {
+  return !trouble && !photo.stampedPath;
 }
 
-/** What stands between a photo and its stamped image, if anything does. */
-export function photoStatus(photo: Photo, trouble: StampTrouble | undefined): PhotoStatus | null {
-  if (trouble === 'lost') {
-    return { text: 'Photo file is missing', advice: 'It cannot be rebuilt. Retake it.', isTrouble: true };
-  }
-  if (trouble === 'failed') {
-    return {
-      text: 'Stamp failed',
-      advice: 'The original is safe, and stamping is tried again.',
-      isTrouble: true,
-    };
-  }
-  return photo.stampedPath
-    ? null
-    : { text: 'Stamping…', advice: 'This is the original for now.', isTrouble: false };
+/** Trouble with the stamp is worse than any other flag, so it goes first. */
+export function withTrouble(flags: PhotoFlag[], trouble: StampTrouble | undefined): PhotoFlag[] {
+  return trouble ? [TROUBLE_FLAGS[trouble], ...flags] : flags;
 }

@@ -8,6 +8,7 @@ import { bestEffort } from '@/utils/async';
 import { currentMoment } from './device/clock';
 import { newId } from './device/ids';
 import { files } from './storage/files';
+import { removeStrays } from './storage/removeStrays';
 import { requireDraft, withVisit, type VisitStore } from './storage/visitStore';
 
 const UNSIGNED = { signaturePath: null, signerName: null };
@@ -43,11 +44,8 @@ export async function saveFields(
   );
 }
 
-async function sweepSignatures({ id, signaturePath }: Visit): Promise<void> {
-  for (const name of await files.list(visitFolder(id))) {
-    const path = `${visitFolder(id)}/${name}`;
-    if (name.endsWith('.svg') && path !== signaturePath) await files.remove(path);
-  }
+function sweepSignatures({ id, signaturePath }: Visit): Promise<void> {
+  return removeStrays(visitFolder(id), (path) => path.endsWith('.svg') && path !== signaturePath);
 }
 
 /** `ink` is SVG path data; none means no signature. Do not overlap two calls. */

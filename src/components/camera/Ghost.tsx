@@ -19,7 +19,7 @@ export function Ghost({
   const size = isTurned ? { width: frame.height, height: frame.width } : frame;
   const transform = [{ scaleX: isMirrored ? -1 : 1 }, { rotate: isTurned ? '90deg' : '0deg' }];
   return (
-    <View style={styles.layer} testID="retake-ghost">
+    <View style={styles.layer}>
       <View style={[size, { transform }]}>
         <StoredImage path={photo.originalPath} />
       </View>

@@ -6,7 +6,7 @@ import { Pill } from '@/components/shared/Pill';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
 import type { PhotoFlag } from '@/rules/photoFlags';
-import { photoStatus } from '@/rules/photoStatus';
+import { isStamping, STAMPING_TEXT, withTrouble } from '@/rules/photoStatus';
 import { briefText } from '@/rules/stampText';
 import { cardStyle } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
@@ -22,9 +22,8 @@ interface PhotoTileProps {
 }
 
 export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTileProps): ReactNode {
-  const status = photoStatus(photo, trouble);
-  const warnings = [...(status?.isTrouble ? [status] : []), ...flags].map(({ text }) => text);
-  const progress = status?.isTrouble === false ? status.text : null;
+  const warnings = withTrouble(flags, trouble).map(({ text }) => text);
+  const progress = isStamping(photo, trouble) ? STAMPING_TEXT : null;
   const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...warnings]
     .filter(Boolean)
     .join(', ');

@@ -4,7 +4,7 @@ import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
 import { positionFlags } from '@/rules/photoFlags';
-import { photoStatus } from '@/rules/photoStatus';
+import { withTrouble } from '@/rules/photoStatus';
 import { liveTake } from '@/rules/slots';
 import { timeText } from '@/rules/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
@@ -29,9 +29,9 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
   const current = liveTake(record.photos, photo.lineageId);
   const title = current ? `Other take of photo ${current.slot}` : historyOf(photo);
   const isDraft = record.visit.status === 'draft';
-  const status = photoStatus(photo, trouble);
+
   return (
-    <View style={styles.card} testID="removed-photo">
+    <View style={styles.card}>
       <Tappable accessibilityHint="Shows the photo" style={styles.summary} onPress={onOpen}>
         <Thumbnail photo={photo} style={styles.picture} />
         <View style={styles.words}>
@@ -44,7 +44,7 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
           <Label size={13} color="detail">
             {timeText(photo)}
           </Label>
-          {[...(status?.isTrouble ? [status] : []), ...positionFlags(photo)].map(({ text }) => (
+          {withTrouble(positionFlags(photo), trouble).map(({ text }) => (
             <Warning key={text} size={13} text={text} />
           ))}
           {current && isDraft && (

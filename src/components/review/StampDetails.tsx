@@ -4,7 +4,7 @@ import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Warning } from '@/components/shared/Warning';
 import type { PhotoFlag } from '@/rules/photoFlags';
-import { photoStatus } from '@/rules/photoStatus';
+import { isStamping, STAMPING_TEXT, withTrouble } from '@/rules/photoStatus';
 import { positionText, timeText } from '@/rules/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
@@ -22,14 +22,14 @@ interface StampDetailsProps {
 export function StampDetails({ photo, flags, trouble, children }: StampDetailsProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const height = useWindowDimensions().height * HEIGHT_SHARE;
-  const status = photoStatus(photo, trouble);
+
   return (
     <View style={[styles.card, isExpanded ? styles.expanded : { height }]}>
       <ScrollView key={photo.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.lines}>
-        {status?.isTrouble === false && (
-          <Label size={13} color="detail">{`${status.text} ${status.advice}`}</Label>
+        {isStamping(photo, trouble) && (
+          <Label size={13} color="detail">{`${STAMPING_TEXT} This is the original for now.`}</Label>
         )}
-        {[...(status?.isTrouble ? [status] : []), ...flags].map(({ text, advice }) => (
+        {withTrouble(flags, trouble).map(({ text, advice }) => (
           <Warning key={text} size={13} text={`${text}. ${advice}`} />
         ))}
         {children}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
+import { Tappable } from '@/components/shared/Tappable';
 import { cardStyle, TOUCH_TARGET } from '@/theme/metrics';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -32,12 +33,13 @@ const ICONS = {
 export function ChoiceRow({ role, label, note, isOn, onPress }: ChoiceRowProps): ReactNode {
   const icons = ICONS[role];
   return (
-    <Pressable
+    <Tappable
+      repeatable
       role={role}
       aria-label={label}
       aria-checked={isOn}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={styles.words}>
         <Label size={16}>{label}</Label>
@@ -48,7 +50,7 @@ export function ChoiceRow({ role, label, note, isOn, onPress }: ChoiceRowProps):
         )}
       </View>
       <Icon name={isOn ? icons.on : icons.off} size={icons.size} color={isOn ? 'good' : 'muted'} />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -66,7 +68,7 @@ export function StatusRow({ name, status }: { name: string; status: string }): R
 const styles = StyleSheet.create({
   section: { ...cardStyle, padding: 16, gap: 10 },
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  pressed: { opacity: 0.6 },
+
   words: { flex: 1 },
   status: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

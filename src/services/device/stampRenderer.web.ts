@@ -5,6 +5,7 @@ import type { Size } from '@/types/geometry.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { BandLayout, StampedImages } from '@/types/stamp.types';
 import { bestEffort } from '@/utils/async';
+import { createPen } from '@/utils/canvas';
 import { loadFonts } from './fonts';
 import type { StampReply, StampRequest } from './stampWorker';
 
@@ -21,8 +22,7 @@ function startWorker(): Worker {
 let worker: Worker | null = startWorker();
 
 function paintBand(band: BandLayout): ImageBitmap {
-  const pen = new OffscreenCanvas(band.width, band.height).getContext('2d', { willReadFrequently: true });
-  if (!pen) throw new Error('there is not enough memory');
+  const pen = createPen(band.width, band.height);
   for (const shape of band.shapes) {
     pen.fillStyle = shape.color;
     pen.beginPath();

@@ -1,6 +1,7 @@
 import { JPEG_QUALITY, STAMPED_EDGE_PX, THUMBNAIL_EDGE_PX } from '@/constants/limits';
 import type { Size } from '@/types/geometry.types';
 import type { StampedImages } from '@/types/stamp.types';
+import { createPen, type Pen } from '@/utils/canvas';
 import { shrinkToEdge } from '@/utils/size';
 
 // The browser's stamping thread. It is sent an original and answers with the size it will have; it is
@@ -8,14 +9,12 @@ import { shrinkToEdge } from '@/utils/size';
 
 export type StampRequest = { original: Blob } | { band: ImageBitmap };
 export type StampReply = Size | StampedImages | { failure: string };
-type Pen = OffscreenCanvasRenderingContext2D;
 
 let photo: Pen | null = null;
 
 function shrunkCopy(source: ImageBitmap | OffscreenCanvas, edge: number): Pen {
   const { width, height } = shrinkToEdge(source, edge);
-  const pen = new OffscreenCanvas(width, height).getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!pen) throw new Error('there is not enough memory');
+  const pen = createPen(width, height, { alpha: false });
   // Beyond halving, the quick filter skips pixels.
   pen.imageSmoothingQuality = source.width > 2 * width ? 'medium' : 'low';
   pen.drawImage(source, 0, 0, width, height);

@@ -60,7 +60,7 @@ export async function originalProblem(photo: Photo): Promise<Error | null> {
     : null;
 }
 
-export async function dropPhoto({ visits }: Pick<Services, 'visits'>, photo: Photo): Promise<void> {
+export async function dropPhoto({ visits }: Services, photo: Photo): Promise<void> {
   await files.removeFolder(photoFolder(photo));
   await visits.editPhotos(photo.visitId, (photos) => photos.filter(({ id }) => id !== photo.id));
 }
@@ -84,8 +84,8 @@ async function salvage(services: Services, photo: Photo): Promise<void> {
   bestEffort(services.stamps.ensure(photo));
 }
 
-/** Resolves to the new photo's id once its original is stored. Stamping follows in the background. */
-export async function capturePhoto(services: Services, shot: Shot): Promise<string> {
+/** Resolves once the original is stored. Stamping follows in the background. */
+export async function capturePhoto(services: Services, shot: Shot): Promise<void> {
   const photo = pendingPhoto(shot, shutterFacts(shot.fix, currentMoment(), services.profile.get()));
 
   // The row is on its way to the database while the camera works.
@@ -113,5 +113,4 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<stri
   }
   bestEffort(services.stamps.ensure(photo));
   if (!isPlaced) throw new Refusal('The new photo was not added to the visit. It is in Removed.');
-  return photo.id;
 }

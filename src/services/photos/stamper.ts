@@ -7,6 +7,7 @@ import type { AddressAnswer, AddressBook } from '@/services/address/addressBook'
 import { newId } from '@/services/device/ids';
 import { renderStamp } from '@/services/device/stampRenderer';
 import { files } from '@/services/storage/files';
+import { removeStrays } from '@/services/storage/removeStrays';
 import { requireDraft, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey, StampTrouble } from '@/types/photo.types';
 import { bestEffort, createQueue } from '@/utils/async';
@@ -143,10 +144,7 @@ export class Stamper {
     const photo = await this.kept(key);
     if (!photo?.needsSweep) return;
     const wanted = [photo.originalPath, photo.stampedPath, photo.thumbPath];
-    for (const name of await files.list(photoFolder(photo))) {
-      const path = `${photoFolder(photo)}/${name}`;
-      if (!wanted.includes(path)) await files.remove(path);
-    }
+    await removeStrays(photoFolder(photo), (path) => !wanted.includes(path));
     await this.patch(photo, { needsSweep: false });
   }
 

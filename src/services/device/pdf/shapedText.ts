@@ -1,4 +1,5 @@
 import { REPORT_FONTS, type TextLine } from '@/rules/report/page';
+import { createPen } from '@/utils/canvas';
 
 // Any script, with no font to ship: the browser shapes the line, and the PDF gets it as a stencil
 // under invisible text that can be searched and copied.
@@ -19,8 +20,7 @@ function addObject(pdf: Pdf, dictionary: object, stream?: Uint8Array | string): 
 /** One bit a dot, set where there is ink. */
 function stencilOf({ text, size, bold }: TextLine): { bits: Uint8Array; columns: number; rows: number } {
   const em = size * DOTS_PER_POINT;
-  const pen = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true });
-  if (!pen) throw new Error('there is not enough memory');
+  const pen = createPen(1, 1);
   const font = (pen.font = `${bold ? 'bold ' : ''}${em}px ${REPORT_FONTS}`);
   const columns = Math.ceil((pen.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
   const rows = Math.ceil(HEIGHT_EM * em);
