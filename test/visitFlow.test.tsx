@@ -121,6 +121,17 @@ test('Back from the progress screen calls the report off, and unsaved strokes su
   expect(sees(/The photos were added to the gallery earlier/)).toBe(true);
 });
 
+test('a stray dot counts as an empty pad on screen too', async () => {
+  await openCamera();
+  await take('a');
+  await tap('Review', 'Continue');
+  act(() => fireGestureHandler(getByGestureTestId('signature-pen'), [{ state: State.BEGAN, x: 39, y: 52 }]));
+  await fill({ 'Signer name': '' });
+  expect(screen.getByLabelText('Signature pad, empty')).toBeOnTheScreen();
+  await tap('Generate PDF');
+  expect(phone.printed[0].html).toContain('Not signed');
+});
+
 test('a damaged signature and a missing PDF are named', async () => {
   await openCamera();
   await take('a');

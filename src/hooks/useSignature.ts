@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { isSigned } from '@/rules/signature';
 import { lengthProblem, tidyLine } from '@/rules/typedText';
 import { VISIT_FIELDS } from '@/rules/visitFields';
 import { readSignature, saveSignature } from '@/services/drafts';
@@ -52,9 +53,9 @@ export function useSignature(visit: Visit): SignatureDraft {
       inOrder(() => saveSignature(visits, visit.id, (storedInk.current = latestInk.current), name)),
     );
 
-  const save = async (): Promise<boolean> => (latestInk.current === '' || !signerProblem) && store();
+  const save = async (): Promise<boolean> => (!isSigned(latestInk.current) || !signerProblem) && store();
   const keepUnsaved = useEffectEvent(() => {
-    const isUnsaved = latestInk.current !== storedInk.current || (ink !== '' && name !== visit.signerName);
+    const isUnsaved = latestInk.current !== storedInk.current || (isSigned(ink) && name !== visit.signerName);
     if (isUnsaved && visit.status === 'draft') save();
   });
   useEffect(() => navigation.addListener('beforeRemove', () => keepUnsaved()), [navigation]);
@@ -62,7 +63,7 @@ export function useSignature(visit: Visit): SignatureDraft {
   return {
     ink,
     signer,
-    signerProblem: ink === '' ? null : signerProblem,
+    signerProblem: isSigned(ink) ? signerProblem : null,
     draw,
     changeSigner: setSigner,
     save,

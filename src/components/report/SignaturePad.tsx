@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { addInk, SIGNATURE_BOX, SIGNATURE_STROKE_WIDTH } from '@/rules/signature';
+import { addInk, isSigned, SIGNATURE_BOX, SIGNATURE_STROKE_WIDTH } from '@/rules/signature';
 import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
@@ -33,7 +33,7 @@ export function SignaturePad({
         collapsable={false}
         accessible
         role="img"
-        aria-label={ink ? 'Signature pad, signed' : 'Signature pad, empty'}
+        aria-label={isSigned(ink) ? 'Signature pad, signed' : 'Signature pad, empty'}
       >
         <View testID="signature-pad" style={styles.pad} onLayout={onLayout}>
           <Svg style={StyleSheet.absoluteFill} viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}>
