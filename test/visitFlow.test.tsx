@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Image, Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as flags from '@/rules/photoFlags';
@@ -55,7 +55,7 @@ test('a whole visit: capture, delete, undo, retake, sign, share, reopen and dele
   await tap('Undo', 'Next photo');
   await fill({ Caption: 'गोदाम <b>' });
   // Each platform's way to decode more pixels than the view has.
-  const { resizeMethod, style } = screen.getByTestId('preview-image').props;
+  const { resizeMethod, style } = within(screen.getByTestId('preview-image')).UNSAFE_getByType(Image).props;
   expect(Platform.OS === 'ios' ? StyleSheet.flatten(style).width : resizeMethod).toBe(
     Platform.OS === 'ios' ? 1170 : 'none',
   );

@@ -58,7 +58,8 @@ export async function expectColour(
   x = 0.5,
   y = 0.42,
 ): Promise<void> {
-  await expect.poll(async () => colourAt(await target.screenshot(), x, y)).toBe(colour);
+  // A screenshot throws if a delete or a retake replaces its element meanwhile, which would end a poll.
+  await expect(async () => expect(await colourAt(await target.screenshot(), x, y)).toBe(colour)).toPass();
 }
 
 export async function expectGrid(app: Inspector, ...colours: Colour[]): Promise<void> {

@@ -1,13 +1,13 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { files } from '@/services/storage/files';
-import { bestEffort } from '@/utils/async';
 
-/** Undefined until a stored file can be shown. Never the address of a previous `path`. */
-export function useFileUri(path: string): string | undefined {
+/** Undefined until a stored file can be shown, and null if it cannot. Never the address of a previous `path`. */
+export function useFileUri(path: string): string | null | undefined {
   const [, rerender] = useReducer((count: number) => count + 1, 0);
+  const [missingPath, setMissingPath] = useState<string>();
   const uri = files.knownUri(path);
   useEffect(() => {
-    if (!uri) bestEffort(files.uri(path).then(rerender));
+    if (!uri) files.uri(path).then(rerender, () => setMissingPath(path));
   }, [path, uri]);
-  return uri;
+  return uri ?? (missingPath === path ? null : undefined);
 }

@@ -47,14 +47,15 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn: () => void }): R
   const page = (shown: Photo | undefined, offset: number): ReactNode => {
     if (!shown) return null;
     const left = (turns + offset) * stride + (fitted.width - area.width) / 2;
-    const current =
-      offset === 0 ? { testID, accessible: true, 'aria-label': label, onLoadEnd: onDrawn } : null;
+    const top = (fitted.height - area.height) / 2;
+    const isCurrent = offset === 0;
+    const name = isCurrent && ({ testID, accessible: true, role: 'img', 'aria-label': label } as const);
     const path = showsOriginal ? shown.originalPath : largeImageOf(shown);
     // Three originals at full size would take 150 MB.
-    const detail = offset === 0 || !showsOriginal ? fullDetail(area) : null;
+    const detail = isCurrent || !showsOriginal ? fullDetail(area) : null;
     return (
-      <View key={shown.id} style={[styles.page, area, { left, top: (fitted.height - area.height) / 2 }]}>
-        <StoredImage key={path} path={path} {...detail} {...current} />
+      <View key={shown.id} collapsable={false} style={[styles.page, area, { left, top }]} {...name}>
+        <StoredImage path={path} {...detail} onLoadEnd={isCurrent ? onDrawn : undefined} />
       </View>
     );
   };
@@ -86,7 +87,11 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
   return (
     <View style={styles.viewer} onLayout={onLayout}>
       {/* The thumbnail is already decoded, so it shows in the first frame. */}
-      {!isDrawn && <StoredImage path={smallImageOf(props.photo)} testID="viewer-thumbnail" />}
+      {!isDrawn && (
+        <View testID="viewer-thumbnail" style={StyleSheet.absoluteFill}>
+          <StoredImage path={smallImageOf(props.photo)} />
+        </View>
+      )}
       {area && <Pages {...props} area={area} onDrawn={() => setIsDrawn(true)} />}
     </View>
   );

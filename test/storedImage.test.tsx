@@ -1,0 +1,33 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { StoredImage } from '@/components/shared/StoredImage';
+
+const images = () => screen.UNSAFE_getAllByType(Image);
+const shown = () => images().map(({ props }) => props.source.uri.split('/visits/v/')[1]);
+const finishLoading = () => act(() => images().at(-1)!.props.onLoadEnd());
+const show = (name: string) => screen.rerender(<StoredImage path={`visits/v/${name}`} />);
+
+beforeEach(() => {
+  render(<StoredImage path="visits/v/a/original.jpg" />);
+  finishLoading();
+});
+
+test("a photo's old picture stays, as the same view, until its new one is drawn", () => {
+  const [first] = images();
+  show('a/stamped.jpg');
+  expect(shown()).toEqual(['a/original.jpg', 'a/stamped.jpg']);
+  expect(images()[0]).toBe(first);
+  finishLoading();
+  expect(shown()).toEqual(['a/stamped.jpg']);
+});
+
+test('a file that was passed over before it loaded is not kept', () => {
+  show('a/stamped.jpg');
+  show('a/original.jpg');
+  expect(shown()).toEqual(['a/original.jpg']);
+});
+
+test("one photo's picture never stands in for another's", () => {
+  show('b/original.jpg');
+  expect(shown()).toEqual(['b/original.jpg']);
+});
