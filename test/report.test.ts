@@ -163,7 +163,7 @@ describe('a kill or a failed write at every step of', () => {
       if (visit.status === 'draft') return expect(await app.visits.require(VISIT)).toEqual(before);
       expect(printedScenes(Buffer.from(storedBytes(visit.pdfPath)).toString())).toEqual(['a', 'b']);
       expect(visit.copiesDue).toBe(false);
-      if (kind === 'fail') expect(await app.reports.copyToPublic(VISIT, 'request')).toBe(true);
+      if (kind === 'fail') expect(await app.copies.copy(VISIT, 'request')).toBe(true);
       expect(new Set(galleryScenes())).toEqual(new Set(['a', 'b']));
     }));
 

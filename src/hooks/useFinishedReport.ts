@@ -23,7 +23,7 @@ export interface FinishedReport {
 }
 
 export function useFinishedReport(record: VisitRecord, pdfPath: string): FinishedReport {
-  const { reports, stamps, visits } = useServices();
+  const { copies, stamps, visits } = useServices();
   const { attempt, notify } = useNotices();
   const { visit, photos } = record;
   const [html, setHtml] = useState<string | null>(null);
@@ -60,7 +60,7 @@ export function useFinishedReport(record: VisitRecord, pdfPath: string): Finishe
     share: () => alone('share the report', () => publicStorage.sharePdf(pdfPath)),
     save: () =>
       alone('save to storage', async () => {
-        const isSaved = await reports.copyToPublic(visit.id, 'request');
+        const isSaved = await copies.copy(visit.id, 'request');
         notify(isSaved ? savedText : 'Not saved: storage was refused or no folder was picked');
       }),
   };

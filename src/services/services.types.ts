@@ -1,5 +1,6 @@
 import type { AddressBook } from './address/addressBook';
 import type { Stamper } from './photos/stamper';
+import type { PublicCopier } from './report/publicCopier';
 import type { Reporter } from './report/reporter';
 import type { Database } from './storage/database';
 import type { ProfileStore } from './storage/profileStore';
@@ -12,5 +13,6 @@ export interface Services {
   visits: VisitStore;
   addresses: AddressBook;
   stamps: Stamper;
+  copies: PublicCopier;
   reports: Reporter;
 }

@@ -3,6 +3,7 @@ import { AddressBook } from './address/addressBook';
 import { dropPhoto, originalProblem, settlePending } from './photos/capture';
 import { finishErasingPhoto, finishErasingVisit } from './photos/erase';
 import { Stamper } from './photos/stamper';
+import { PublicCopier } from './report/publicCopier';
 import { Reporter } from './report/reporter';
 import type { Services } from './services.types';
 import { claimStorage } from './storage/claimStorage';
@@ -24,7 +25,7 @@ async function resumeVisit(services: Services, visitId: string): Promise<void> {
     if (photo.state === 'erasing') bestEffort(finishErasingPhoto(services, photo));
     else if (photo.needsSweep || !photo.stampedPath) bestEffort(services.stamps.ensure(photo));
   }
-  if (visit.copiesDue) bestEffort(services.reports.copyToPublic(visitId, 'resume'));
+  if (visit.copiesDue) bestEffort(services.copies.copy(visitId, 'resume'));
 }
 
 /** Opens what is stored, never resetting it, and picks up whatever a kill interrupted. */
@@ -35,7 +36,9 @@ export async function startServices(): Promise<Services> {
   const visits = new VisitStore(database);
   const addresses = new AddressBook(database, profile);
   const stamps = new Stamper(visits, addresses);
-  const services = { database, profile, visits, addresses, stamps, reports: new Reporter(visits, stamps) };
+  const copies = new PublicCopier(visits);
+  const reports = new Reporter(visits, stamps, copies);
+  const services = { database, profile, visits, addresses, stamps, copies, reports };
 
   for (const { id, status } of await listUnfinishedVisits(database)) {
     if (status === 'erasing') bestEffort(finishErasingVisit(services, id));

@@ -1,7 +1,6 @@
 import { folderOf, reportPathOf } from '@/rules/paths';
 import { signedContent } from '@/rules/signedContent';
-import { livePhotos, patchPhoto } from '@/rules/slots';
-
+import { livePhotos } from '@/rules/slots';
 import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visitFields';
 import { currentMoment } from '@/services/device/clock';
 import { newId } from '@/services/device/ids';
@@ -13,9 +12,10 @@ import { files } from '@/services/storage/files';
 import { requireDraft, withVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
-import { bestEffort, createQueue } from '@/utils/async';
+import { bestEffort } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
+import type { PublicCopier } from './publicCopier';
 import { composeReport } from './reportContent';
 
 export type ReportProgress =
@@ -53,16 +53,16 @@ async function isWholePdf(path: string): Promise<boolean> {
   return String.fromCharCode(...(tail ?? [])).includes('%%EOF');
 }
 
-/** Turns a draft into a finalized visit with its PDF, and makes the public copies. */
+/** Turns a draft into a finalized visit with its PDF. */
 export class Reporter {
   /** By visit id, while a report is being made or has failed. */
   readonly progress = createObservable<Record<string, ReportProgress | undefined>>({});
   private readonly runs = new Map<string, object>();
-  private readonly oneCopyAtATime = createQueue();
 
   constructor(
     private readonly visits: VisitStore,
     private readonly stamps: Stamper,
+    private readonly copies: PublicCopier,
   ) {}
 
   /** Never rejects: the outcome is in the visit's status, or in `progress`. */
@@ -88,50 +88,13 @@ export class Reporter {
     } finally {
       if (isWanted()) this.runs.delete(visitId);
     }
-    if (publicStorage.isAutomatic) await bestEffort(this.copyToPublic(visitId, 'finalize'));
+    if (publicStorage.isAutomatic) await bestEffort(this.copies.copy(visitId, 'finalize'));
   }
 
   /** A report that is still being made is given up, and the visit stays a draft. */
   callOff(visitId: string): void {
     this.runs.delete(visitId);
     this.report(visitId, undefined);
-  }
-
-  /**
-   * Copies to the gallery what is not there yet, and the PDF to the inspector's folder. A resumed run
-   * asks nothing. Resolves to whether storage took everything.
-   */
-  copyToPublic(visitId: string, occasion: 'finalize' | 'resume' | 'request'): Promise<boolean> {
-    return this.oneCopyAtATime(async () => {
-      const { visit, photos } = await this.visits.require(visitId);
-      const { pdfPath } = visit;
-      if (!pdfPath) return false;
-      const mayAsk = occasion !== 'resume';
-      let { pdfCopied } = visit;
-      try {
-        // A failure with the gallery must not cost the PDF its copy.
-        const gallery = this.copyPhotos(livePhotos(photos), mayAsk);
-        await bestEffort(gallery);
-        const isSaved =
-          (pdfCopied && occasion !== 'request') || (await publicStorage.savePdf(pdfPath, mayAsk));
-        pdfCopied ||= isSaved;
-        return (await gallery) && isSaved;
-      } finally {
-        await this.visits.edit(visitId, (record) =>
-          record.visit.pdfPath === pdfPath ? withVisit(record, { pdfCopied, copiesDue: false }) : record,
-        );
-      }
-    });
-  }
-
-  private async copyPhotos(photos: Photo[], mayAsk: boolean): Promise<boolean> {
-    const due = photos.filter(({ galleryAssetId }) => galleryAssetId === null);
-    if (due.length > 0 && (await publicStorage.galleryAccess(mayAsk)) !== 'granted') return false;
-    for (const { id, visitId, stampedPath } of due) {
-      const galleryAssetId = stampedPath && (await publicStorage.savePhoto(stampedPath));
-      await this.visits.editPhotos(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
-    }
-    return true;
   }
 
   private async finishStamps(record: VisitRecord): Promise<void> {

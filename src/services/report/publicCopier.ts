@@ -1,0 +1,49 @@
+import { livePhotos, patchPhoto } from '@/rules/slots';
+import { publicStorage } from '@/services/device/publicStorage';
+import { withVisit, type VisitStore } from '@/services/storage/visitStore';
+import type { Photo } from '@/types/photo.types';
+import { bestEffort, createQueue } from '@/utils/async';
+
+/** Puts a finalized visit's photos and PDF where other apps can reach them. */
+export class PublicCopier {
+  private readonly oneAtATime = createQueue();
+
+  constructor(private readonly visits: VisitStore) {}
+
+  /**
+   * Copies to the gallery what is not there yet, and the PDF to the inspector's folder. A resumed run
+   * asks nothing. Resolves to whether storage took everything.
+   */
+  copy(visitId: string, occasion: 'finalize' | 'resume' | 'request'): Promise<boolean> {
+    return this.oneAtATime(async () => {
+      const { visit, photos } = await this.visits.require(visitId);
+      const { pdfPath } = visit;
+      if (!pdfPath) return false;
+      const mayAsk = occasion !== 'resume';
+      let { pdfCopied } = visit;
+      try {
+        // A failure with the gallery must not cost the PDF its copy.
+        const gallery = this.copyPhotos(livePhotos(photos), mayAsk);
+        await bestEffort(gallery);
+        const isSaved =
+          (pdfCopied && occasion !== 'request') || (await publicStorage.savePdf(pdfPath, mayAsk));
+        pdfCopied ||= isSaved;
+        return (await gallery) && isSaved;
+      } finally {
+        await this.visits.edit(visitId, (record) =>
+          record.visit.pdfPath === pdfPath ? withVisit(record, { pdfCopied, copiesDue: false }) : record,
+        );
+      }
+    });
+  }
+
+  private async copyPhotos(photos: Photo[], mayAsk: boolean): Promise<boolean> {
+    const due = photos.filter(({ galleryAssetId }) => galleryAssetId === null);
+    if (due.length > 0 && (await publicStorage.galleryAccess(mayAsk)) !== 'granted') return false;
+    for (const { id, visitId, stampedPath } of due) {
+      const galleryAssetId = stampedPath && (await publicStorage.savePhoto(stampedPath));
+      await this.visits.editPhotos(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
+    }
+    return true;
+  }
+}
