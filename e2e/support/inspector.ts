@@ -45,6 +45,12 @@ export class Inspector {
     await expect(this.button('New Visit')).toBeVisible({ timeout: 30_000 });
   }
 
+  /** Call before `page.clock`. Taken over in a running page, the monotonic clock would jump back to zero. */
+  async takeOverClock(): Promise<void> {
+    await this.page.clock.install();
+    await this.page.reload();
+  }
+
   async allow(permissions: string[]): Promise<void> {
     await this.page.context().clearPermissions();
     await this.page.context().grantPermissions(permissions);
