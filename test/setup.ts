@@ -21,7 +21,11 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 }));
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light' },
-  impactAsync: async () => void (mockPhone.ticks += 1),
+  AndroidHaptics: { Virtual_Key: 'virtual-key' },
+  impactAsync: () => mockPhone.moduleThread.then(() => void (mockPhone.ticks += 1)),
+  async performAndroidHapticsAsync() {
+    if (jest.requireActual('react-native').Platform.OS === 'android') mockPhone.ticks += 1;
+  },
 }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockPhone.timeZone }] }));
 jest.mock('expo-linking', () => ({ openSettings: async () => void (mockPhone.settingsOpened += 1) }));

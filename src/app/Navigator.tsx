@@ -44,7 +44,8 @@ export function Navigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
+        // From iOS 26 a swipe anywhere would go back, and so call a report off.
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       >
         <Stack.Screen name="Visits" component={VisitsScreen} />

@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { TapShield } from '@/components/shared/TapShield';
+import { announce } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
 
 interface ConfirmDialogProps {
@@ -26,10 +27,11 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => announce(title)}
       onRequestClose={() => onAnswer(false)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
-        <View style={styles.dialog}>
+        <View style={styles.dialog} onAccessibilityEscape={() => onAnswer(false)}>
           <Label bold size={20} role="heading" style={styles.title}>
             {title}
           </Label>

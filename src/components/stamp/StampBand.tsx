@@ -8,7 +8,8 @@ export function StampBand({ band }: { band: BandLayout }): ReactNode {
   const { width, height } = band;
   return (
     <View style={[styles.band, { width, height }]} testID="stamp-band">
-      <Svg width={width} height={height} aria-hidden>
+      {/* Svg drops the fractions of its size, which would leave a bare strip at the photo's edges. */}
+      <Svg width={Math.ceil(width)} height={Math.ceil(height)} aria-hidden>
         {band.shapes.map((shape, index) =>
           shape.kind === 'box' ? (
             <Rect

@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHapticsAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
@@ -7,7 +7,9 @@ import { bestEffort } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 
 export function hapticTick(): void {
-  bestEffort(impactAsync(ImpactFeedbackStyle.Light));
+  // On Android an impact would wait for the thread that the geocoder blocks.
+  if (Platform.OS === 'android') bestEffort(performAndroidHapticsAsync(AndroidHaptics.Virtual_Key));
+  else bestEffort(impactAsync(ImpactFeedbackStyle.Light));
 }
 
 export async function openSystemSettings(): Promise<void> {
