@@ -25,6 +25,7 @@ export class Directory extends Entry {
   }
   static async pickDirectoryAsync() {
     phone.folderPicks += 1;
+    await phone.pickerGate;
     if (phone.picksFolder) return new Directory(PICKED_FOLDER);
     throw new Error(
       `${Platform.OS === 'ios' ? 'File picking' : 'The file picker'} was cancelled by the user`,

@@ -52,6 +52,8 @@ const fresh = () => ({
   printMishap: null as null | 'hang' | 'noFile' | 'cutOff',
   gallery: [] as Uint8Array[],
   picksFolder: true,
+  /** The folder picker stays open until this. */
+  pickerGate: Promise.resolve(),
   folderPicks: 0,
   shared: [] as { uri: string; options: object }[],
   /** Hermes's Date does not follow this. */

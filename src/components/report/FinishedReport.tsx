@@ -10,6 +10,7 @@ import { Warning } from '@/components/shared/Warning';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { PDF_MISSING, STORAGE_REFUSED, useFinishedReport } from '@/hooks/useFinishedReport';
+import { useObservable } from '@/hooks/useObservable';
 import { nameOf } from '@/rules/paths';
 import { reopenVisit } from '@/services/drafts';
 import { GUTTER } from '@/theme/metrics';
@@ -22,10 +23,12 @@ const sizeText = (bytes: number): string =>
 
 export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPath: string }): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const { visits } = useServices();
+  const { copies, visits } = useServices();
   const { attempt } = useNotices();
   const report = useFinishedReport(record, pdfPath);
   const [isAsking, setIsAsking] = useState(false);
+  // iOS cannot show a sheet or a dialog while a prompt comes up, and the loser never settles.
+  const isCopying = useObservable(copies.mayPrompt);
   const visitId = record.visit.id;
 
   const answerReopen = async (isConfirmed: boolean): Promise<void> => {
@@ -52,10 +55,10 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
       footer={
         <>
           <ButtonRow>
-            <Button label="Reopen as draft" onPress={() => setIsAsking(true)} />
-            <Button label="Save to storage" onPress={report.save} />
+            <Button label="Reopen as draft" disabled={isCopying} onPress={() => setIsAsking(true)} />
+            <Button label="Save to storage" disabled={isCopying} onPress={report.save} />
           </ButtonRow>
-          <Button label="Share" kind="main" icon="share" onPress={report.share} />
+          <Button label="Share" kind="main" icon="share" disabled={isCopying} onPress={report.share} />
         </>
       }
     >
@@ -63,6 +66,11 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
         <Label size={13} color="detail">
           {[nameOf(pdfPath), report.bytes && sizeText(report.bytes)].filter(Boolean).join(' · ')}
         </Label>
+        {isCopying && (
+          <Label size={13} color="detail">
+            Copying the photos and the PDF to storage…
+          </Label>
+        )}
         {report.bytes === null && <Warning text={PDF_MISSING} />}
         {report.isOnlyPrivate && <Warning text={STORAGE_REFUSED} />}
         {report.html && <HtmlPages html={report.html} />}

@@ -3,12 +3,22 @@ import { publicStorage } from '@/services/device/publicStorage';
 import { withVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
 import { bestEffort, createQueue } from '@/utils/async';
+import { createObservable } from '@/utils/observable';
 
 /** Puts a finalized visit's photos and PDF where other apps can reach them. */
 export class PublicCopier {
+  /** True during the copy that follows finalizing, whose system prompts come without a tap. */
+  readonly mayPrompt = createObservable(false);
   private readonly oneAtATime = createQueue();
 
   constructor(private readonly visits: VisitStore) {}
+
+  async copyFinalized(visitId: string): Promise<void> {
+    if (!publicStorage.isAutomatic) return;
+    this.mayPrompt.set(true);
+    await bestEffort(this.copy(visitId, 'finalize'));
+    this.mayPrompt.set(false);
+  }
 
   /**
    * Copies to the gallery what is not there yet, and the PDF to the inspector's folder. A resumed run

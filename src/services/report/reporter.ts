@@ -88,7 +88,7 @@ export class Reporter {
     } finally {
       if (isWanted()) this.runs.delete(visitId);
     }
-    if (publicStorage.isAutomatic) await bestEffort(this.copies.copy(visitId, 'finalize'));
+    await this.copies.copyFinalized(visitId);
   }
 
   /** A report that is still being made is given up, and the visit stays a draft. */
