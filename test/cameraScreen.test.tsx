@@ -1,9 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { setOnline } from './phone/network';
 import { pictureIn } from './phone/picture';
 import { phone, storedBytes } from './phone/state';
-import { button, count, livePhotoRows, openCamera, sees, setAppState, take, tap, wait } from './screens';
+import {
+  button,
+  count,
+  livePhotoRows,
+  openCamera,
+  pressAndroidBack,
+  sees,
+  setAppState,
+  take,
+  tap,
+  wait,
+} from './screens';
 
 const bandOf = (slot: number) => pictureIn(storedBytes(livePhotoRows()[slot - 1].stampedPath)).bands!.join();
 const HIDDEN_TOO = { includeHiddenElements: true };
@@ -162,13 +173,12 @@ test.each([
 });
 
 test('while a photo is on its way, taps and Back wait for it', async () => {
-  const listen = jest.spyOn(BackHandler, 'addEventListener');
   await openCamera();
   const shutter = button('Take photo');
   fireEvent.press(shutter);
   fireEvent.press(shutter);
   fireEvent.press(button('Review'));
-  expect(listen.mock.calls.at(-1)![1]({} as any)).toBe(true);
+  pressAndroidBack();
   await wait(1_000);
   expect([count(), sees('Review photos')]).toEqual(['1/6', false]);
 });
@@ -209,4 +219,11 @@ test('a jittering fix does not flood the geocoder', async () => {
     await wait(1_000);
   }
   expect(phone.geocoderCalls.length).toBeLessThanOrEqual(4);
+});
+
+test('the shutter ticks at once while the geocoder hangs', async () => {
+  phone.geocoder = 'hang';
+  await openCamera();
+  await tap('Take photo');
+  expect(phone.ticks).toBe(1);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AppState, Modal, View } from 'react-native';
+import { AppState, DeviceEventEmitter, Modal, View } from 'react-native';
 import { Root } from '@/app/Root';
 import { rows } from './phone/sqlite';
 import { phone } from './phone/state';
@@ -39,6 +39,8 @@ export async function setAppState(state: 'active' | 'background') {
   act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
   await wait(100);
 }
+
+export const pressAndroidBack = () => act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
 
 export const button = (name: string | RegExp) =>
   within(screen.UNSAFE_queryByType(Modal) ?? screen.root)

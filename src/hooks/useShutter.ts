@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { hapticTick } from '@/services/device/system';
@@ -37,12 +36,7 @@ export function useShutter({ visitId, lineageId, location, takePicture, onStored
 
   useEffect(() => {
     isGone.current = false;
-    // On Android a capture never arrives once its view is gone, so Back waits for it.
-    const back = BackHandler.addEventListener('hardwareBackPress', () => lock.current);
-    return () => {
-      isGone.current = true;
-      back.remove();
-    };
+    return () => void (isGone.current = true);
   }, []);
 
   const shoot = async (isAgreed: boolean): Promise<void> => {

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { NoticeBar } from '@/components/shared/NoticeBar';
 import { MAX_PHOTOS, PHONE_FRAME, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
+import { useBack } from '@/hooks/useBack';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useIsForeground } from '@/hooks/useIsForeground';
-import { useKeys } from '@/hooks/useKeys';
 import { useLiveAddress } from '@/hooks/useLiveAddress';
 import { useLiveFix } from '@/hooks/useLiveFix';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -68,7 +68,8 @@ export function CameraWorkspace({
       viewfinder.current?.takePicture() ?? Promise.reject(new Error('the camera is closed')),
     onStored,
   });
-  useKeys({ Escape: shutter.isBusy ? undefined : onClose });
+  // On Android a capture never arrives once its view is gone, so Back waits for it.
+  useBack(() => void (shutter.isBusy || onClose()));
 
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();

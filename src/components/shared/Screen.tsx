@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { announce } from '@/contexts/NoticeContext';
-import { useKeys } from '@/hooks/useKeys';
+import { useBack } from '@/hooks/useBack';
 import { palette } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
 import { IconButton } from './Button';
@@ -22,7 +22,7 @@ interface ScreenProps {
 /** A navy screen: header, content, notices and the main actions. */
 export function Screen({ title, onBack, headerEnd, footer, children }: ScreenProps): ReactNode {
   const isFocused = useIsFocused();
-  useKeys({ Escape: onBack });
+  useBack(onBack);
   useEffect(() => {
     if (isFocused) announce(title);
   }, [title, isFocused]);
