@@ -6,7 +6,20 @@ import * as flags from '@/rules/photoFlags';
 import { pictureIn } from './phone/picture';
 import { rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
-import { count, fill, launch, livePhotoRows, openCamera, relaunch, sees, take, tap, wait } from './screens';
+import {
+  button,
+  count,
+  fill,
+  launch,
+  livePhotoRows,
+  openCamera,
+  pressAndroidBack,
+  relaunch,
+  sees,
+  take,
+  tap,
+  wait,
+} from './screens';
 
 const scenes = () => livePhotoRows().map(({ stampedPath }) => pictureIn(storedBytes(stampedPath)).name);
 
@@ -55,7 +68,8 @@ test('a whole visit: capture, delete, undo, retake, sign, share, reopen and dele
   await tap('Undo', 'Next photo');
   await fill({ Caption: 'गोदाम <b>' });
   // Each platform's way to decode more pixels than the view has.
-  const { resizeMethod, style } = within(screen.getByTestId('preview-image')).UNSAFE_getByType(Image).props;
+  const pictures = within(screen.getByTestId('preview-image')).UNSAFE_getAllByType(Image);
+  const { resizeMethod, style } = pictures.at(-1)!.props;
   expect(Platform.OS === 'ios' ? StyleSheet.flatten(style).width : resizeMethod).toBe(
     Platform.OS === 'ios' ? 1170 : 'none',
   );
@@ -103,6 +117,38 @@ test.each([
   await tap('Save to storage');
   expect([sees(/Not everything was copied/), phone.gallery.length]).toEqual([false, 1]);
 });
+
+test('no sheet or dialog can be opened while the copies may still prompt', async () => {
+  await openCamera();
+  await take('a');
+  let closePicker = () => {};
+  phone.pickerGate = new Promise((resolve) => (closePicker = resolve));
+  await tap('Review', 'Continue', 'Skip');
+  const actions = ['Share', 'Save to storage', 'Reopen as draft'];
+  for (const name of actions) expect(button(name)).toBeDisabled();
+  expect(sees(/Copying the photos/)).toBe(true);
+  closePicker();
+  await wait();
+  for (const name of actions) expect(button(name)).toBeEnabled();
+});
+
+if (Platform.OS === 'android') {
+  test("Android's Back does what the screen's own does", async () => {
+    const back = async () => (pressAndroidBack(), wait());
+    await openCamera();
+    await take('a');
+    await tap('Open last photo', 'Full screen');
+    await back();
+    await tap('Retake');
+    await wait(1_000);
+    await take('b');
+    await tap('Retake again');
+    await back();
+    expect([sees('Photo 1 of 1'), sees(/is your latest take/)]).toEqual([true, true]);
+    for (let screens = 0; screens < 3; screens += 1) await back();
+    expect(button('New Visit')).toBeOnTheScreen();
+  });
+}
 
 test('Back from the progress screen calls the report off, and unsaved strokes survive Back', async () => {
   await openCamera();

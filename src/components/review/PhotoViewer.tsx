@@ -1,10 +1,12 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ImageProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { IconButton } from '@/components/shared/Button';
 import { StoredImage } from '@/components/shared/StoredImage';
+import { Warning } from '@/components/shared/Warning';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useZoomBounds } from '@/hooks/useZoomBounds';
 import { useZoomPaging, type Paging } from '@/hooks/useZoomPaging';
 import { largeImageOf, smallImageOf } from '@/rules/paths';
 import { palette } from '@/theme/colors';
@@ -28,22 +30,23 @@ interface PhotoViewerProps {
   children?: ReactNode;
 }
 
-/** Phones decode an image at the size of its view, which zooming would only enlarge. */
-function fullDetail({ width, height }: Size): Pick<ImageProps, 'resizeMethod' | 'style'> {
-  if (Platform.OS !== 'ios') return { resizeMethod: 'none' };
-  const enlarged = { width: width * BUTTON_ZOOM, height: height * BUTTON_ZOOM };
-  return { style: { ...enlarged, transformOrigin: 'top left', transform: [{ scale: 1 / BUTTON_ZOOM }] } };
+function MissingOriginal(): ReactNode {
+  return (
+    <View style={styles.failure}>
+      <Warning text="The original file is missing or damaged" />
+    </View>
+  );
 }
 
-function Pages(props: PhotoViewerProps & { area: Size; onDrawn: () => void }): ReactNode {
+/** `onDrawn` is given while the viewer's own thumbnail lies behind the pages. */
+function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): ReactNode {
   const { photo, label, showsOriginal, paging, testID, children, area, onDrawn } = props;
-  const zoom = useRef<ResumableZoomRefType>(null);
   const stride = area.width + PAGE_GAP;
   const { isZoomed, turns, slide, handlers } = useZoomPaging(stride, paging);
-  useEffect(() => zoom.current?.reset(false), [photo.id]);
-
   const fitted =
     photo.width && photo.height ? containIn({ width: photo.width, height: photo.height }, area) : area;
+  const zoom = useZoomBounds(photo.id, fitted, area);
+
   const page = (shown: Photo | undefined, offset: number): ReactNode => {
     if (!shown) return null;
     const left = (turns + offset) * stride + (fitted.width - area.width) / 2;
@@ -52,10 +55,16 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn: () => void }): R
     const name = isCurrent && ({ testID, accessible: true, role: 'img', 'aria-label': label } as const);
     const path = showsOriginal ? shown.originalPath : largeImageOf(shown);
     // Three originals at full size would take 150 MB.
-    const detail = isCurrent || !showsOriginal ? fullDetail(area) : null;
+    const zoomArea = isCurrent || !showsOriginal ? area : undefined;
     return (
       <View key={shown.id} collapsable={false} style={[styles.page, area, { left, top }]} {...name}>
-        <StoredImage path={path} {...detail} onLoadEnd={isCurrent ? onDrawn : undefined} />
+        <StoredImage
+          path={path}
+          zoomArea={zoomArea}
+          onSettled={isCurrent ? onDrawn : undefined}
+          placeholder={(isCurrent && !onDrawn && shown.thumbPath) || undefined}
+          failure={showsOriginal && <MissingOriginal />}
+        />
       </View>
     );
   };
@@ -83,16 +92,18 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn: () => void }): R
 /** A photo to pinch, double tap and pan, and to swipe past while it is not zoomed. */
 export function PhotoViewer(props: PhotoViewerProps): ReactNode {
   const [area, onLayout] = useMeasuredSize();
-  const [isDrawn, setIsDrawn] = useState(false);
+  // The photo that the viewer opened on, until it is drawn or left.
+  const [awaitedId, setAwaitedId] = useState<string | null>(props.photo.id);
+  if (awaitedId !== null && awaitedId !== props.photo.id) setAwaitedId(null);
   return (
     <View style={styles.viewer} onLayout={onLayout}>
-      {/* The thumbnail is already decoded, so it shows in the first frame. */}
-      {!isDrawn && (
+      {/* The thumbnail needs no measuring and little decoding, so it shows first. */}
+      {awaitedId !== null && (
         <View testID="viewer-thumbnail" style={StyleSheet.absoluteFill}>
           <StoredImage path={smallImageOf(props.photo)} />
         </View>
       )}
-      {area && <Pages {...props} area={area} onDrawn={() => setIsDrawn(true)} />}
+      {area && <Pages {...props} area={area} onDrawn={awaitedId ? () => setAwaitedId(null) : undefined} />}
     </View>
   );
 }
@@ -101,6 +112,7 @@ export const viewerToolStyle = { backgroundColor: palette.band };
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, minHeight: 64, overflow: 'hidden', backgroundColor: palette.black },
+  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 56 },
   page: { position: 'absolute' },
   tools: { position: 'absolute', top: 4, right: 4, gap: 4 },
 });
