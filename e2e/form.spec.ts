@@ -10,7 +10,9 @@ test('typed text survives going back and a reload, valid or not', async ({ app, 
   await app.fill({ 'PF number': '007', 'Loan amount': '1,5', Remarks: 'one\ntwo' });
   await expect(app.text('A comma or space is out of place')).toBeVisible();
   await app.tap('Back');
+  await expect(page).not.toHaveURL(/screen=/);
   await page.getByTestId('visit-card').click();
+  await expect(page).toHaveURL(/screen=VisitForm/);
   await page.reload();
   await expect(app.field('Loan amount')).toHaveValue('1,5');
   await expect(app.field('PF number')).toHaveValue('007');

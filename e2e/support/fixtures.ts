@@ -1,4 +1,4 @@
-import { test as base, expect, type Locator } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { folderOfBuild } from '../../scripts/builds';
 import { Inspector } from './inspector';
 import { colourAt, plainScene, type Colour } from './scenes';
@@ -72,5 +72,12 @@ export const preview = (app: Inspector): Locator => app.page.getByTestId('previe
 
 export async function finalize(app: Inspector): Promise<void> {
   await app.tap('Continue', 'Skip');
-  await expect(app.button('Share')).toBeVisible({ timeout: 30_000 });
+  await expect(app.button('Share')).toBeVisible();
+}
+
+/** A browser drops the screens behind a finalized report from its history a moment after showing it. */
+export async function expectReportOverVisits(page: Page): Promise<void> {
+  await page.waitForFunction(
+    "navigation.currentEntry.index === 1 && location.search.includes('screen=Report')",
+  );
 }

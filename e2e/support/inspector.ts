@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { holdTimers } from './holdTimers';
 import { retried } from './retried';
 import type { GeocoderScript } from './standInGeocoder';
 
@@ -12,6 +13,8 @@ export interface Position {
 declare global {
   var simulatedCamera: { file: string | null; show: (dataUrl: string, asFile: boolean) => Promise<void> };
 }
+
+const DOUBLE_TAP_MS = 400;
 
 export const PUNE: Position = { latitude: 18.5204, longitude: 73.8567, accuracy: 8 };
 export const DETAILS = {
@@ -84,6 +87,20 @@ export class Inspector {
 
   async tap(...names: string[]): Promise<void> {
     for (const name of names) await this.button(name).click();
+  }
+
+  /** The clicks of `run` count as one quick run of taps, however slowly the machine delivers them. */
+  async inOneRun(run: () => Promise<void>): Promise<void> {
+    const release = await holdTimers(this.page, DOUBLE_TAP_MS);
+    await run();
+    await release();
+  }
+
+  async doubleClick(name: string): Promise<void> {
+    const button = this.button(name).last();
+    // Waits until an earlier tap's guard has gone.
+    await button.hover();
+    await this.inOneRun(() => button.dblclick({ delay: 30 }));
   }
 
   async confirm(name: string): Promise<void> {

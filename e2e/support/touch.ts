@@ -23,7 +23,13 @@ export async function drag(page: Page, fingers: Finger[], steps = 10): Promise<v
 }
 
 export async function doubleTap(page: Page, [x, y]: Point): Promise<void> {
-  await page.touchscreen.tap(x, y);
-  await page.waitForTimeout(60);
-  await page.touchscreen.tap(x, y);
+  const input = await page.context().newCDPSession(page);
+  const tap = (): Promise<unknown> =>
+    Promise.all([
+      input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] }),
+      input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+    ]);
+  // The second tap does not wait for the first to be answered, which a busy machine does too late.
+  await Promise.all([tap(), page.waitForTimeout(60).then(tap)]);
+  await input.detach();
 }
