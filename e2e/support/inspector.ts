@@ -39,10 +39,8 @@ export class Inspector {
     await this.allow(permissions);
     await this.moveTo(this.position);
     // The browser sends one fix for each call, and a real receiver keeps sending.
-    this.gps = setInterval(
-      () => this.moveTo(this.position).catch(() => clearInterval(this.gps)),
-      2_000,
-    ).unref();
+    // A call fails if another page, such as axe's, closes at that instant. The next one makes up for it.
+    this.gps = setInterval(() => this.moveTo(this.position).catch(() => undefined), 2_000).unref();
     this.page.on('close', () => clearInterval(this.gps));
     await this.page.goto(this.url);
     await expect(this.button('New Visit')).toBeVisible({ timeout: 30_000 });
