@@ -201,6 +201,18 @@ test('no picture blinks when its stamp arrives or changes, or for Original', asy
   expect(await Promise.all(blankFrames.map((count) => count()))).toEqual([0, 0]);
 });
 
+test('the preview has a picture from its first frame', async ({ app }) => {
+  await reviewOf(app, 'red');
+  await expectGrid(app, 'red');
+  const pictures = await app.tile(1).evaluate(async (tile: HTMLElement) => {
+    tile.click();
+    while (tile.isConnected) await new Promise(requestAnimationFrame);
+    return document.querySelectorAll('[data-testid=viewer-thumbnail] img, [data-testid=preview-image] img')
+      .length;
+  });
+  expect(pictures).toBeGreaterThan(0);
+});
+
 test('Original never passes the stamped picture off as a missing original', async ({ app, page }) => {
   await reviewOf(app, 'red');
   await damage(page, (await app.storedPaths(/original/))[0]);

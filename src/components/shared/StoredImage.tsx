@@ -55,6 +55,8 @@ export const StoredImage = memo(function StoredImage({
     <Image
       key={key}
       source={{ uri }}
+      // A browser would otherwise draw a first frame without the picture.
+      defaultSource={Platform.OS === 'web' ? { uri } : undefined}
       resizeMode={resizeMode}
       fadeDuration={0}
       style={StyleSheet.absoluteFill}
