@@ -1,4 +1,8 @@
 import type { Page } from '@playwright/test';
+import { holdTimers } from './holdTimers';
+
+// The zoom library gives a tap up after this long.
+const TAP_MS = 250;
 
 type Point = [x: number, y: number];
 type Finger = [from: Point, to: Point];
@@ -23,13 +27,9 @@ export async function drag(page: Page, fingers: Finger[], steps = 10): Promise<v
 }
 
 export async function doubleTap(page: Page, [x, y]: Point): Promise<void> {
-  const input = await page.context().newCDPSession(page);
-  const tap = (): Promise<unknown> =>
-    Promise.all([
-      input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] }),
-      input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
-    ]);
-  // The second tap does not wait for the first to be answered, which a busy machine does too late.
-  await Promise.all([tap(), page.waitForTimeout(60).then(tap)]);
-  await input.detach();
+  const release = await holdTimers(page, TAP_MS);
+  await page.touchscreen.tap(x, y);
+  await page.waitForTimeout(60);
+  await page.touchscreen.tap(x, y);
+  await release();
 }
