@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { ADDRESS_TIMEOUT_MS } from '../../src/constants/limits';
 import { holdTimers } from './holdTimers';
 import { retried } from './retried';
 import type { GeocoderScript } from './standInGeocoder';
@@ -142,6 +143,12 @@ export class Inspector {
 
   async scriptGeocoder(script: Partial<GeocoderScript>): Promise<void> {
     await this.page.evaluate((changes) => void Object.assign(geocoderScript, changes), script);
+  }
+
+  /** Lookups get no answer, and do not time out until the returned function is called. */
+  async hangGeocoder(): Promise<() => Promise<void>> {
+    await this.scriptGeocoder({ delayMs: 600_000 });
+    return holdTimers(this.page, ADDRESS_TIMEOUT_MS);
   }
 
   async sign(): Promise<void> {
