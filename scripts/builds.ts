@@ -1,6 +1,6 @@
 import { expo } from './expo';
 
-const STAND_IN_GEOCODER = { '@/services/device/geocoder': 'e2e/support/standInGeocoder.ts' };
+const STAND_IN_GEOCODER = { 'src/services/location/geocoder.ts': 'e2e/support/standInGeocoder.ts' };
 
 /** The modules that each web build replaces. The release, like `npm start`, replaces none. */
 const SWAPS = {
@@ -8,9 +8,9 @@ const SWAPS = {
   test: STAND_IN_GEOCODER,
   bench: {
     ...STAND_IN_GEOCODER,
-    '@/services/start': 'bench/inPage/start.ts',
-    '@/rules/paths': 'bench/inPage/paths.ts',
-    './SettingsScreen': 'bench/inPage/EmptyScreen.tsx',
+    'src/services/start.ts': 'bench/inPage/start.ts',
+    'src/rules/shared/paths.ts': 'bench/inPage/paths.ts',
+    'src/app/SettingsScreen.tsx': 'bench/inPage/EmptyScreen.tsx',
   },
 };
 export type BuildName = keyof typeof SWAPS;

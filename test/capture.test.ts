@@ -1,8 +1,8 @@
 import exifr from 'exifr';
 import { PixelRatio, Platform } from 'react-native';
-import { deletePhoto, removedPhotos } from '@/rules/slots';
-import { describeFailure } from '@/services/failures';
-import { erasePhoto, eraseVisit } from '@/services/photos/erase';
+import { deletePhoto, removedPhotos } from '@/rules/review/slots';
+import { describeFailure } from '@/services/shared/failures';
+import { erasePhoto, eraseVisit } from '@/services/storage/erase';
 import { FIX, live, pass, restart, settle, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
 import { sensorFile } from './phone/camera';
 import { cutOff } from './phone/picture';

@@ -1,7 +1,7 @@
-import { livePhotos } from '@/rules/slots';
-import { stageScene } from '@/services/device/stampStage';
-import { saveFields } from '@/services/drafts';
-import { capturePhoto, type Shot } from '@/services/photos/capture';
+import { livePhotos } from '@/rules/review/slots';
+import { stageScene } from '@/services/stamp/stampStage';
+import { saveFields } from '@/services/visit/drafts';
+import { capturePhoto, type Shot } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
 import { startServices } from '@/services/start';
 import { sensorFile } from './phone/camera';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { captionLineage, deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/slots';
-import { erasePhoto } from '@/services/photos/erase';
+import { captionLineage, deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/review/slots';
+import { erasePhoto } from '@/services/storage/erase';
 import type { Services } from '@/services/services.types';
 import { atEveryStep, FIX, newPhone, restart, settle, shoot, shown, startWithVisit, VISIT } from './field';
 import { rows } from './phone/sqlite';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { captionLineage, deletePhoto, patchPhoto } from '@/rules/slots';
-import { reopenVisit, saveFields, saveSignature } from '@/services/drafts';
-import { eraseVisit } from '@/services/photos/erase';
+import { captionLineage, deletePhoto, patchPhoto } from '@/rules/review/slots';
+import { reopenVisit, saveFields, saveSignature } from '@/services/visit/drafts';
+import { eraseVisit } from '@/services/storage/erase';
 import type { Services } from '@/services/services.types';
 import { listVisits } from '@/services/storage/queries';
 import { atEveryStep, live, pass, restart, settle, shoot, shootAll, startWithVisit, VISIT } from './field';

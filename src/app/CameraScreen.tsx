@@ -4,7 +4,7 @@ import { CameraWorkspace } from '@/components/camera/CameraWorkspace';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
 import { MAX_PHOTOS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
 import { announce, useNotices } from '@/contexts/NoticeContext';
-import { livePhotos } from '@/rules/slots';
+import { livePhotos } from '@/rules/review/slots';
 
 function Camera({ navigation, record }: VisitScreenProps<'Camera'>): ReactNode {
   const { notify } = useNotices();

@@ -8,9 +8,9 @@ import { Screen, ScrollingBody } from '@/components/shared/Screen';
 import { Warning } from '@/components/shared/Warning';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
 import { useNotices } from '@/contexts/NoticeContext';
-import { usePhotoActions } from '@/hooks/usePhotoActions';
-import { formatDistance } from '@/rules/coordinates';
-import { compareTakes } from '@/rules/photoFlags';
+import { usePhotoActions } from '@/hooks/review/usePhotoActions';
+import { formatDistance } from '@/rules/location/coordinates';
+import { compareTakes } from '@/rules/review/photoFlags';
 
 function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): ReactNode {
   const { visitId, lineageId, previousId } = route.params;

@@ -10,12 +10,12 @@ import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
-import { useKeys } from '@/hooks/useKeys';
-import { usePhotoActions } from '@/hooks/usePhotoActions';
-import { useShownPhoto } from '@/hooks/useShownPhoto';
-import { useStampCheck } from '@/hooks/useStampCheck';
-import { reviewFlags } from '@/rules/photoFlags';
-import { livePhotos } from '@/rules/slots';
+import { usePhotoActions } from '@/hooks/review/usePhotoActions';
+import { useShownPhoto } from '@/hooks/review/useShownPhoto';
+import { useKeys } from '@/hooks/shared/useKeys';
+import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { reviewFlags } from '@/rules/review/photoFlags';
+import { livePhotos } from '@/rules/review/slots';
 
 function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): ReactNode {
   const { visitId } = route.params;

@@ -7,9 +7,9 @@ import { StampDetails } from '@/components/review/StampDetails';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
-import { useStampCheck } from '@/hooks/useStampCheck';
-import { positionFlags } from '@/rules/photoFlags';
-import { removedPhotos } from '@/rules/slots';
+import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { positionFlags } from '@/rules/review/photoFlags';
+import { removedPhotos } from '@/rules/review/slots';
 
 function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPhoto'>): ReactNode {
   const { visitId, photoId } = route.params;

@@ -5,8 +5,8 @@ import { Explanation } from '@/components/shared/Explanation';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
-import { useStampCheck } from '@/hooks/useStampCheck';
-import { removedPhotos } from '@/rules/slots';
+import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { removedPhotos } from '@/rules/review/slots';
 import { GUTTER } from '@/theme/metrics';
 
 const PROMISE = 'Deleted and replaced photos stay on this phone and out of the report.';

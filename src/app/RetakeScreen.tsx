@@ -4,7 +4,7 @@ import { CameraWorkspace } from '@/components/camera/CameraWorkspace';
 import { PhotoGone } from '@/components/review/PhotoGone';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
 import { useNotices } from '@/contexts/NoticeContext';
-import { liveTake } from '@/rules/slots';
+import { liveTake } from '@/rules/review/slots';
 
 function Retake({ navigation, route, record }: VisitScreenProps<'Retake'>): ReactNode {
   const { visitId, lineageId, isRepeat } = route.params;

@@ -7,8 +7,8 @@ import { Screen } from '@/components/shared/Screen';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
-import { useStampCheck } from '@/hooks/useStampCheck';
-import { livePhotos, removedPhotos } from '@/rules/slots';
+import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { livePhotos, removedPhotos } from '@/rules/review/slots';
 import { GUTTER } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 

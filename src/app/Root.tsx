@@ -9,8 +9,8 @@ import { TapShield } from '@/components/shared/TapShield';
 import { StampStage } from '@/components/stamp/StampStage';
 import { NoticeProvider } from '@/contexts/NoticeContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
-import { useStartup } from '@/hooks/useStartup';
-import { holdSplash, restartApp } from '@/services/device/system';
+import { useStartup } from '@/hooks/shared/useStartup';
+import { holdSplash, restartApp } from '@/services/shared/system';
 import { palette } from '@/theme/colors';
 import { Navigator } from './Navigator';
 

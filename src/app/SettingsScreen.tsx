@@ -5,10 +5,10 @@ import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
 import { VisitField } from '@/components/visit/VisitField';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useObservable } from '@/hooks/useObservable';
-import { usePermissionList } from '@/hooks/usePermissionList';
-import { formatCoordinates } from '@/rules/coordinates';
-import { fieldProblem, tidyField } from '@/rules/visitFields';
+import { usePermissionList } from '@/hooks/settings/usePermissionList';
+import { useObservable } from '@/hooks/shared/useObservable';
+import { formatCoordinates } from '@/rules/location/coordinates';
+import { fieldProblem, tidyField } from '@/rules/visit/visitFields';
 import type { ScreenProps } from '@/types/navigation.types';
 import type { InspectorProfile } from '@/types/profile.types';
 

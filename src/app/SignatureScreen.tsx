@@ -7,8 +7,8 @@ import { Screen, ScrollingBody } from '@/components/shared/Screen';
 import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSignature } from '@/hooks/useSignature';
-import { isSigned } from '@/rules/signature';
+import { useSignature } from '@/hooks/report/useSignature';
+import { isSigned } from '@/rules/report/signature';
 
 function Signature({ navigation, record }: VisitScreenProps<'Signature'>): ReactNode {
   const { reports } = useServices();

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { VisitForm } from '@/components/visit/VisitForm';
 import { WithVisit } from '@/components/visit/WithVisit';
-import { useVisitRecord } from '@/hooks/useVisitRecord';
+import { useVisitRecord } from '@/hooks/visit/useVisitRecord';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>): ReactNode {

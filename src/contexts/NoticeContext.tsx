@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { describeFailure } from '@/services/failures';
+import { describeFailure } from '@/services/shared/failures';
 
 export interface Notice {
   message: string;

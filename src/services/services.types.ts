@@ -1,7 +1,7 @@
-import type { AddressBook } from './address/addressBook';
-import type { Stamper } from './photos/stamper';
+import type { AddressBook } from './location/addressBook';
 import type { PublicCopier } from './report/publicCopier';
 import type { Reporter } from './report/reporter';
+import type { Stamper } from './stamp/stamper';
 import type { Database } from './storage/database';
 import type { ProfileStore } from './storage/profileStore';
 import type { VisitStore } from './storage/visitStore';

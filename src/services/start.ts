@@ -1,13 +1,13 @@
 import { bestEffort } from '@/utils/async';
-import { AddressBook } from './address/addressBook';
-import { dropPhoto, originalProblem, settlePending } from './photos/capture';
-import { finishErasingPhoto, finishErasingVisit } from './photos/erase';
-import { Stamper } from './photos/stamper';
+import { dropPhoto, originalProblem, settlePending } from './camera/capture';
+import { AddressBook } from './location/addressBook';
 import { PublicCopier } from './report/publicCopier';
 import { Reporter } from './report/reporter';
 import type { Services } from './services.types';
+import { Stamper } from './stamp/stamper';
 import { claimStorage } from './storage/claimStorage';
 import { openDatabase } from './storage/database';
+import { finishErasingPhoto, finishErasingVisit } from './storage/erase';
 import { files } from './storage/files';
 import { openProfileStore } from './storage/profileStore';
 import { listUnfinishedVisits } from './storage/queries';

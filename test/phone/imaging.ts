@@ -1,5 +1,5 @@
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
-import { stageScene } from '@/services/device/stampStage';
+import { stageScene } from '@/services/stamp/stampStage';
 import { cutOff, jpegOf, pictureIn, type Picture } from './picture';
 import { intoCache, phone, requireAlive } from './state';
 

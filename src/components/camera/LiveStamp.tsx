@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StampBand } from '@/components/stamp/StampBand';
 import { useServices } from '@/contexts/ServicesContext';
-import { layoutBand } from '@/rules/stampBand';
-import { shutterFacts } from '@/rules/stampText';
-import { currentMoment } from '@/services/device/clock';
+import { layoutBand } from '@/rules/stamp/stampBand';
+import { shutterFacts } from '@/rules/stamp/stampText';
+import { currentMoment } from '@/services/shared/clock';
 import type { Size } from '@/types/geometry.types';
 import type { Fix, Place } from '@/types/place.types';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
-import type { LiveFix } from '@/hooks/useLiveFix';
+import type { LiveFix } from '@/hooks/camera/useLiveFix';
 import { palette } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
 import type { LocationAccess } from '@/types/access.types';

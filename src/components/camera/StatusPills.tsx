@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Pill, type Tone } from '@/components/shared/Pill';
 import { MAX_PHOTOS } from '@/constants/limits';
-import type { LiveAddress } from '@/hooks/useLiveAddress';
-import { formatAccuracy } from '@/rules/coordinates';
-import { isWeak } from '@/rules/photoFlags';
-import { MOCKED_TEXT } from '@/rules/stampText';
+import type { LiveAddress } from '@/hooks/camera/useLiveAddress';
+import { formatAccuracy } from '@/rules/location/coordinates';
+import { isWeak } from '@/rules/review/photoFlags';
+import { MOCKED_TEXT } from '@/rules/stamp/stampText';
 import { GUTTER } from '@/theme/metrics';
 import type { Fix } from '@/types/place.types';
 

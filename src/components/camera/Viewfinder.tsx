@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { followFrames } from '@/services/device/cameraFrame';
+import { followFrames } from '@/services/camera/cameraFrame';
 import type { Size } from '@/types/geometry.types';
 
 export interface ViewfinderHandle {

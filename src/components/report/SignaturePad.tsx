@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
-import { addInk, isSigned, SIGNATURE_BOX, SIGNATURE_STROKE_WIDTH } from '@/rules/signature';
+import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
+import { addInk, isSigned, SIGNATURE_BOX, SIGNATURE_STROKE_WIDTH } from '@/rules/report/signature';
 import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 

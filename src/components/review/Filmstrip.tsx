@@ -4,7 +4,7 @@ import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
-import { smallImageOf } from '@/rules/paths';
+import { smallImageOf } from '@/rules/shared/paths';
 import { palette } from '@/theme/colors';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';

@@ -4,7 +4,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { MAX_PHOTOS } from '@/constants/limits';
-import { reviewFlags } from '@/rules/photoFlags';
+import { reviewFlags } from '@/rules/review/photoFlags';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';

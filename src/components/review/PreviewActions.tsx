@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Field } from '@/components/shared/Field';
-import { useCaption } from '@/hooks/useCaption';
+import { useCaption } from '@/hooks/review/useCaption';
 import type { Photo } from '@/types/photo.types';
 
 interface PreviewActionsProps {

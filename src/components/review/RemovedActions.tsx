@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { Button, ButtonRow } from '@/components/shared/Button';
-import { usePhotoActions } from '@/hooks/usePhotoActions';
+import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import type { Photo } from '@/types/photo.types';
 
 export function RemovedActions({ photo }: { photo: Photo }): ReactNode {

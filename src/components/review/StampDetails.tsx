@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Warning } from '@/components/shared/Warning';
-import type { PhotoFlag } from '@/rules/photoFlags';
-import { isStamping, STAMPING_TEXT, withTrouble } from '@/rules/photoStatus';
-import { positionText, timeText } from '@/rules/stampText';
+import type { PhotoFlag } from '@/rules/review/photoFlags';
+import { isStamping, STAMPING_TEXT, withTrouble } from '@/rules/stamp/photoStatus';
+import { positionText, timeText } from '@/rules/stamp/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
 

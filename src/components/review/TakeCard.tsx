@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 
 import { Warning } from '@/components/shared/Warning';
-import { positionFlags } from '@/rules/photoFlags';
-import { briefText } from '@/rules/stampText';
-import { captureMoment, wallClock } from '@/rules/time';
+import { positionFlags } from '@/rules/review/photoFlags';
+import { briefText } from '@/rules/stamp/stampText';
+import { captureMoment, wallClock } from '@/rules/shared/time';
 import { palette } from '@/theme/colors';
 import { cardStyle } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';

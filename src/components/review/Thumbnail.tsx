@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { StoredImage } from '@/components/shared/StoredImage';
-import { smallImageOf } from '@/rules/paths';
+import { smallImageOf } from '@/rules/shared/paths';
 import { palette } from '@/theme/colors';
 import type { Photo } from '@/types/photo.types';
 

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { reasonOf } from '@/services/failures';
+import { reasonOf } from '@/services/shared/failures';
 import { DeadEnd } from './DeadEnd';
 
 export class CrashBoundary extends Component<{ children: ReactNode }, { reason: string | null }> {

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { announce } from '@/contexts/NoticeContext';
-import { useBack } from '@/hooks/useBack';
+import { useBack } from '@/hooks/shared/useBack';
 import { palette } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
 import { IconButton } from './Button';

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { Image, Platform, StyleSheet, type ImageProps } from 'react-native';
-import { useFileUri } from '@/hooks/useFileUri';
-import { folderOf } from '@/rules/paths';
+import { useFileUri } from '@/hooks/shared/useFileUri';
+import { folderOf } from '@/rules/shared/paths';
 import type { Size } from '@/types/geometry.types';
 
 const IOS_DETAIL = 3;

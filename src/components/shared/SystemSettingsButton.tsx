@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
-import { openSystemSettings } from '@/services/device/system';
+import { openSystemSettings } from '@/services/shared/system';
 import { Button } from './Button';
 
 export function SystemSettingsButton(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useObservable } from '@/hooks/useObservable';
+import { useObservable } from '@/hooks/shared/useObservable';
 import { createObservable } from '@/utils/observable';
 
 const DOUBLE_TAP_MS = 400;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useObservable } from '@/hooks/useObservable';
-import { stageScene, type StageScene } from '@/services/device/stampStage';
+import { useObservable } from '@/hooks/shared/useObservable';
+import { stageScene, type StageScene } from '@/services/stamp/stampStage';
 import { StampBand } from './StampBand';
 
 function Scene({ scene }: { scene: StageScene }): ReactNode {

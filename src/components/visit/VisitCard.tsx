@@ -5,7 +5,7 @@ import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
 import { Tappable } from '@/components/shared/Tappable';
 import { MAX_PHOTOS } from '@/constants/limits';
-import { formatDay, formatMinute } from '@/rules/time';
+import { formatDay, formatMinute } from '@/rules/shared/time';
 import { cardStyle, TOUCH_TARGET } from '@/theme/metrics';
 import type { VisitSummary } from '@/types/visit.types';
 

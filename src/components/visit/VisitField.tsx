@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Field, type FieldProps } from '@/components/shared/Field';
-import { VISIT_FIELDS, type FieldName } from '@/rules/visitFields';
+import { VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
 
 const CODE: TextInputProps = { autoCapitalize: 'characters', autoCorrect: false };
 const KEYPADS: Partial<Record<FieldName, TextInputProps>> = {

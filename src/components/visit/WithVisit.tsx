@@ -4,7 +4,7 @@ import { Button } from '@/components/shared/Button';
 import { DeadEnd } from '@/components/shared/DeadEnd';
 import { Explanation } from '@/components/shared/Explanation';
 import { Screen } from '@/components/shared/Screen';
-import { useVisitRecord } from '@/hooks/useVisitRecord';
+import { useVisitRecord } from '@/hooks/visit/useVisitRecord';
 import { VISIT_GONE } from '@/services/storage/visitStore';
 import type { Navigation, Routes, ScreenProps } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';

@@ -1,5 +1,5 @@
-import { formatMoment } from '@/rules/time';
-import { FIELD_NAMES, fieldsOf, VISIT_FIELDS } from '@/rules/visitFields';
+import { formatMoment } from '@/rules/shared/time';
+import { FIELD_NAMES, fieldsOf, VISIT_FIELDS } from '@/rules/visit/visitFields';
 import type { ReportContent } from '@/types/report.types';
 import { BODY, INK, type Sheet } from './page';
 import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';

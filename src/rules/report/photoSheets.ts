@@ -1,13 +1,13 @@
 import chunk from 'lodash/chunk';
-import { positionFlags } from '@/rules/photoFlags';
-import { SIGNATURE_BOX } from '@/rules/signature';
-import { positionText, timeText } from '@/rules/stampText';
-import { isRightToLeft } from '@/rules/textFit';
+import { positionFlags } from '@/rules/review/photoFlags';
+import { isRightToLeft } from '@/rules/shared/textFit';
+import { positionText, timeText } from '@/rules/stamp/stampText';
 import type { Box } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
 import type { ReportContent, ReportPhoto } from '@/types/report.types';
 import { containIn } from '@/utils/size';
 import { BODY, INK, type Mark, type Sheet, type TextLine } from './page';
+import { SIGNATURE_BOX } from './signature';
 import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
 
 const GAP = 12;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { emWidth } from '@/rules/textFit';
+import { emWidth } from '@/rules/shared/textFit';
 import { samplePhoto, sampleVisit } from '@test/samples';
 import { BODY, SHEET } from './page';
 import { reportSheets } from './reportHtml';

@@ -1,9 +1,9 @@
 import escape from 'lodash/escape';
-import { SIGNATURE_STROKE_WIDTH } from '@/rules/signature';
 import type { ReportContent } from '@/types/report.types';
 import { detailSheets, REPORT_TITLE } from './detailSheets';
 import { BODY, INK, REPORT_FONTS, SHEET, type Mark, type Sheet } from './page';
 import { photoSheets } from './photoSheets';
+import { SIGNATURE_STROKE_WIDTH } from './signature';
 import { setLines } from './textBlock';
 
 // Each page is an inline SVG that scales with the paper's width. Phones disagree on the size of a

@@ -1,4 +1,4 @@
-import { wrapText } from '@/rules/textFit';
+import { wrapText } from '@/rules/shared/textFit';
 import { BODY, INK, type Mark, type TextLine } from './page';
 
 const LINE_HEIGHT = 1.45;

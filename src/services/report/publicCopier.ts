@@ -1,9 +1,9 @@
-import { livePhotos, patchPhoto } from '@/rules/slots';
-import { publicStorage } from '@/services/device/publicStorage';
+import { livePhotos, patchPhoto } from '@/rules/review/slots';
 import { withVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
 import { bestEffort, createQueue } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
+import { publicStorage } from './publicStorage';
 
 /** Puts a finalized visit's photos and PDF where other apps can reach them. */
 export class PublicCopier {

@@ -1,9 +1,9 @@
 import { STAMPED_EDGE_PX } from '@/constants/limits';
-import { largeImageOf } from '@/rules/paths';
 import { reportHtml } from '@/rules/report/reportHtml';
-import { livePhotos } from '@/rules/slots';
-import { readSignature } from '@/services/drafts';
+import { livePhotos } from '@/rules/review/slots';
+import { largeImageOf } from '@/rules/shared/paths';
 import { files } from '@/services/storage/files';
+import { readSignature } from '@/services/visit/drafts';
 import type { Moment } from '@/types/place.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { Refusal } from '@/utils/refusal';

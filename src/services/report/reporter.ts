@@ -1,13 +1,11 @@
-import { folderOf, reportPathOf } from '@/rules/paths';
-import { signedContent } from '@/rules/signedContent';
-import { livePhotos } from '@/rules/slots';
-import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visitFields';
-import { currentMoment } from '@/services/device/clock';
-import { newId } from '@/services/device/ids';
-import { printPdf } from '@/services/device/printer';
-import { publicStorage } from '@/services/device/publicStorage';
-import { describeFailure, isDiskFull, reasonOf } from '@/services/failures';
-import type { Stamper } from '@/services/photos/stamper';
+import { signedContent } from '@/rules/report/signedContent';
+import { livePhotos } from '@/rules/review/slots';
+import { folderOf, reportPathOf } from '@/rules/shared/paths';
+import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visit/visitFields';
+import { currentMoment } from '@/services/shared/clock';
+import { describeFailure, isDiskFull, reasonOf } from '@/services/shared/failures';
+import { newId } from '@/services/shared/ids';
+import type { Stamper } from '@/services/stamp/stamper';
 import { files } from '@/services/storage/files';
 import { requireDraft, withVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
@@ -15,7 +13,9 @@ import type { VisitRecord } from '@/types/visit.types';
 import { bestEffort } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
+import { printPdf } from './printer';
 import type { PublicCopier } from './publicCopier';
+import { publicStorage } from './publicStorage';
 import { composeReport } from './reportContent';
 
 export type ReportProgress =

@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/rules/jpeg';
+import type { ByteSource } from '@/rules/stamp/jpeg';
 
 /** App-private files, by relative path. Folders are created as needed. */
 export interface FileStore {

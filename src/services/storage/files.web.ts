@@ -1,4 +1,4 @@
-import { folderOf, nameOf } from '@/rules/paths';
+import { folderOf, nameOf } from '@/rules/shared/paths';
 import type { FileStore } from './files.types';
 
 // The origin private file system, where expo-sqlite keeps the database too.

@@ -1,4 +1,4 @@
-import { unsignIfChanged } from '@/rules/signedContent';
+import { unsignIfChanged } from '@/rules/report/signedContent';
 import type { Photo } from '@/types/photo.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable, type Observable, type Writable } from '@/utils/observable';

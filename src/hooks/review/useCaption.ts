@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import { MAX_CAPTION_LENGTH } from '@/constants/limits';
+import { useNotices } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { captionLineage } from '@/rules/review/slots';
+import { lengthProblem, tidyLine } from '@/rules/shared/typedText';
+import type { Photo } from '@/types/photo.types';
+
+interface Caption {
+  text: string;
+  problem: string | null;
+  change: (text: string) => void;
+}
+
+/** Saves as it is typed. What was typed is kept by lineage, so it can never land on another photo. */
+export function useCaption({ visitId, lineageId, caption }: Photo): Caption {
+  const { visits } = useServices();
+  const { attempt } = useNotices();
+  const [typed, setTyped] = useState<Record<string, string>>({});
+  const latest = useRef(typed);
+  const text = typed[lineageId] ?? caption ?? '';
+  const problem = lengthProblem('A caption', tidyLine(text), MAX_CAPTION_LENGTH);
+
+  return {
+    text,
+    problem: problem && `${problem}. Only the first ${MAX_CAPTION_LENGTH} are saved.`,
+    change(next) {
+      latest.current = { ...latest.current, [lineageId]: next };
+      setTyped(latest.current);
+      // Read when the write's turn comes, so a burst of keystrokes costs few writes.
+      attempt('save the caption', () =>
+        visits.arrangePhotos(visitId, (photos) =>
+          captionLineage(photos, lineageId, latest.current[lineageId] ?? next),
+        ),
+      );
+    },
+  };
+}

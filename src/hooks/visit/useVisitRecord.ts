@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { useObservable } from '@/hooks/shared/useObservable';
+import type { WatchedRecord } from '@/services/storage/visitStore';
+
+export function useVisitRecord(visitId: string): WatchedRecord {
+  const { visits } = useServices();
+  return useObservable(useMemo(() => visits.watch(visitId), [visits, visitId]));
+}

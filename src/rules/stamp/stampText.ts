@@ -1,0 +1,34 @@
+import { formatAccuracy, formatCoordinates, pointOf } from '@/rules/location/coordinates';
+import { captureMoment, formatMinute, formatMoment } from '@/rules/shared/time';
+import type { ShutterFacts } from '@/types/photo.types';
+import type { Fix, Moment } from '@/types/place.types';
+import type { InspectorProfile } from '@/types/profile.types';
+
+export const NO_LOCATION_TEXT = 'Location unavailable';
+export const MOCKED_TEXT = 'Mocked location';
+const NO_FIX = { lat: null, lon: null, accuracyM: null, altitudeM: null, mocked: false };
+
+export function shutterFacts(
+  fix: Fix | null,
+  { at: capturedAt, tzOffset }: Moment,
+  { coordFormat, showMap }: InspectorProfile,
+): ShutterFacts {
+  return { ...(fix ?? NO_FIX), capturedAt, tzOffset, coordFormat, showMap };
+}
+
+/** `18.520400° N, 73.856700° E ±8 m` */
+export function positionText(facts: ShutterFacts): string {
+  const point = pointOf(facts);
+  return point
+    ? `${formatCoordinates(point, facts.coordFormat)} ${formatAccuracy(facts.accuracyM)}`
+    : NO_LOCATION_TEXT;
+}
+
+export function timeText(facts: ShutterFacts): string {
+  return formatMoment(captureMoment(facts));
+}
+
+/** `10:42 · ±8 m` */
+export function briefText(facts: ShutterFacts, time = formatMinute(captureMoment(facts))): string {
+  return pointOf(facts) ? `${time} · ${formatAccuracy(facts.accuracyM)}` : time;
+}

@@ -1,0 +1,56 @@
+import { ADDRESS_TIMEOUT_MS } from '@/constants/limits';
+import { placeKey } from '@/rules/location/coordinates';
+import type { Database } from '@/services/storage/database';
+import type { ProfileStore } from '@/services/storage/profileStore';
+import { cachePlace, findCachedPlace } from '@/services/storage/queries';
+import type { LatLon, Place } from '@/types/place.types';
+import { bestEffort } from '@/utils/async';
+import { isOnline } from './connection';
+import { reverseGeocode } from './reverseGeocode';
+
+export type AddressMiss = 'lookupOff' | 'offline' | 'timeout' | 'nothing';
+export type AddressAnswer =
+  { outcome: 'found'; place: Place; source: 'online' | 'cache' } | { outcome: AddressMiss };
+
+export class AddressBook {
+  private readonly underway = new Map<string, Promise<AddressAnswer>>();
+  private readonly foundByThisCamera = new Set<string>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly profile: ProfileStore,
+  ) {}
+
+  /** What was known before this moment counts as coming from the cache. */
+  cameraOpened(): void {
+    this.foundByThisCamera.clear();
+  }
+
+  cached(point: LatLon): Promise<Place | null> {
+    return findCachedPlace(this.database, placeKey(point)).catch(() => null);
+  }
+
+  /** The cache, then the geocoder. The overlay and a photo at the same spot share one lookup. */
+  find(point: LatLon): Promise<AddressAnswer> {
+    const key = placeKey(point);
+    const answer = this.underway.get(key) ?? this.lookUp(point, key).finally(() => this.underway.delete(key));
+    this.underway.set(key, answer);
+    return answer;
+  }
+
+  private async lookUp(point: LatLon, key: string): Promise<AddressAnswer> {
+    const known = await this.cached(point);
+    if (known)
+      return { outcome: 'found', place: known, source: this.foundByThisCamera.has(key) ? 'online' : 'cache' };
+    if (!this.profile.get().onlineLookup) return { outcome: 'lookupOff' };
+    if (!(await isOnline())) return { outcome: 'offline' };
+
+    let miss: AddressMiss = 'nothing';
+    const onTimeout = (): void => void (miss = 'timeout');
+    const place = await reverseGeocode(point.lat, point.lon, { timeoutMs: ADDRESS_TIMEOUT_MS, onTimeout });
+    if (!place) return { outcome: miss };
+    this.foundByThisCamera.add(key);
+    await bestEffort(cachePlace(this.database, key, place));
+    return { outcome: 'found', place, source: 'online' };
+  }
+}

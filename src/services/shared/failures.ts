@@ -1,0 +1,21 @@
+import { files } from '@/services/storage/files';
+import { Refusal } from '@/utils/refusal';
+
+// Less than a photo with its stamp, or a report, needs.
+const LOW_SPACE_BYTES = 10_000_000;
+
+export function reasonOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** The libraries have no shared code for a full disk, so the free space is the better witness. */
+export async function isDiskFull(error: unknown): Promise<boolean> {
+  if (/quota|disk is full|ENOSPC|no space|enough space/i.test(String(error))) return true;
+  return !(await files.hasRoomFor(LOW_SPACE_BYTES).catch(() => true));
+}
+
+/** What to tell the inspector when `action` ("save the photo") failed. */
+export async function describeFailure(action: string, error: unknown): Promise<string> {
+  if (error instanceof Refusal) return error.message;
+  return `Could not ${action} – ${(await isDiskFull(error)) ? 'free up space' : reasonOf(error)}`;
+}
