@@ -192,7 +192,7 @@ describe('addresses', () => {
     const app = await startWithVisit();
     phone.geocoder = 'hang';
     const [photo] = await shootAll(app, 'a');
-    await app.visits.arrangePhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
+    await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
     await (erased === 'photo' ? erasePhoto(app, photo) : eraseVisit(app, VISIT));
     await pass(20_000);
     expect(storedPaths()).toEqual([]);

@@ -56,8 +56,8 @@ class Run {
     const pool = ['restore', 'erase'].includes(kind) ? Object.keys(model.removed) : model.live;
     const name = kind === 'undo' ? this.lastDeleted : pool[pick % pool.length];
     const photo = photos.find(({ lat, state }) => lat === this.latitudes[name] && state !== 'erasing')!;
-    const arrange = (change: Parameters<typeof app.visits.arrangePhotos>[1]) => () =>
-      app.visits.arrangePhotos(VISIT, change);
+    const arrange = (change: Parameters<typeof app.visits.changeDraftPhotos>[1]) => () =>
+      app.visits.changeDraftPhotos(VISIT, change);
     if (kind !== 'capture' && !photo) return;
     switch (kind) {
       case 'capture':

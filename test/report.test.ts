@@ -27,7 +27,7 @@ async function signedDraft() {
 test('finalizing waits for stamps, prints A4 without removed photos, and makes the public copies', async () => {
   const app = await signedDraft();
   const [first] = await live(app);
-  await app.visits.arrangePhotos(VISIT, (photos) => deletePhoto(photos, first.id));
+  await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, first.id));
   phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
   await shoot(app, 'c');
   await saveSignature(app.visits, VISIT, INK, ' Test Signer ');
@@ -105,7 +105,7 @@ test('a change while printing, or an invalid form, leaves a draft', async () => 
   phone.moduleThread = new Promise((resolve) => setTimeout(resolve, 1_000));
   const finalizing = app.reports.finalize(VISIT);
   await settle();
-  await app.visits.arrangePhotos(VISIT, (photos) => captionLineage(photos, photo.lineageId, 'Late'));
+  await app.visits.changeDraftPhotos(VISIT, (photos) => captionLineage(photos, photo.lineageId, 'Late'));
   await Promise.all([finalizing, pass(1_000)]);
   expect(app.reports.progress.get()[VISIT]).toMatchObject({ message: expect.stringContaining('changed') });
   await saveFields(app.visits, VISIT, () => ({ ...FIELDS, branchCode: '../x' }));
@@ -124,7 +124,7 @@ test('a change while stamps finish leaves a draft, and no signature outlives a c
   expect((await visitOf(app)).signaturePath).toBeNull();
   await saveSignature(app.visits, VISIT, INK, 'Test Signer');
   const finalizing = app.reports.finalize(VISIT);
-  await app.visits.arrangePhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
+  await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
   await Promise.all([finalizing, pass(3_000)]);
   expect([await visitOf(app), phone.printed]).toMatchObject([{ status: 'draft', signaturePath: null }, []]);
 });
@@ -137,13 +137,16 @@ test('a finalized visit refuses changes, in the services and in SQLite itself', 
     () => shoot(app, 'c'),
     () => app.stamps.refreshAddress(photo),
     () => saveFields(app.visits, VISIT, () => FIELDS),
-    () => app.visits.arrangePhotos(VISIT, (photos) => deletePhoto(photos, photo.id)),
-    () => app.visits.editPhotos(VISIT, (photos) => deletePhoto(photos, photo.id)),
-    () => app.visits.editPhotos(VISIT, (photos) => patchPhoto(photos, photo.id, { caption: 'x' })),
-    () => app.visits.editPhotos(VISIT, (photos) => patchPhoto(photos, photo.id, { address: 'x' })),
-    () => app.visits.editPhotos(VISIT, (photos) => photos.slice(1)),
+    () => app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id)),
+    () => app.visits.updatePhotoRows(VISIT, (photos) => deletePhoto(photos, photo.id)),
+    () => app.visits.updatePhotoRows(VISIT, (photos) => patchPhoto(photos, photo.id, { caption: 'x' })),
+    () => app.visits.updatePhotoRows(VISIT, (photos) => patchPhoto(photos, photo.id, { address: 'x' })),
+    () => app.visits.updatePhotoRows(VISIT, (photos) => photos.slice(1)),
     () =>
-      app.visits.editPhotos(VISIT, (photos) => [...photos, { ...photo, id: 'x', lineageId: 'x', slot: 3 }]),
+      app.visits.updatePhotoRows(VISIT, (photos) => [
+        ...photos,
+        { ...photo, id: 'x', lineageId: 'x', slot: 3 },
+      ]),
   ]) {
     await expect(change()).rejects.toThrow('finalized');
   }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CameraWorkspace } from '@/components/camera/CameraWorkspace';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { MAX_PHOTOS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
 import { announce, useNotices } from '@/contexts/NoticeContext';
 import { livePhotos } from '@/rules/review/slots';
@@ -26,4 +26,4 @@ function Camera({ navigation, record }: VisitScreenProps<'Camera'>): ReactNode {
   );
 }
 
-export const CameraScreen = withVisitRecord(Camera, { needsDraft: true });
+export const CameraScreen = visitScreen(Camera, { needsDraft: true });

@@ -6,10 +6,10 @@ import { Button, ButtonRow } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen, ScrollingBody } from '@/components/shared/Screen';
 import { Warning } from '@/components/shared/Warning';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useNotices } from '@/contexts/NoticeContext';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
-import { formatDistance } from '@/rules/location/coordinates';
+import { distanceText } from '@/rules/location/coordinates';
 import { compareTakes } from '@/rules/review/photoFlags';
 
 function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): ReactNode {
@@ -24,7 +24,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   const { distanceM, warning } = compareTakes(previous, latest);
   const isUpright = (previous.height ?? 0) > (previous.width ?? 0);
   const facts = [
-    ...(distanceM === null || warning ? [] : [`Taken ${formatDistance(distanceM)} from the previous photo.`]),
+    ...(distanceM === null || warning ? [] : [`Taken ${distanceText(distanceM)} from the previous photo.`]),
     ...(takes.length > 2 ? ['Earlier takes are in Removed.'] : []),
   ];
   // The new take is already in the visit, so Back and a kill keep it too.
@@ -74,7 +74,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   );
 }
 
-export const CompareScreen = withVisitRecord(Compare, { needsDraft: true });
+export const CompareScreen = visitScreen(Compare, { needsDraft: true });
 
 const styles = StyleSheet.create({
   takes: { flexGrow: 1, gap: 8 },

@@ -9,7 +9,7 @@ import { StampDetails } from '@/components/review/StampDetails';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useShownPhoto } from '@/hooks/review/useShownPhoto';
 import { useKeys } from '@/hooks/shared/useKeys';
@@ -73,4 +73,4 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   );
 }
 
-export const PreviewScreen = withVisitRecord(Preview);
+export const PreviewScreen = visitScreen(Preview);

@@ -6,7 +6,7 @@ import { RemovedActions } from '@/components/review/RemovedActions';
 import { StampDetails } from '@/components/review/StampDetails';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { positionFlags } from '@/rules/review/photoFlags';
 import { removedPhotos } from '@/rules/review/slots';
@@ -32,4 +32,4 @@ function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPh
   );
 }
 
-export const RemovedPhotoScreen = withVisitRecord(RemovedPhoto);
+export const RemovedPhotoScreen = visitScreen(RemovedPhoto);

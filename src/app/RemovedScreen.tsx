@@ -4,7 +4,7 @@ import { RemovedCard } from '@/components/review/RemovedCard';
 import { Explanation } from '@/components/shared/Explanation';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { removedPhotos } from '@/rules/review/slots';
 import { GUTTER } from '@/theme/metrics';
@@ -38,7 +38,7 @@ function Removed({ navigation, record }: VisitScreenProps<'Removed'>): ReactNode
   );
 }
 
-export const RemovedScreen = withVisitRecord(Removed);
+export const RemovedScreen = visitScreen(Removed);
 
 const styles = StyleSheet.create({
   list: { gap: GUTTER, padding: GUTTER },

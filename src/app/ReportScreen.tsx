@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { FinishedReport } from '@/components/report/FinishedReport';
 import { UnfinishedReport } from '@/components/report/UnfinishedReport';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useServices } from '@/contexts/ServicesContext';
 
 function Report({ navigation, route, record }: VisitScreenProps<'Report'>): ReactNode {
@@ -29,4 +29,4 @@ function Report({ navigation, route, record }: VisitScreenProps<'Report'>): Reac
   );
 }
 
-export const ReportScreen = withVisitRecord(Report);
+export const ReportScreen = visitScreen(Report);

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CameraWorkspace } from '@/components/camera/CameraWorkspace';
 import { PhotoGone } from '@/components/review/PhotoGone';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useNotices } from '@/contexts/NoticeContext';
 import { liveTake } from '@/rules/review/slots';
 
@@ -21,4 +21,4 @@ function Retake({ navigation, route, record }: VisitScreenProps<'Retake'>): Reac
   return <CameraWorkspace record={record} retaken={retaken} onStored={compare} onClose={cancel} />;
 }
 
-export const RetakeScreen = withVisitRecord(Retake, { needsDraft: true });
+export const RetakeScreen = visitScreen(Retake, { needsDraft: true });

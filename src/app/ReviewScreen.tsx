@@ -4,7 +4,7 @@ import { RefreshAddressButton } from '@/components/review/RefreshAddressButton';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
@@ -69,4 +69,4 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
   );
 }
 
-export const ReviewScreen = withVisitRecord(Review);
+export const ReviewScreen = visitScreen(Review);

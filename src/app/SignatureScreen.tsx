@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '@/components/shared/Button';
 import { Field } from '@/components/shared/Field';
 import { Label } from '@/components/shared/Label';
 import { Screen, ScrollingBody } from '@/components/shared/Screen';
-import { withVisitRecord, type VisitScreenProps } from '@/components/visit/WithVisit';
+import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignature } from '@/hooks/report/useSignature';
@@ -58,4 +58,4 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
   );
 }
 
-export const SignatureScreen = withVisitRecord(Signature, { needsDraft: true });
+export const SignatureScreen = visitScreen(Signature, { needsDraft: true });

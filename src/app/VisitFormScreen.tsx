@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { VisitForm } from '@/components/visit/VisitForm';
-import { WithVisit } from '@/components/visit/WithVisit';
+import { VisitGate } from '@/components/visit/VisitGate';
 import { useVisitRecord } from '@/hooks/visit/useVisitRecord';
 import type { ScreenProps } from '@/types/navigation.types';
 
@@ -12,8 +12,8 @@ export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>)
   }, [isNew, isStored, navigation]);
 
   return (
-    <WithVisit visitId={visitId} needsDraft whenAbsent={isNew && <VisitForm visitId={visitId} />}>
+    <VisitGate visitId={visitId} needsDraft whenAbsent={isNew && <VisitForm visitId={visitId} />}>
       {({ visit }) => <VisitForm visitId={visitId} stored={visit} />}
-    </WithVisit>
+    </VisitGate>
   );
 }

@@ -18,7 +18,7 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
   const services = useServices();
   const { attempt, notify } = useNotices();
   const { summaries, failure, loadMore } = useVisitList();
-  const [doomed, setDoomed] = useState<VisitSummary | null>(null);
+  const [visitToDelete, setVisitToDelete] = useState<VisitSummary | null>(null);
 
   const open = useCallback(
     ({ id, status }: VisitSummary) =>
@@ -26,9 +26,10 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
     [navigation],
   );
   const answerDelete = async (isConfirmed: boolean): Promise<void> => {
-    setDoomed(null);
-    if (!isConfirmed || !doomed) return;
-    if (await attempt('delete the visit', () => eraseVisit(services, doomed.id))) notify('Visit deleted');
+    setVisitToDelete(null);
+    if (!isConfirmed || !visitToDelete) return;
+    if (await attempt('delete the visit', () => eraseVisit(services, visitToDelete.id)))
+      notify('Visit deleted');
   };
 
   return (
@@ -57,17 +58,17 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
       {summaries?.[0] && (
         <FlatList
           data={summaries}
-          renderItem={({ item }) => <VisitCard visit={item} onOpen={open} onDelete={setDoomed} />}
+          renderItem={({ item }) => <VisitCard visit={item} onOpen={open} onDelete={setVisitToDelete} />}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
           contentContainerStyle={styles.list}
         />
       )}
-      {doomed && (
+      {visitToDelete && (
         <ConfirmDialog
           isDestructive
           title="Delete this visit?"
-          text={`“${titleOf(doomed)}” will be erased from the app, with its photos and reports. Files already copied to the gallery or downloads are kept.`}
+          text={`“${titleOf(visitToDelete)}” will be erased from the app, with its photos and reports. Files already copied to the gallery or downloads are kept.`}
           confirmLabel="Delete"
           onAnswer={answerDelete}
         />

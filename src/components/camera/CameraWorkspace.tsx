@@ -57,7 +57,7 @@ export function CameraWorkspace({
     isTorchOn: false,
     isGhostOn: true,
   });
-  const [frames, setFrames] = useState<Size | null>(null);
+  const [frameSize, setFrameSize] = useState<Size | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const viewfinder = useRef<ViewfinderHandle>(null);
   const shutter = useShutter({
@@ -74,7 +74,7 @@ export function CameraWorkspace({
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [area, onLayout] = useMeasuredSize();
-  const shape = frames ?? PHONE_FRAME;
+  const shape = frameSize ?? PHONE_FRAME;
   const frame = area && containIn(shape, area);
   const spareHeight =
     window.height - insets.top - insets.bottom - (window.width * shape.height) / shape.width;
@@ -86,7 +86,7 @@ export function CameraWorkspace({
     if (!retaken && photos.length >= MAX_PHOTOS) return PHOTO_LIMIT_MESSAGE;
     if (trouble) return CAMERA_TROUBLES[trouble].title;
     if (!location.fix && !location.hasGivenUp && !shutter.mayGoWithout) return WAITING_FOR_GPS;
-    return frames ? null : 'The camera is starting';
+    return frameSize ? null : 'The camera is starting';
   };
   const obstacle = obstacleNow();
   const pills = (
@@ -121,7 +121,7 @@ export function CameraWorkspace({
                 ref={viewfinder}
                 isFront={switches.isFront}
                 isTorchOn={switches.isTorchOn}
-                onFrames={setFrames}
+                onFrameSize={setFrameSize}
                 onFailure={() => setHasFailed(true)}
               />
             )}

@@ -13,18 +13,18 @@ interface ViewfinderProps {
   isFront: boolean;
   isTorchOn: boolean;
   /** The shape of the frames while a picture can be taken, and null when it no longer can. */
-  onFrames: (frame: Size | null) => void;
+  onFrameSize: (frame: Size | null) => void;
   onFailure: () => void;
 }
 
 const isAndroid = Platform.OS === 'android';
 
 /** The camera itself. Give it a new `key` to change lens, so that readiness starts over. */
-export function Viewfinder({ ref, isFront, isTorchOn, onFrames, onFailure }: ViewfinderProps): ReactNode {
+export function Viewfinder({ ref, isFront, isTorchOn, onFrameSize, onFailure }: ViewfinderProps): ReactNode {
   const container = useRef<View>(null);
   const camera = useRef<CameraView>(null);
 
-  useEffect(() => () => onFrames(null), [onFrames]);
+  useEffect(() => () => onFrameSize(null), [onFrameSize]);
   useImperativeHandle(ref, () => ({
     async takePicture() {
       // skipProcessing saves Android's JPEG as it is, sparing a full-size decode and encode.
@@ -50,7 +50,7 @@ export function Viewfinder({ ref, isFront, isTorchOn, onFrames, onFailure }: Vie
         // Android would pick the largest size, up to 200 MP.
         pictureSize={isAndroid ? '4096x3072' : undefined}
         responsiveOrientationWhenOrientationLocked
-        onCameraReady={() => container.current && followFrames(container.current, isFront, onFrames)}
+        onCameraReady={() => container.current && followFrames(container.current, isFront, onFrameSize)}
         onMountError={onFailure}
       />
     </View>

@@ -5,12 +5,12 @@ import { palette } from '@/theme/colors';
 /** Android's WebView cannot show a PDF, so the preview is the HTML that was printed. */
 export function HtmlPages({ html }: { html: string }): ReactNode {
   // The system may end the page's process while the share sheet is open.
-  const [life, revive] = useReducer((count: number) => count + 1, 0);
+  const [loadCount, reload] = useReducer((count: number) => count + 1, 0);
   return (
     <WebView
-      key={life}
-      onRenderProcessGone={() => revive()}
-      onContentProcessDidTerminate={() => revive()}
+      key={loadCount}
+      onRenderProcessGone={() => reload()}
+      onContentProcessDidTerminate={() => reload()}
       aria-label="Report preview"
       source={{ html }}
       originWhitelist={['about:*']}

@@ -42,7 +42,7 @@ export function useFinishedReport(record: VisitRecord, pdfPath: string): Finishe
   useEffect(() => void attempt('show the preview', () => load()), [attempt, pdfPath]);
 
   // Android rejects a share while another is open.
-  const alone = async (action: string, work: () => Promise<void>): Promise<void> => {
+  const oneAtATime = async (action: string, work: () => Promise<void>): Promise<void> => {
     if (isBusy.current) return;
     isBusy.current = true;
     await attempt(action, () => (bytes === null ? Promise.reject(new Refusal(PDF_MISSING)) : work()));
@@ -57,9 +57,9 @@ export function useFinishedReport(record: VisitRecord, pdfPath: string): Finishe
     html,
     bytes,
     isOnlyPrivate: publicStorage.isAutomatic && !visit.copiesDue && !(visit.pdfCopied && isInGallery),
-    share: () => alone('share the report', () => publicStorage.sharePdf(pdfPath)),
+    share: () => oneAtATime('share the report', () => publicStorage.sharePdf(pdfPath)),
     save: () =>
-      alone('save to storage', async () => {
+      oneAtATime('save to storage', async () => {
         const isSaved = await copies.copy(visit.id, 'request');
         notify(isSaved ? savedText : 'Not saved: storage was refused or no folder was picked');
       }),

@@ -29,7 +29,7 @@ export function useCaption({ visitId, lineageId, caption }: Photo): Caption {
       setTyped(latest.current);
       // Read when the write's turn comes, so a burst of keystrokes costs few writes.
       attempt('save the caption', () =>
-        visits.arrangePhotos(visitId, (photos) =>
+        visits.changeDraftPhotos(visitId, (photos) =>
           captionLineage(photos, lineageId, latest.current[lineageId] ?? next),
         ),
       );

@@ -17,7 +17,7 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
 
   const restore = (photo: Photo): Promise<boolean> =>
     attempt('restore the photo', () =>
-      services.visits.arrangePhotos(photo.visitId, (photos) => {
+      services.visits.changeDraftPhotos(photo.visitId, (photos) => {
         const placed = placePhoto(photos, photo.id);
         const slot = liveTake(placed, photo.lineageId)?.slot;
         const swapped = liveTake(photos, photo.lineageId);
@@ -35,7 +35,7 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
         restore(photo);
       });
       return attempt('delete the photo', () =>
-        services.visits.arrangePhotos(photo.visitId, (photos) => deletePhoto(photos, photo.id)),
+        services.visits.changeDraftPhotos(photo.visitId, (photos) => deletePhoto(photos, photo.id)),
       );
     },
     erase: (photo) =>

@@ -37,7 +37,7 @@ export function formatAccuracy(accuracyM: number | null): string {
   return accuracyM === null ? '±? m' : `±${Math.ceil(accuracyM)} m`;
 }
 
-export function formatDistance(metres: number): string {
+export function distanceText(metres: number): string {
   return metres < 999.5 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(1)} km`;
 }
 

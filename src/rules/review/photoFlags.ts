@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import { FAR_DISTANCE_M, WEAK_ACCURACY_M } from '@/constants/limits';
-import { formatAccuracy, formatDistance, metresBetween, pointOf } from '@/rules/location/coordinates';
+import { formatAccuracy, distanceText, metresBetween, pointOf } from '@/rules/location/coordinates';
 import { captureMoment, formatDay, wallClock } from '@/rules/shared/time';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
 import type { ShutterFacts, StampFacts } from '@/types/photo.types';
@@ -72,7 +72,7 @@ export function reviewFlags(
   const site = siteOf(visitPhotos);
   const distance = point && site ? metresBetween(point, site) : 0;
   if (distance - (photo.accuracyM ?? 0) > FAR_DISTANCE_M) {
-    const text = `${formatDistance(distance)} from others`;
+    const text = `${distanceText(distance)} from others`;
     flags.push({ text, advice: 'Check that it shows the same site.' });
   }
   if (dayOf(photo) !== (mainDayOf(visitPhotos) ?? dayOf(photo))) {
@@ -101,6 +101,6 @@ export function compareTakes(previous: ShutterFacts, next: ShutterFacts): TakeCo
   }
   const distanceM = metresBetween(from, to);
   const isElsewhere = distanceM - (next.accuracyM ?? 0) > FAR_DISTANCE_M;
-  const warning = `The new photo was taken elsewhere, ${formatDistance(distanceM)} away.`;
+  const warning = `The new photo was taken elsewhere, ${distanceText(distanceM)} away.`;
   return { distanceM, warning: isElsewhere ? warning : null };
 }

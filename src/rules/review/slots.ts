@@ -23,7 +23,7 @@ export function liveTake(photos: Photo[], lineageId: string): Photo | undefined 
   return photos.find((photo) => photo.lineageId === lineageId && photo.state === 'live');
 }
 
-export function hasRoomFor(photos: Photo[], lineageId: string): boolean {
+export function hasSlotFor(photos: Photo[], lineageId: string): boolean {
   return liveTake(photos, lineageId) !== undefined || livePhotos(photos).length < MAX_PHOTOS;
 }
 
@@ -59,7 +59,7 @@ export function placePhoto(photos: Photo[], id: string): Photo[] {
   const photo = photos.find((candidate) => candidate.id === id && candidate.state !== 'erasing');
   if (!photo) throw new Refusal('That photo was deleted forever');
   if (photo.state === 'live') return photos;
-  if (!hasRoomFor(photos, photo.lineageId)) {
+  if (!hasSlotFor(photos, photo.lineageId)) {
     throw new Refusal(`${PHOTO_LIMIT_MESSAGE}. Delete one to make room for this photo.`);
   }
   const current = liveTake(photos, photo.lineageId);

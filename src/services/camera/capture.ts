@@ -1,5 +1,5 @@
 import { MAX_MEGAPIXELS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
-import { hasRoomFor, placePhoto, setAside } from '@/rules/review/slots';
+import { hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import { shutterFacts } from '@/rules/stamp/stampText';
@@ -62,13 +62,13 @@ export async function originalProblem(photo: Photo): Promise<Error | null> {
 
 export async function dropPhoto({ visits }: Services, photo: Photo): Promise<void> {
   await files.removeFolder(photoFolder(photo));
-  await visits.editPhotos(photo.visitId, (photos) => photos.filter(({ id }) => id !== photo.id));
+  await visits.updatePhotoRows(photo.visitId, (photos) => photos.filter(({ id }) => id !== photo.id));
 }
 
 /** Gives a stored original its slot. If it may not have one, it goes to Removed and is not lost. */
 export async function settlePending({ visits }: Services, photo: Photo, isWanted: boolean): Promise<boolean> {
   const { photos } = await visits.edit(photo.visitId, (record) => {
-    const fits = isWanted && record.visit.status === 'draft' && hasRoomFor(record.photos, photo.lineageId);
+    const fits = isWanted && record.visit.status === 'draft' && hasSlotFor(record.photos, photo.lineageId);
     return {
       ...record,
       photos: fits ? placePhoto(record.photos, photo.id) : setAside(record.photos, photo, 'unplaced'),
@@ -91,7 +91,7 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
   // The row is on its way to the database while the camera works.
   const recorded = services.visits.edit(shot.visitId, (record) => {
     requireDraft(record);
-    if (!hasRoomFor(record.photos, photo.lineageId)) throw new Refusal(PHOTO_LIMIT_MESSAGE);
+    if (!hasSlotFor(record.photos, photo.lineageId)) throw new Refusal(PHOTO_LIMIT_MESSAGE);
     const caption = record.photos.find(({ lineageId }) => lineageId === photo.lineageId)?.caption ?? null;
     return { ...record, photos: [...record.photos, { ...photo, caption }] };
   });

@@ -1,5 +1,5 @@
 import { livePhotos, patchPhoto } from '@/rules/review/slots';
-import { withVisit, type VisitStore } from '@/services/storage/visitStore';
+import { patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
 import { bestEffort, createQueue } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
@@ -41,7 +41,7 @@ export class PublicCopier {
         return (await gallery) && isSaved;
       } finally {
         await this.visits.edit(visitId, (record) =>
-          record.visit.pdfPath === pdfPath ? withVisit(record, { pdfCopied, copiesDue: false }) : record,
+          record.visit.pdfPath === pdfPath ? patchVisit(record, { pdfCopied, copiesDue: false }) : record,
         );
       }
     });
@@ -52,7 +52,7 @@ export class PublicCopier {
     if (due.length > 0 && (await publicStorage.galleryAccess(mayAsk)) !== 'granted') return false;
     for (const { id, visitId, stampedPath } of due) {
       const galleryAssetId = stampedPath && (await publicStorage.savePhoto(stampedPath));
-      await this.visits.editPhotos(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
+      await this.visits.updatePhotoRows(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
     }
     return true;
   }

@@ -7,7 +7,7 @@ import { describeFailure, isDiskFull, reasonOf } from '@/services/shared/failure
 import { newId } from '@/services/shared/ids';
 import type { Stamper } from '@/services/stamp/stamper';
 import { files } from '@/services/storage/files';
-import { requireDraft, withVisit, type VisitStore } from '@/services/storage/visitStore';
+import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { bestEffort } from '@/utils/async';
@@ -130,7 +130,7 @@ export class Reporter {
             finalizedAt: generated.at,
             finalizedOffset: generated.tzOffset,
           };
-          return withVisit(record, {
+          return patchVisit(record, {
             status: 'finalized',
             pdfPath,
             copiesDue: publicStorage.isAutomatic,

@@ -11,7 +11,7 @@ export function reasonOf(error: unknown): string {
 /** The libraries have no shared code for a full disk, so the free space is the better witness. */
 export async function isDiskFull(error: unknown): Promise<boolean> {
   if (/quota|disk is full|ENOSPC|no space|enough space/i.test(String(error))) return true;
-  return !(await files.hasRoomFor(LOW_SPACE_BYTES).catch(() => true));
+  return !(await files.hasFreeSpace(LOW_SPACE_BYTES).catch(() => true));
 }
 
 /** What to tell the inspector when `action` ("save the photo") failed. */

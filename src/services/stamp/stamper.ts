@@ -149,6 +149,6 @@ export class Stamper {
   }
 
   private async patch(key: PhotoKey, changes: Partial<Photo>): Promise<void> {
-    await this.visits.editPhotos(key.visitId, (photos) => patchPhoto(photos, key.id, changes));
+    await this.visits.updatePhotoRows(key.visitId, (photos) => patchPhoto(photos, key.id, changes));
   }
 }

@@ -5,7 +5,7 @@ import type { Services } from '@/services/services.types';
 import type { Photo } from '@/types/photo.types';
 import { files } from './files';
 import { dropErasedVisit } from './queries';
-import { withVisit } from './visitStore';
+import { patchVisit } from './visitStore';
 
 // Mark, then delete the files, then the rows: an original is erased only while a row says that the
 // inspector asked for it, and the next start finishes whatever was interrupted.
@@ -15,7 +15,9 @@ export function finishErasingPhoto(services: Services, photo: Photo): Promise<vo
 }
 
 export async function erasePhoto(services: Services, photo: Photo): Promise<void> {
-  const { photos } = await services.visits.arrangePhotos(photo.visitId, (all) => markErasing(all, photo.id));
+  const { photos } = await services.visits.changeDraftPhotos(photo.visitId, (all) =>
+    markErasing(all, photo.id),
+  );
   if (photos.some(({ id, state }) => id === photo.id && state === 'erasing')) {
     await finishErasingPhoto(services, photo);
   }
@@ -29,6 +31,6 @@ export function finishErasingVisit({ stamps, database }: Services, visitId: stri
 }
 
 export async function eraseVisit(services: Services, visitId: string): Promise<void> {
-  await services.visits.edit(visitId, (record) => withVisit(record, { status: 'erasing' }));
+  await services.visits.edit(visitId, (record) => patchVisit(record, { status: 'erasing' }));
   await finishErasingVisit(services, visitId);
 }

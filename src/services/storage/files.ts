@@ -49,5 +49,5 @@ export const files: FileStore = {
   knownUri: (path) => fileAt(path).uri,
   // The print engines cannot read the app's files.
   htmlSource: async (path) => `data:image/jpeg;base64,${await fileAt(path).base64()}`,
-  hasRoomFor: async (bytes) => Paths.availableDiskSpace >= bytes,
+  hasFreeSpace: async (bytes) => Paths.availableDiskSpace >= bytes,
 };

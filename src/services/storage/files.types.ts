@@ -23,5 +23,5 @@ export interface FileStore {
   knownUri: (path: string) => string | undefined;
   /** A JPEG as the report's HTML can load it. */
   htmlSource: (path: string) => Promise<string>;
-  hasRoomFor: (bytes: number) => Promise<boolean>;
+  hasFreeSpace: (bytes: number) => Promise<boolean>;
 }

@@ -74,7 +74,7 @@ export const files: FileStore = {
   knownUri: (path) => objectUrls.get(path),
   htmlSource: uri,
   // Tried out, because browsers report a made-up quota.
-  hasRoomFor: (size) =>
+  hasFreeSpace: (size) =>
     write(PROBE, { type: 'truncate', size })
       .then(
         () => true,

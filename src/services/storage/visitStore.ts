@@ -17,7 +17,7 @@ export function requireDraft({ visit }: VisitRecord): void {
     throw new Refusal('This visit is finalized. Reopen it as a draft to change it.');
 }
 
-export function withVisit(record: VisitRecord, changes: Partial<Visit>): VisitRecord {
+export function patchVisit(record: VisitRecord, changes: Partial<Visit>): VisitRecord {
   return { ...record, visit: { ...record.visit, ...changes } };
 }
 
@@ -71,12 +71,12 @@ export class VisitStore {
   }
 
   /** For the app's own bookkeeping, which a finalized visit needs too. */
-  editPhotos(visitId: string, change: (photos: Photo[]) => Photo[]): Promise<VisitRecord> {
+  updatePhotoRows(visitId: string, change: (photos: Photo[]) => Photo[]): Promise<VisitRecord> {
     return this.edit(visitId, (record) => ({ ...record, photos: change(record.photos) }));
   }
 
   /** For the inspector's changes. They show at once, and are taken back if the write fails. */
-  arrangePhotos(visitId: string, change: (photos: Photo[]) => Photo[]): Promise<VisitRecord> {
+  changeDraftPhotos(visitId: string, change: (photos: Photo[]) => Photo[]): Promise<VisitRecord> {
     const arrange: Change = (record) => {
       requireDraft(record);
       return { ...record, photos: change(record.photos) };

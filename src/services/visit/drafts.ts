@@ -9,7 +9,7 @@ import { currentMoment } from '@/services/shared/clock';
 import { newId } from '@/services/shared/ids';
 import { files } from '@/services/storage/files';
 import { removeStrays } from '@/services/storage/removeStrays';
-import { requireDraft, withVisit, type VisitStore } from '@/services/storage/visitStore';
+import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 
 const UNSIGNED = { signaturePath: null, signerName: null };
 const UNREPORTED = {
@@ -38,7 +38,7 @@ export async function saveFields(
       requireDraft(record);
       const fields = storedFields(latest());
       const isSame = FIELD_NAMES.every((name) => fields[name] === record.visit[name]);
-      return isSame ? record : withVisit(record, { ...fields, updatedAt: new Date().toISOString() });
+      return isSame ? record : patchVisit(record, { ...fields, updatedAt: new Date().toISOString() });
     },
     () => newVisit(visitId, latest()),
   );
@@ -59,7 +59,7 @@ export async function saveSignature(
   if (signaturePath) await files.write(signaturePath, signatureSvg(ink));
   const { visit } = await visits.edit(visitId, (record) => {
     requireDraft(record);
-    return withVisit(record, signaturePath ? { signaturePath, signerName: tidyLine(signer) } : UNSIGNED);
+    return patchVisit(record, signaturePath ? { signaturePath, signerName: tidyLine(signer) } : UNSIGNED);
   });
   await bestEffort(sweepSignatures(visit));
 }
@@ -71,7 +71,7 @@ export async function readSignature({ signaturePath }: Visit): Promise<string | 
 /** The signature goes, since it must not sign changed content. The old PDF's file stays. */
 export async function reopenVisit(visits: VisitStore, visitId: string): Promise<void> {
   const { visit } = await visits.edit(visitId, (record) =>
-    withVisit(record, { status: 'draft', ...UNSIGNED, ...UNREPORTED, updatedAt: new Date().toISOString() }),
+    patchVisit(record, { status: 'draft', ...UNSIGNED, ...UNREPORTED, updatedAt: new Date().toISOString() }),
   );
   await bestEffort(sweepSignatures(visit));
 }

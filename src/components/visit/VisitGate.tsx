@@ -9,7 +9,7 @@ import { VISIT_GONE } from '@/services/storage/visitStore';
 import type { Navigation, Routes, ScreenProps } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';
 
-interface WithVisitProps {
+interface VisitGateProps {
   visitId: string;
   /** For screens that change the visit. */
   needsDraft?: boolean;
@@ -38,7 +38,7 @@ function Finalized({ visitId }: { visitId: string }): ReactNode {
 }
 
 /** Gives a screen its visit, or says why there is none. */
-export function WithVisit({ visitId, needsDraft, whenAbsent, children }: WithVisitProps): ReactNode {
+export function VisitGate({ visitId, needsDraft, whenAbsent, children }: VisitGateProps): ReactNode {
   const record = useVisitRecord(visitId);
   if (record instanceof Error) return <DeadEnd title="Could not read this visit" text={record.message} />;
   if (record === undefined) return null;
@@ -50,17 +50,15 @@ type VisitRoute = Exclude<keyof Routes, 'Visits' | 'Settings'>;
 export type VisitScreenProps<Name extends VisitRoute> = ScreenProps<Name> & { record: VisitRecord };
 
 /** Makes a route's screen from a component that needs the visit. */
-export function withVisitRecord<
-  Props extends { route: { params: { visitId: string } }; record: VisitRecord },
->(
+export function visitScreen<Props extends { route: { params: { visitId: string } }; record: VisitRecord }>(
   Content: (props: Props) => ReactNode,
   { needsDraft = false } = {},
 ): (props: Omit<Props, 'record'>) => ReactNode {
   return function VisitScreen(props) {
     return (
-      <WithVisit visitId={props.route.params.visitId} needsDraft={needsDraft}>
+      <VisitGate visitId={props.route.params.visitId} needsDraft={needsDraft}>
         {(record) => <Content {...({ ...props, record } as Props)} />}
-      </WithVisit>
+      </VisitGate>
     );
   };
 }
