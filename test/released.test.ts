@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import exifr from 'exifr';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
-import { readSignature, reopenVisit } from '@/services/visit/drafts';
+import { readSignature, reopenVisit } from '@/services/report/signatures';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
 import { restart } from './field';
 import { resetDatabase } from './phone/sqlite';

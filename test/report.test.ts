@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { captionLineage, deletePhoto, patchPhoto } from '@/rules/review/slots';
-import { reopenVisit, saveFields, saveSignature } from '@/services/visit/drafts';
+import { reopenVisit, saveSignature } from '@/services/report/signatures';
+import { saveFields } from '@/services/visit/drafts';
 import { eraseVisit } from '@/services/storage/erase';
 import type { Services } from '@/services/services.types';
 import { listVisits } from '@/services/storage/queries';

@@ -1,18 +1,7 @@
-import type { AddressBook } from './location/addressBook';
-import type { PublicCopier } from './report/publicCopier';
-import type { Reporter } from './report/reporter';
-import type { Stamper } from './stamp/stamper';
-import type { Database } from './storage/database';
-import type { ProfileStore } from './storage/profileStore';
-import type { VisitStore } from './storage/visitStore';
+import type { LocationServices } from './location/startLocation';
+import type { ReportServices } from './report/startReports';
+import type { StampServices } from './stamp/startStamping';
+import type { StorageServices } from './storage/openStorage';
 
 /** The parts that hold state for as long as the app runs. */
-export interface Services {
-  database: Database;
-  profile: ProfileStore;
-  visits: VisitStore;
-  addresses: AddressBook;
-  stamps: Stamper;
-  copies: PublicCopier;
-  reports: Reporter;
-}
+export type Services = StorageServices & LocationServices & StampServices & ReportServices;

@@ -1,17 +1,12 @@
 import { bestEffort } from '@/utils/async';
 import { dropPhoto, originalProblem, settlePending } from './camera/capture';
-import { AddressBook } from './location/addressBook';
-import { PublicCopier } from './report/publicCopier';
-import { Reporter } from './report/reporter';
+import { startLocation } from './location/startLocation';
+import { startReports } from './report/startReports';
 import type { Services } from './services.types';
-import { Stamper } from './stamp/stamper';
-import { claimStorage } from './storage/claimStorage';
-import { openDatabase } from './storage/database';
+import { startStamping } from './stamp/startStamping';
 import { finishErasingPhoto, finishErasingVisit } from './storage/erase';
-import { files } from './storage/files';
-import { openProfileStore } from './storage/profileStore';
+import { openStorage } from './storage/openStorage';
 import { listUnfinishedVisits } from './storage/queries';
-import { VisitStore } from './storage/visitStore';
 
 /** Settles interrupted captures before any screen shows; stamps, erasures and copies go on behind it. */
 async function resumeVisit(services: Services, visitId: string): Promise<void> {
@@ -30,17 +25,12 @@ async function resumeVisit(services: Services, visitId: string): Promise<void> {
 
 /** Opens what is stored, never resetting it, and picks up whatever a kill interrupted. */
 export async function startServices(): Promise<Services> {
-  await claimStorage();
-  await bestEffort(files.discardAll());
-  const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
-  const visits = new VisitStore(database);
-  const addresses = new AddressBook(database, profile);
-  const stamps = new Stamper(visits, addresses);
-  const copies = new PublicCopier(visits);
-  const reports = new Reporter(visits, stamps, copies);
-  const services = { database, profile, visits, addresses, stamps, copies, reports };
+  const storage = await openStorage();
+  const location = startLocation(storage);
+  const stamping = startStamping(storage, location);
+  const services = { ...storage, ...location, ...stamping, ...startReports(storage, stamping) };
 
-  for (const { id, status } of await listUnfinishedVisits(database)) {
+  for (const { id, status } of await listUnfinishedVisits(storage.database)) {
     if (status === 'erasing') bestEffort(finishErasingVisit(services, id));
     else await bestEffort(resumeVisit(services, id));
   }

@@ -12,7 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { PDF_MISSING, STORAGE_REFUSED, useFinishedReport } from '@/hooks/report/useFinishedReport';
 import { useObservable } from '@/hooks/shared/useObservable';
 import { nameOf } from '@/rules/shared/paths';
-import { reopenVisit } from '@/services/visit/drafts';
+import { reopenVisit } from '@/services/report/signatures';
 import { GUTTER } from '@/theme/metrics';
 import type { Navigation } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';

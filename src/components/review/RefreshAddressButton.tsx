@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/shared/Button';
 import { useAddressRefresh } from '@/hooks/review/useAddressRefresh';
-import { lacksAddress } from '@/rules/review/photoFlags';
+import { lacksAddress } from '@/rules/location/photoAddress';
 import type { Photo } from '@/types/photo.types';
 
 /** Shows only if one of `photos` has a position and no address. */

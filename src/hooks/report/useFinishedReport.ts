@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { livePhotos } from '@/rules/review/slots';
 import { publicStorage } from '@/services/report/publicStorage';
 import { composeReport } from '@/services/report/reportContent';
+import { shareFile } from '@/services/shared/shareFile';
 import { files } from '@/services/storage/files';
 import type { VisitRecord } from '@/types/visit.types';
 import { bestEffort } from '@/utils/async';
@@ -57,7 +58,7 @@ export function useFinishedReport(record: VisitRecord, pdfPath: string): Finishe
     html,
     bytes,
     isOnlyPrivate: publicStorage.isAutomatic && !visit.copiesDue && !(visit.pdfCopied && isInGallery),
-    share: () => oneAtATime('share the report', () => publicStorage.sharePdf(pdfPath)),
+    share: () => oneAtATime('share the report', () => shareFile(pdfPath)),
     save: () =>
       oneAtATime('save to storage', async () => {
         const isSaved = await copies.copy(visit.id, 'request');

@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { isSigned } from '@/rules/report/signature';
 import { lengthProblem, tidyLine } from '@/rules/shared/typedText';
 import { VISIT_FIELDS } from '@/rules/visit/visitFields';
-import { readSignature, saveSignature } from '@/services/visit/drafts';
+import { readSignature, saveSignature } from '@/services/report/signatures';
 import type { Visit } from '@/types/visit.types';
 import { bestEffort, createQueue } from '@/utils/async';
 

@@ -4,6 +4,7 @@ import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import { FAR_DISTANCE_M, WEAK_ACCURACY_M } from '@/constants/limits';
 import { formatAccuracy, distanceText, metresBetween, pointOf } from '@/rules/location/coordinates';
+import { lacksAddress } from '@/rules/location/photoAddress';
 import { captureMoment, formatDay, wallClock } from '@/rules/shared/time';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
 import type { ShutterFacts, StampFacts } from '@/types/photo.types';
@@ -17,10 +18,6 @@ export interface PhotoFlag {
 
 export function isWeak(accuracyM: number | null): boolean {
   return accuracyM !== null && accuracyM > WEAK_ACCURACY_M;
-}
-
-export function lacksAddress(photo: StampFacts): boolean {
-  return pointOf(photo) !== null && photo.address === null;
 }
 
 /** Doubts about a photo's own position, worst first. Review and the report share them. */

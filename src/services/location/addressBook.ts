@@ -2,10 +2,10 @@ import { ADDRESS_TIMEOUT_MS } from '@/constants/limits';
 import { placeKey } from '@/rules/location/coordinates';
 import type { Database } from '@/services/storage/database';
 import type { ProfileStore } from '@/services/storage/profileStore';
-import { cachePlace, findCachedPlace } from '@/services/storage/queries';
 import type { LatLon, Place } from '@/types/place.types';
 import { bestEffort } from '@/utils/async';
 import { isOnline } from './connection';
+import { cachePlace, findCachedPlace } from './placeCache';
 import { reverseGeocode } from './reverseGeocode';
 
 export type AddressMiss = 'lookupOff' | 'offline' | 'timeout' | 'nothing';

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File } from 'expo-file-system';
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { accessOf } from '@/services/shared/permissions';
 import { files } from '@/services/storage/files';
@@ -56,5 +55,4 @@ export const publicStorage: PublicStorage = {
     }
     return true;
   },
-  sharePdf: async (path) => shareAsync(await files.uri(path), { mimeType: PDF, UTI: 'com.adobe.pdf' }),
 };

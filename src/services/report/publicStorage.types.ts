@@ -9,5 +9,4 @@ export interface PublicStorage {
   savePhoto: (path: string) => Promise<string | null>;
   /** False if there is no folder to save to. Never overwrites. */
   savePdf: (path: string, mayAsk: boolean) => Promise<boolean>;
-  sharePdf: (path: string) => Promise<void>;
 }

@@ -3,10 +3,10 @@ import { reportHtml } from '@/rules/report/reportHtml';
 import { livePhotos } from '@/rules/review/slots';
 import { largeImageOf } from '@/rules/shared/paths';
 import { files } from '@/services/storage/files';
-import { readSignature } from '@/services/visit/drafts';
 import type { Moment } from '@/types/place.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { Refusal } from '@/utils/refusal';
+import { readSignature } from './signatures';
 
 /** The HTML that is printed, and shown as the preview. Every live photo must be stamped. */
 export async function composeReport({ visit, photos }: VisitRecord, generated: Moment): Promise<string> {

@@ -6,6 +6,7 @@ import { currentMoment } from '@/services/shared/clock';
 import { describeFailure, isDiskFull, reasonOf } from '@/services/shared/failures';
 import { newId } from '@/services/shared/ids';
 import type { Stamper } from '@/services/stamp/stamper';
+import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
@@ -61,6 +62,7 @@ export class Reporter {
 
   constructor(
     private readonly visits: VisitStore,
+    private readonly fileLock: FileLock,
     private readonly stamps: Stamper,
     private readonly copies: PublicCopier,
   ) {}
@@ -117,7 +119,7 @@ export class Reporter {
     const pdfPath = reportPathOf(printed.visit, generated, newId());
     const pdfUri = await printPdf(await composeReport(printed, generated));
 
-    await this.stamps.exclusively(async () => {
+    await this.fileLock(async () => {
       try {
         // The visit may have been deleted meanwhile, and its folder must not come back.
         await this.visits.require(visitId);

@@ -5,11 +5,12 @@ import { withExif } from '@/rules/stamp/exif';
 import { sourceOf, wholeJpegSize } from '@/rules/stamp/jpeg';
 import type { AddressAnswer, AddressBook } from '@/services/location/addressBook';
 import { newId } from '@/services/shared/ids';
+import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
 import { removeStrays } from '@/services/storage/removeStrays';
 import { requireDraft, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey, StampTrouble } from '@/types/photo.types';
-import { bestEffort, createQueue } from '@/utils/async';
+import { bestEffort } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { renderStamp } from './stampRenderer';
 
@@ -35,13 +36,12 @@ function addressChanges(answer: AddressAnswer | null): Partial<Photo> {
 export class Stamper {
   /** By photo id. */
   readonly troubles = createObservable<Record<string, StampTrouble>>({});
-  /** Held by whoever writes or erases stamped files, so that nothing is written into an erased folder. */
-  readonly exclusively = createQueue();
   private readonly jobs = new Map<string, Promise<void>>();
   private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
 
   constructor(
     private readonly visits: VisitStore,
+    private readonly fileLock: FileLock,
     private readonly addresses: AddressBook,
   ) {}
 
@@ -117,7 +117,7 @@ export class Stamper {
 
   private async stamp(key: PhotoKey, address: Partial<Photo>): Promise<void> {
     try {
-      await this.exclusively(async () => {
+      await this.fileLock(async () => {
         const photo = await this.kept(key);
         if (photo) await this.writeStamp(photo, address);
       });

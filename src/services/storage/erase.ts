@@ -11,7 +11,7 @@ import { patchVisit } from './visitStore';
 // inspector asked for it, and the next start finishes whatever was interrupted.
 
 export function finishErasingPhoto(services: Services, photo: Photo): Promise<void> {
-  return services.stamps.exclusively(() => dropPhoto(services, photo));
+  return services.fileLock(() => dropPhoto(services, photo));
 }
 
 export async function erasePhoto(services: Services, photo: Photo): Promise<void> {
@@ -23,8 +23,8 @@ export async function erasePhoto(services: Services, photo: Photo): Promise<void
   }
 }
 
-export function finishErasingVisit({ stamps, database }: Services, visitId: string): Promise<void> {
-  return stamps.exclusively(async () => {
+export function finishErasingVisit({ fileLock, database }: Services, visitId: string): Promise<void> {
+  return fileLock(async () => {
     await files.removeFolder(visitFolder(visitId));
     await dropErasedVisit(database, visitId);
   });

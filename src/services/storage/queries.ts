@@ -1,4 +1,3 @@
-import type { Place } from '@/types/place.types';
 import type { Visit, VisitSummary } from '@/types/visit.types';
 import type { Database } from './database';
 
@@ -47,15 +46,4 @@ export async function rememberActivity(database: Database, label: string): Promi
   await database((sql) =>
     sql.runAsync('REPLACE INTO recentActivities VALUES (?, ?)', [label, new Date().toISOString()]),
   );
-}
-
-export function findCachedPlace(database: Database, key: string): Promise<Place | null> {
-  return database((sql) =>
-    sql.getFirstAsync<Place>('SELECT landmark, address FROM geoCache WHERE key = ?', [key]),
-  );
-}
-
-export async function cachePlace(database: Database, key: string, place: Place): Promise<void> {
-  const row = [key, place.landmark, place.address, new Date().toISOString()];
-  await database((sql) => sql.runAsync('REPLACE INTO geoCache VALUES (?, ?, ?, ?)', row));
 }

@@ -1,0 +1,22 @@
+import { bestEffort } from '@/utils/async';
+import { claimStorage } from './claimStorage';
+import { openDatabase, type Database } from './database';
+import { createFileLock, type FileLock } from './fileLock';
+import { files } from './files';
+import { openProfileStore, type ProfileStore } from './profileStore';
+import { VisitStore } from './visitStore';
+
+export interface StorageServices {
+  database: Database;
+  profile: ProfileStore;
+  visits: VisitStore;
+  fileLock: FileLock;
+}
+
+/** Opens what is stored, and never resets it. */
+export async function openStorage(): Promise<StorageServices> {
+  await claimStorage();
+  await bestEffort(files.discardAll());
+  const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
+  return { database, profile, visits: new VisitStore(database), fileLock: createFileLock() };
+}
