@@ -1,4 +1,4 @@
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/services/shared/errorLog';
 import { dropPhoto, originalProblem, settlePending } from './camera/capture';
 import { startLocation } from './location/startLocation';
 import { startReports } from './report/startReports';
@@ -17,10 +17,11 @@ async function resumeVisit(services: Services, visitId: string): Promise<void> {
       // An interrupted retake goes to Removed: nobody saw it, so it must not replace anything.
       else await settlePending(services, photo, photo.lineageId === photo.id);
     }
-    if (photo.state === 'erasing') bestEffort(finishErasingPhoto(services, photo));
-    else if (photo.needsSweep || !photo.stampedPath) bestEffort(services.stamps.ensure(photo));
+    if (photo.state === 'erasing') bestEffort('finish erasing a photo', finishErasingPhoto(services, photo));
+    else if (photo.needsSweep || !photo.stampedPath)
+      bestEffort('stamp a photo', services.stamps.ensure(photo));
   }
-  if (visit.copiesDue) bestEffort(services.copies.copy(visitId, 'resume'));
+  if (visit.copiesDue) bestEffort('resume the public copies', services.copies.copy(visitId, 'resume'));
 }
 
 /** Opens what is stored, never resetting it, and picks up whatever a kill interrupted. */
@@ -31,8 +32,8 @@ export async function startServices(): Promise<Services> {
   const services = { ...storage, ...location, ...stamping, ...startReports(storage, stamping) };
 
   for (const { id, status } of await listUnfinishedVisits(storage.database)) {
-    if (status === 'erasing') bestEffort(finishErasingVisit(services, id));
-    else await bestEffort(resumeVisit(services, id));
+    if (status === 'erasing') bestEffort('finish erasing a visit', finishErasingVisit(services, id));
+    else await bestEffort('resume a visit', resumeVisit(services, id));
   }
   return services;
 }

@@ -18,8 +18,8 @@ export function withDeadline<T>(work: Promise<T>, ms: number, failure: Error): P
   });
 }
 
-/** For work that the next start repeats, or that nothing depends on. */
-export function bestEffort(work: Promise<unknown>): Promise<void> {
+/** Waits for work whose failure is dealt with elsewhere. */
+export function settled(work: Promise<unknown>): Promise<void> {
   return work.then(
     () => undefined,
     () => undefined,

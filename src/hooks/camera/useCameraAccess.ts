@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import { bestEffort } from '@/services/shared/errorLog';
 import { cameraAccess, wasCameraGranted } from '@/services/shared/permissions';
 import type { CameraAccess } from '@/types/access.types';
-import { bestEffort } from '@/utils/async';
 
 const CHECK_INTERVAL_MS = 1_500;
 
@@ -22,8 +22,8 @@ export function useCameraAccess(isActive: boolean): CameraAccess {
       const answer = await cameraAccess(false);
       if (answer !== 'unasked') setAccess(answer);
     };
-    bestEffort(check());
-    const timer = setInterval(() => bestEffort(check()), CHECK_INTERVAL_MS);
+    bestEffort('read the camera permission', check());
+    const timer = setInterval(() => bestEffort('read the camera permission', check()), CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isActive]);
 

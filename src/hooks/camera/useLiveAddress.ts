@@ -3,8 +3,8 @@ import { useServices } from '@/contexts/ServicesContext';
 import { metresBetween, placeKey } from '@/rules/location/coordinates';
 import type { AddressAnswer } from '@/services/location/addressBook';
 import { onConnectionChange } from '@/services/location/connection';
+import { bestEffort } from '@/services/shared/errorLog';
 import type { LatLon, Place } from '@/types/place.types';
-import { bestEffort } from '@/utils/async';
 
 // GPS jitter keeps changing the cache key, which is only 11 m wide.
 const LOOKUP_INTERVAL_MS = 4_000;
@@ -40,7 +40,7 @@ export function useLiveAddress(point: LatLon | null): LiveAddress {
         // Shown even after jitter has moved the key on, or a restless fix would never get an address.
         setLast((shown) => (isCurrent || !shown || shown === last ? { point, answer } : shown));
       });
-      bestEffort(asked);
+      bestEffort('look up the live address', asked);
     };
     const timer = setTimeout(lookUp, isOnline ? nextLookupAt.current - performance.now() : 0);
     addresses.cached(point).then((place) => place && show({ outcome: 'found', place, source: 'cache' }));

@@ -4,10 +4,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { livePhotos } from '@/rules/review/slots';
 import { publicStorage } from '@/services/report/publicStorage';
 import { composeReport } from '@/services/report/reportContent';
+import { bestEffort } from '@/services/shared/errorLog';
 import { shareFile } from '@/services/shared/shareFile';
 import { files } from '@/services/storage/files';
 import type { VisitRecord } from '@/types/visit.types';
-import { bestEffort } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 
 export const STORAGE_REFUSED =
@@ -33,7 +33,7 @@ export function useFinishedReport(record: VisitRecord, pdfPath: string): Finishe
 
   const load = useEffectEvent(async () => {
     setBytes((await files.open(pdfPath))?.size ?? null);
-    await Promise.all(livePhotos(photos).map((photo) => bestEffort(stamps.ensure(photo))));
+    await Promise.all(livePhotos(photos).map((photo) => bestEffort('stamp a photo', stamps.ensure(photo))));
     const generated = {
       at: visit.finalizedAt ?? visit.updatedAt,
       tzOffset: visit.finalizedOffset ?? visit.createdOffset,

@@ -6,8 +6,9 @@ import { isSigned } from '@/rules/report/signature';
 import { lengthProblem, tidyLine } from '@/rules/shared/typedText';
 import { VISIT_FIELDS } from '@/rules/visit/visitFields';
 import { readSignature, saveSignature } from '@/services/report/signatures';
+import { bestEffort } from '@/services/shared/errorLog';
 import type { Visit } from '@/types/visit.types';
-import { bestEffort, createQueue } from '@/utils/async';
+import { createQueue } from '@/utils/async';
 
 export interface SignatureDraft {
   ink: string;
@@ -41,7 +42,7 @@ export function useSignature(visit: Visit): SignatureDraft {
       draw((drawn) => storedInk.current + drawn);
     }),
   );
-  useEffect(() => void bestEffort(load()), []);
+  useEffect(() => void bestEffort('read the signature', load()), []);
 
   const name = tidyLine(signer);
   const signerProblem =

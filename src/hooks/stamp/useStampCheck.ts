@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/shared/useObservable';
+import { bestEffort } from '@/services/shared/errorLog';
 import type { Photo, StampTrouble } from '@/types/photo.types';
-import { bestEffort } from '@/utils/async';
 
 // Lets the screen draw first.
 const CHECK_DELAY_MS = 300;
@@ -15,7 +15,8 @@ export function useStampCheck(visitId: string, photos: Photo[]): Record<string, 
   useFocusEffect(
     useCallback(() => {
       if (ids === '') return;
-      const check = (): void => ids.split(',').forEach((id) => bestEffort(stamps.ensure({ id, visitId })));
+      const check = (): void =>
+        ids.split(',').forEach((id) => bestEffort('stamp a photo', stamps.ensure({ id, visitId })));
       const timer = setTimeout(check, CHECK_DELAY_MS);
       return () => clearTimeout(timer);
     }, [stamps, visitId, ids]),

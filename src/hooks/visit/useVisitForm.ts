@@ -10,10 +10,10 @@ import {
   tidyField,
   type FieldName,
 } from '@/rules/visit/visitFields';
+import { bestEffort } from '@/services/shared/errorLog';
 import { listRecentActivities, rememberActivity } from '@/services/storage/queries';
 import { saveFields } from '@/services/visit/drafts';
 import type { Visit, VisitFields } from '@/types/visit.types';
-import { bestEffort } from '@/utils/async';
 
 export interface VisitForm {
   fields: VisitFields;
@@ -40,7 +40,7 @@ export function useVisitForm(visitId: string, stored: Visit | undefined): VisitF
   const [recentActivities, setRecentActivities] = useState<string[]>([]);
 
   useEffect(() => {
-    bestEffort(listRecentActivities(database).then(setRecentActivities));
+    bestEffort('read the recent activities', listRecentActivities(database).then(setRecentActivities));
   }, [database]);
 
   const show = (name: FieldName, text: string): void => {
@@ -73,7 +73,8 @@ export function useVisitForm(visitId: string, stored: Visit | undefined): VisitF
         return false;
       }
       const activity = tidyField('activity', latest.current.activity);
-      if (!fieldProblem('activity', activity)) bestEffort(rememberActivity(database, activity));
+      if (!fieldProblem('activity', activity))
+        bestEffort('remember the activity', rememberActivity(database, activity));
       return store();
     },
   };

@@ -5,12 +5,13 @@ import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import { shutterFacts } from '@/rules/stamp/stampText';
 import type { Services } from '@/services/services.types';
 import { currentMoment } from '@/services/shared/clock';
+import { bestEffort } from '@/services/shared/errorLog';
 import { newId } from '@/services/shared/ids';
 import { files } from '@/services/storage/files';
 import { requireDraft } from '@/services/storage/visitStore';
 import type { Photo, ShutterFacts } from '@/types/photo.types';
 import type { Fix } from '@/types/place.types';
-import { bestEffort, withDeadline } from '@/utils/async';
+import { settled, withDeadline } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 
 const CAMERA_TIMEOUT_MS = 12_000;
@@ -81,7 +82,7 @@ export async function settlePending({ visits }: Services, photo: Photo, isWanted
 async function salvage(services: Services, photo: Photo): Promise<void> {
   if (await originalProblem(photo)) return dropPhoto(services, photo);
   await settlePending(services, photo, false);
-  bestEffort(services.stamps.ensure(photo));
+  bestEffort('stamp a photo', services.stamps.ensure(photo));
 }
 
 /** Resolves once the original is stored. Stamping follows in the background. */
@@ -97,7 +98,7 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
   });
   const taken = shot.takePicture();
   const picture = withDeadline(taken, CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));
-  bestEffort(picture);
+  settled(picture);
 
   let isPlaced;
   try {
@@ -107,10 +108,10 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
     if (problem) throw problem;
     isPlaced = await settlePending(services, photo, !shot.isAbandoned?.());
   } catch (error) {
-    bestEffort(taken.then(files.discard));
-    await bestEffort(salvage(services, photo));
+    bestEffort('discard a camera file', taken.then(files.discard));
+    await bestEffort('salvage a photo', salvage(services, photo));
     throw error;
   }
-  bestEffort(services.stamps.ensure(photo));
+  bestEffort('stamp a photo', services.stamps.ensure(photo));
   if (!isPlaced) throw new Refusal('The new photo was not added to the visit. It is in Removed.');
 }

@@ -1,9 +1,9 @@
 import { ADDRESS_TIMEOUT_MS } from '@/constants/limits';
 import { placeKey } from '@/rules/location/coordinates';
+import { bestEffort } from '@/services/shared/errorLog';
 import type { Database } from '@/services/storage/database';
 import type { ProfileStore } from '@/services/storage/profileStore';
 import type { LatLon, Place } from '@/types/place.types';
-import { bestEffort } from '@/utils/async';
 import { isOnline } from './connection';
 import { cachePlace, findCachedPlace } from './placeCache';
 import { reverseGeocode } from './reverseGeocode';
@@ -50,7 +50,7 @@ export class AddressBook {
     const place = await reverseGeocode(point.lat, point.lon, { timeoutMs: ADDRESS_TIMEOUT_MS, onTimeout });
     if (!place) return { outcome: miss };
     this.foundByThisCamera.add(key);
-    await bestEffort(cachePlace(this.database, key, place));
+    await bestEffort('cache an address', cachePlace(this.database, key, place));
     return { outcome: 'found', place, source: 'online' };
   }
 }

@@ -1,9 +1,9 @@
 import { FIX_WAIT_MS } from '@/constants/limits';
 import { acceptFix, freshFix, NO_FIXES, type FixReport } from '@/rules/location/fixFreshness';
+import { bestEffort } from '@/services/shared/errorLog';
 import { locationAccess } from '@/services/shared/permissions';
 import type { LocationAccess } from '@/types/access.types';
 import type { Fix } from '@/types/place.types';
-import { bestEffort } from '@/utils/async';
 import { requestOneFix, streamFixes } from './position';
 
 const CHECK_INTERVAL_MS = 1_000;
@@ -38,7 +38,7 @@ export class Locator {
     mayAsk: boolean,
   ) {
     this.tick();
-    if (mayAsk) bestEffort(this.ask());
+    if (mayAsk) bestEffort('ask for location', this.ask());
   }
 
   /** Judged at this instant, not at the last render. */
@@ -64,9 +64,10 @@ export class Locator {
     this.publish();
     if (this.isChecking) return;
     this.isChecking = true;
-    bestEffort(locationAccess(false).then((access) => this.follow(access))).then(
-      () => (this.isChecking = false),
-    );
+    bestEffort(
+      'read the location permission',
+      locationAccess(false).then((access) => this.follow(access)),
+    ).then(() => (this.isChecking = false));
   }
 
   private follow(access: LocationAccess): void {

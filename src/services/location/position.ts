@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import type { FixReport } from '@/rules/location/fixFreshness';
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/services/shared/errorLog';
 
 // Android's defaults report only after 25 m of movement, and open a settings dialog of their own.
 const OPTIONS = {
@@ -41,5 +41,8 @@ export function streamFixes(onFix: (report: FixReport) => void, onEnded: () => v
 }
 
 export function requestOneFix(onFix: (report: FixReport) => void): void {
-  bestEffort(Location.getCurrentPositionAsync(OPTIONS).then((location) => passOn(location, onFix)));
+  bestEffort(
+    'get a single fix',
+    Location.getCurrentPositionAsync(OPTIONS).then((location) => passOn(location, onFix)),
+  );
 }

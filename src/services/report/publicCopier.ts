@@ -1,7 +1,8 @@
 import { livePhotos, patchPhoto } from '@/rules/review/slots';
+import { bestEffort } from '@/services/shared/errorLog';
 import { patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
-import { bestEffort, createQueue } from '@/utils/async';
+import { createQueue } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { publicStorage } from './publicStorage';
 
@@ -16,7 +17,7 @@ export class PublicCopier {
   async copyFinalized(visitId: string): Promise<void> {
     if (!publicStorage.isAutomatic) return;
     this.mayPrompt.set(true);
-    await bestEffort(this.copy(visitId, 'finalize'));
+    await bestEffort('copy the report', this.copy(visitId, 'finalize'));
     this.mayPrompt.set(false);
   }
 
@@ -34,7 +35,7 @@ export class PublicCopier {
       try {
         // A failure with the gallery must not cost the PDF its copy.
         const gallery = this.copyPhotos(livePhotos(photos), mayAsk);
-        await bestEffort(gallery);
+        await bestEffort('copy photos to the gallery', gallery);
         const isSaved =
           (pdfCopied && occasion !== 'request') || (await publicStorage.savePdf(pdfPath, mayAsk));
         pdfCopied ||= isSaved;

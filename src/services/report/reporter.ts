@@ -3,6 +3,7 @@ import { livePhotos } from '@/rules/review/slots';
 import { folderOf, reportPathOf } from '@/rules/shared/paths';
 import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visit/visitFields';
 import { currentMoment } from '@/services/shared/clock';
+import { bestEffort } from '@/services/shared/errorLog';
 import { describeFailure, isDiskFull, reasonOf } from '@/services/shared/failures';
 import { newId } from '@/services/shared/ids';
 import type { Stamper } from '@/services/stamp/stamper';
@@ -11,7 +12,6 @@ import { files } from '@/services/storage/files';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
-import { bestEffort } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
 import { printPdf } from './printer';
@@ -140,8 +140,8 @@ export class Reporter {
           });
         });
       } catch (error) {
-        await bestEffort(files.discard(pdfUri));
-        await bestEffort(files.removeFolder(folderOf(pdfPath)));
+        await bestEffort('discard a printed PDF', files.discard(pdfUri));
+        await bestEffort('remove an unfinished report', files.removeFolder(folderOf(pdfPath)));
         throw error;
       }
     });

@@ -2,12 +2,12 @@ import { inkOf, isSigned, signatureSvg } from '@/rules/report/signature';
 import { signaturePathOf, visitFolder } from '@/rules/shared/paths';
 import { tidyLine } from '@/rules/shared/typedText';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
+import { bestEffort } from '@/services/shared/errorLog';
 import { newId } from '@/services/shared/ids';
 import { files } from '@/services/storage/files';
 import { removeStrays } from '@/services/storage/removeStrays';
 import { patchVisit, requireDraft, type VisitStore } from '@/services/storage/visitStore';
 import type { Visit } from '@/types/visit.types';
-import { bestEffort } from '@/utils/async';
 
 function sweepSignatures({ id, signaturePath }: Visit): Promise<void> {
   return removeStrays(visitFolder(id), (path) => path.endsWith('.svg') && path !== signaturePath);
@@ -26,7 +26,7 @@ export async function saveSignature(
     requireDraft(record);
     return patchVisit(record, signaturePath ? { signaturePath, signerName: tidyLine(signer) } : UNSIGNED);
   });
-  await bestEffort(sweepSignatures(visit));
+  await bestEffort('sweep signatures', sweepSignatures(visit));
 }
 
 export async function readSignature({ signaturePath }: Visit): Promise<string | null> {
@@ -38,5 +38,5 @@ export async function reopenVisit(visits: VisitStore, visitId: string): Promise<
   const { visit } = await visits.edit(visitId, (record) =>
     patchVisit(record, { status: 'draft', ...UNSIGNED, ...UNREPORTED, updatedAt: new Date().toISOString() }),
   );
-  await bestEffort(sweepSignatures(visit));
+  await bestEffort('sweep signatures', sweepSignatures(visit));
 }

@@ -1,5 +1,6 @@
 import { files } from '@/services/storage/files';
 import { Refusal } from '@/utils/refusal';
+import { logFailure } from './errorLog';
 
 // Less than a photo with its stamp, or a report, needs.
 const LOW_SPACE_BYTES = 10_000_000;
@@ -14,8 +15,9 @@ export async function isDiskFull(error: unknown): Promise<boolean> {
   return !(await files.hasFreeSpace(LOW_SPACE_BYTES).catch(() => true));
 }
 
-/** What to tell the inspector when `action` ("save the photo") failed. */
+/** Logs that `action` ("save the photo") failed, and gives what to tell the inspector. */
 export async function describeFailure(action: string, error: unknown): Promise<string> {
   if (error instanceof Refusal) return error.message;
+  logFailure(action, error);
   return `Could not ${action} – ${(await isDiskFull(error)) ? 'free up space' : reasonOf(error)}`;
 }

@@ -3,13 +3,14 @@ import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHaptics
 import { openSettings } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
-import { bestEffort } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
+import { bestEffort } from './errorLog';
 
 export function hapticTick(): void {
   // On Android an impact would wait for the thread that the geocoder blocks.
-  if (Platform.OS === 'android') bestEffort(performAndroidHapticsAsync(AndroidHaptics.Virtual_Key));
-  else bestEffort(impactAsync(ImpactFeedbackStyle.Light));
+  if (Platform.OS === 'android')
+    bestEffort('vibrate', performAndroidHapticsAsync(AndroidHaptics.Virtual_Key));
+  else bestEffort('vibrate', impactAsync(ImpactFeedbackStyle.Light));
 }
 
 export async function openSystemSettings(): Promise<void> {
@@ -20,7 +21,7 @@ export async function openSystemSettings(): Promise<void> {
 }
 
 export function holdSplash(): void {
-  bestEffort(SplashScreen.preventAutoHideAsync());
+  bestEffort('hold the splash screen', SplashScreen.preventAutoHideAsync());
 }
 
 export function hideSplash(): void {
@@ -28,5 +29,5 @@ export function hideSplash(): void {
 }
 
 export function restartApp(): void {
-  bestEffort(reloadAppAsync());
+  bestEffort('restart the app', reloadAppAsync());
 }

@@ -5,12 +5,13 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { JPEG_QUALITY, STAMPED_EDGE_PX, THUMBNAIL_EDGE_PX } from '@/constants/limits';
 import { wholeJpegSize, sourceOf } from '@/rules/stamp/jpeg';
 import { layoutBand } from '@/rules/stamp/stampBand';
+import { bestEffort } from '@/services/shared/errorLog';
 import { loadFonts } from '@/services/shared/fonts';
 import { files } from '@/services/storage/files';
 import type { Size } from '@/types/geometry.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { StampedImages } from '@/types/stamp.types';
-import { bestEffort, withDeadline } from '@/utils/async';
+import { withDeadline } from '@/utils/async';
 import { shrinkToEdge } from '@/utils/size';
 import { stageScene } from './stampStage';
 
@@ -80,7 +81,7 @@ async function captureStage({ uri: imageUri, size: pixels }: Shrunk, facts: Stam
 /** Burns the band into an upright copy of the original. Call it for one photo at a time. */
 export async function renderStamp(originalPath: string, facts: StampFacts): Promise<StampedImages> {
   // A stamp resumed at the start must not be burned in the system's font.
-  await bestEffort(loadFonts());
+  await bestEffort('load the fonts', loadFonts());
   const original = await files.uri(originalPath);
   const capture = await withShrunk(original, STAMPED_EDGE_PX, INTERIM_QUALITY, (copy) =>
     captureStage(copy, facts),

@@ -1,11 +1,11 @@
 import { layoutBand } from '@/rules/stamp/stampBand';
+import { bestEffort } from '@/services/shared/errorLog';
 import { loadFonts } from '@/services/shared/fonts';
 import { storedFile } from '@/services/storage/files.web';
 import { fontFamily } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { BandLayout, StampedImages } from '@/types/stamp.types';
-import { bestEffort } from '@/utils/async';
 import { createPen } from '@/utils/canvas';
 import type { StampReply, StampRequest } from './stampWorker';
 
@@ -54,7 +54,7 @@ function ask<Reply>(request: StampRequest, transfer: Transferable[] = []): Promi
 export async function renderStamp(originalPath: string, facts: StampFacts): Promise<StampedImages> {
   const [size] = await Promise.all([
     ask<Size>({ original: await storedFile(originalPath) }),
-    bestEffort(loadFonts()),
+    bestEffort('load the fonts', loadFonts()),
   ]);
   const band = paintBand(layoutBand(facts, size));
   return ask<StampedImages>({ band }, [band]);

@@ -4,13 +4,14 @@ import { photoFolder, stampPaths } from '@/rules/shared/paths';
 import { withExif } from '@/rules/stamp/exif';
 import { sourceOf, wholeJpegSize } from '@/rules/stamp/jpeg';
 import type { AddressAnswer, AddressBook } from '@/services/location/addressBook';
+import { bestEffort } from '@/services/shared/errorLog';
 import { newId } from '@/services/shared/ids';
 import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
 import { removeStrays } from '@/services/storage/removeStrays';
 import { requireDraft, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey, StampTrouble } from '@/types/photo.types';
-import { bestEffort } from '@/utils/async';
+import { settled } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { renderStamp } from './stampRenderer';
 
@@ -77,7 +78,7 @@ export class Stamper {
       const photo = await this.kept(key);
       return photo && job(photo);
     });
-    const done: Promise<void> = bestEffort(result).then(() => {
+    const done: Promise<void> = settled(result).then(() => {
       if (this.jobs.get(key.id) === done) this.jobs.delete(key.id);
     });
     this.jobs.set(key.id, done);
@@ -90,7 +91,7 @@ export class Stamper {
     clearTimeout(this.retries.get(key.id));
     this.retries.set(
       key.id,
-      setTimeout(() => bestEffort(this.ensure(key, attempt + 1)), delay),
+      setTimeout(() => bestEffort('stamp a photo', this.ensure(key, attempt + 1)), delay),
     );
   }
 
@@ -112,7 +113,7 @@ export class Stamper {
     ]);
     if (!hasStamp || (!hasThumbnail && (await isWhole(photo.originalPath)))) return this.stamp(photo, {});
     if (!hasThumbnail && photo.thumbPath) await this.patch(photo, { thumbPath: null, needsSweep: true });
-    await bestEffort(this.sweep(photo));
+    await bestEffort('sweep a photo', this.sweep(photo));
   }
 
   private async stamp(key: PhotoKey, address: Partial<Photo>): Promise<void> {
@@ -122,7 +123,7 @@ export class Stamper {
         if (photo) await this.writeStamp(photo, address);
       });
     } finally {
-      await bestEffort(this.sweep(key));
+      await bestEffort('sweep a photo', this.sweep(key));
     }
   }
 

@@ -1,4 +1,4 @@
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/services/shared/errorLog';
 import { Refusal } from '@/utils/refusal';
 
 // Long enough for the page before a reload to let go.
@@ -11,7 +11,7 @@ export function claimStorage(): Promise<void> {
       'A browser allows the camera and storage only on https or localhost. Open the app there.',
     );
   }
-  bestEffort(navigator.storage.persist());
+  bestEffort('ask for persistent storage', navigator.storage.persist());
   return new Promise((resolve, reject) => {
     const holdUntilClosed = (): Promise<never> => new Promise(() => resolve());
     navigator.locks

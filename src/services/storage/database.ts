@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { bestEffort, createQueue } from '@/utils/async';
+import { createQueue, settled } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 import { MIGRATIONS } from './migrations';
 
@@ -18,7 +18,7 @@ export async function inTransaction(sql: Sql, work: () => Promise<unknown>): Pro
     await sql.execAsync('COMMIT');
   } catch (error) {
     // After some errors, a full disk among them, SQLite has already rolled back.
-    await bestEffort(sql.execAsync('ROLLBACK'));
+    await settled(sql.execAsync('ROLLBACK'));
     throw error;
   }
 }

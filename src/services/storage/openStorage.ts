@@ -1,4 +1,4 @@
-import { bestEffort } from '@/utils/async';
+import { bestEffort } from '@/services/shared/errorLog';
 import { claimStorage } from './claimStorage';
 import { openDatabase, type Database } from './database';
 import { createFileLock, type FileLock } from './fileLock';
@@ -16,7 +16,7 @@ export interface StorageServices {
 /** Opens what is stored, and never resets it. */
 export async function openStorage(): Promise<StorageServices> {
   await claimStorage();
-  await bestEffort(files.discardAll());
+  await bestEffort('empty the caches', files.discardAll());
   const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
   return { database, profile, visits: new VisitStore(database), fileLock: createFileLock() };
 }
