@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { startServices } from '@/services/start';
+import { PHOTO_COLUMNS, VISIT_COLUMNS } from '@/services/storage/columns';
 import { migrate } from '@/services/storage/database';
 import { MIGRATIONS } from '@/services/storage/migrations';
 import {
@@ -8,9 +9,24 @@ import {
   listVisits,
   rememberActivity,
 } from '@/services/storage/queries';
-import { atEveryStep, live, restart, shootAll, startWithVisit } from './field';
+import { atEveryStep, FIX, live, restart, shoot, shootAll, startWithVisit } from './field';
 import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { phone } from './phone/state';
+
+test.each([
+  ['visits', VISIT_COLUMNS],
+  ['photos', PHOTO_COLUMNS],
+])('the columns of %s are those of the schema', async (table, columns) => {
+  await startServices();
+  const names = rows(`PRAGMA table_info(${table})`).map(({ name }) => name);
+  expect(names.sort()).toEqual(['seq', ...Object.keys(columns)].sort());
+});
+
+test('a field of a fix that has no column does not fail the capture', async () => {
+  const app = await startWithVisit();
+  await shoot(app, 'a', { fix: { ...FIX, heading: 90 } as any });
+  expect(await live(app)).toHaveLength(1);
+});
 
 test('a database from a newer version is refused and left as it is', async () => {
   await startWithVisit();

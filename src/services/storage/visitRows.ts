@@ -1,15 +1,12 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
+import mapValues from 'lodash/mapValues';
 import type { Photo } from '@/types/photo.types';
-import type { Visit, VisitRecord } from '@/types/visit.types';
+import type { VisitRecord } from '@/types/visit.types';
+import { PHOTO_COLUMNS, VISIT_COLUMNS, type Columns } from './columns';
 import type { Sql } from './database';
 
-const BOOLEAN_COLUMNS = ['pdfCopied', 'copiesDue', 'mocked', 'showMap', 'needsSweep'];
-
-function fromRow<T>({ seq, ...row }: Record<string, unknown>): T {
-  const entries = Object.entries(row).map(([column, value]) => {
-    return [column, BOOLEAN_COLUMNS.includes(column) ? Boolean(value) : value];
-  });
-  return Object.fromEntries(entries) as T;
+function fromRow<Row>(columns: Columns<Row>, row: Record<string, unknown>): Row {
+  return mapValues(columns, (kind, name) => (kind === 'flag' ? Boolean(row[name]) : row[name])) as Row;
 }
 
 export async function selectRecord(sql: Sql, visitId: string): Promise<VisitRecord | null> {
@@ -21,14 +18,19 @@ export async function selectRecord(sql: Sql, visitId: string): Promise<VisitReco
       visitId,
     ]),
   ]);
-  return visit && { visit: fromRow<Visit>(visit), photos: photos.map((row) => fromRow<Photo>(row)) };
+  return (
+    visit && {
+      visit: fromRow(VISIT_COLUMNS, visit),
+      photos: photos.map((row) => fromRow(PHOTO_COLUMNS, row)),
+    }
+  );
 }
 
 const placeholders = (count: number): string => Array(count).fill('?').join();
 
-async function upsert<Row extends Visit | Photo>(sql: Sql, table: string, rows: Row[]): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]);
+async function upsert<Row>(sql: Sql, table: string, fields: Columns<Row>, rows: Row[]): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.keys(fields);
   await sql.runAsync(
     `INSERT INTO ${table} (${columns.join()}) VALUES ${rows.map(() => `(${placeholders(columns.length)})`).join()}
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
@@ -45,7 +47,7 @@ export async function writeChanges(sql: Sql, before: VisitRecord | null, after: 
   };
   const earlier = before?.photos ?? [];
   const now = new Map(after.photos.map((photo) => [photo.id, photo]));
-  await upsert(sql, 'visits', after.visit === before?.visit ? [] : [after.visit]);
+  await upsert(sql, 'visits', VISIT_COLUMNS, after.visit === before?.visit ? [] : [after.visit]);
   await forIds(
     'DELETE FROM photos',
     earlier.filter(({ id }) => !now.has(id)),
@@ -58,6 +60,7 @@ export async function writeChanges(sql: Sql, before: VisitRecord | null, after: 
   await upsert(
     sql,
     'photos',
+    PHOTO_COLUMNS,
     after.photos.filter((photo) => !earlier.includes(photo)),
   );
 }
