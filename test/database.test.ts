@@ -55,7 +55,10 @@ test('the first start survives a kill or a failed write at every step', () =>
 test('a later migration is applied whole or not at all', () =>
   atEveryStep(async (arm) => {
     const photos = await shootAll(await startWithVisit(), 'a');
-    const later = [...MIGRATIONS, 'CREATE TABLE later (x); INSERT INTO later VALUES (1)'];
+    const later = [
+      ...MIGRATIONS,
+      (sql) => sql.execAsync('CREATE TABLE later (x); INSERT INTO later VALUES (1)'),
+    ];
     arm();
     await migrate(await openDatabaseAsync(''), later).catch(() => {});
     Object.assign(phone, { isKilled: false, fault: null });

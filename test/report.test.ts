@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { signatureHolds } from '@/rules/report/signedContent';
 import { captionLineage, deletePhoto, patchPhoto } from '@/rules/review/slots';
 import { reopenVisit, saveSignature } from '@/services/report/signatures';
 import { saveFields } from '@/services/visit/drafts';
@@ -122,12 +123,13 @@ test('a change while stamps finish leaves a draft, and no signature outlives a c
   const [photo] = await live(app);
   phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
   await shoot(app, 'c');
-  expect((await visitOf(app)).signaturePath).toBeNull();
+  expect(signatureHolds(await app.visits.require(VISIT))).toBe(false);
   await saveSignature(app.visits, VISIT, INK, 'Test Signer');
   const finalizing = app.reports.finalize(VISIT);
   await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
   await Promise.all([finalizing, pass(3_000)]);
-  expect([await visitOf(app), phone.printed]).toMatchObject([{ status: 'draft', signaturePath: null }, []]);
+  expect([await visitOf(app), phone.printed]).toMatchObject([{ status: 'draft' }, []]);
+  expect(signatureHolds(await app.visits.require(VISIT))).toBe(false);
 });
 
 test('a finalized visit refuses changes, in the services and in SQLite itself', async () => {

@@ -1,3 +1,4 @@
+import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
 import type { Photo } from '@/types/photo.types';
 import type { Visit } from '@/types/visit.types';
 
@@ -6,6 +7,7 @@ export const FIELDS = {
   pfNumber: '007A12',
   branchCode: '01234',
   activity: 'Stock inspection',
+  borrower: '',
   loanAccountNo: '',
   loanAmountText: '',
   loanType: '',
@@ -20,6 +22,7 @@ export const FACTS = {
   mocked: false,
   capturedAt: '2027-01-06T05:12:07.000Z',
   tzOffset: '+05:30',
+  clockErrorMs: null,
   coordFormat: 'decimal' as const,
   showMap: true,
 };
@@ -33,6 +36,8 @@ export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
   lineageId: 'photo',
   state: 'live',
   slot: 1,
+  rank: 1,
+  removalNo: null,
   formerSlot: null,
   removedAs: null,
   caption: null,
@@ -44,6 +49,11 @@ export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
   thumbPath: 'thumb.jpg',
   width: 1536,
   height: 2048,
+  zoom: 0,
+  isFront: false,
+  brightness: null,
+  sharpness: null,
+  isHintDismissed: false,
   needsSweep: false,
   galleryAssetId: null,
   ...changes,
@@ -56,15 +66,10 @@ export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
   loanAccountNo: null,
   loanAmount: null,
   loanType: null,
-  signaturePath: null,
-  signerName: null,
-  pdfPath: null,
-  pdfCopied: false,
-  copiesDue: false,
+  ...UNSIGNED,
+  ...UNREPORTED,
   createdAt: FACTS.capturedAt,
   createdOffset: FACTS.tzOffset,
   updatedAt: FACTS.capturedAt,
-  finalizedAt: null,
-  finalizedOffset: null,
   ...changes,
 });

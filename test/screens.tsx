@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Modal, View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Root } from '@/app/Root';
 import { rows } from './phone/sqlite';
 import { phone } from './phone/state';
@@ -82,4 +84,13 @@ export async function take(...names: string[]) {
     await tap('Take photo');
     await wait(300);
   }
+}
+
+export function sign() {
+  const stroke = [
+    { state: State.BEGAN, x: 39, y: 52 },
+    { state: State.ACTIVE, x: 39, y: 52 },
+    { x: 195, y: 260 },
+  ];
+  act(() => fireGestureHandler(getByGestureTestId('signature-pen'), stroke));
 }

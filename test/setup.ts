@@ -5,6 +5,7 @@ jest.mock('expo-camera', () => jest.requireActual('./phone/camera'));
 jest.mock('expo-file-system', () => jest.requireActual('./phone/fileSystem'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./phone/imaging'));
 jest.mock('react-native-view-shot', () => jest.requireActual('./phone/imaging'));
+jest.mock('expo-keep-awake', () => jest.requireActual('./phone/keepAwake'));
 jest.mock('expo-location', () => jest.requireActual('./phone/location'));
 jest.mock('expo-media-library', () => jest.requireActual('./phone/output'));
 jest.mock('expo-print', () => jest.requireActual('./phone/output'));

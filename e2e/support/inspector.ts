@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { ADDRESS_TIMEOUT_MS } from '../../src/constants/limits';
+import { DOUBLE_TAP_MS } from '../../src/constants/timing';
 import { holdTimers } from './holdTimers';
 import { retried } from './retried';
 import type { GeocoderScript } from './standInGeocoder';
@@ -14,8 +15,6 @@ export interface Position {
 declare global {
   var simulatedCamera: { file: string | null; show: (dataUrl: string, asFile: boolean) => Promise<void> };
 }
-
-const DOUBLE_TAP_MS = 400;
 
 export const PUNE: Position = { latitude: 18.5204, longitude: 73.8567, accuracy: 8 };
 export const DETAILS = {
@@ -138,7 +137,7 @@ export class Inspector {
   }
 
   async stamped(): Promise<void> {
-    await expect(this.page.getByText('Stamping…')).toHaveCount(0, { timeout: 60_000 });
+    await expect(this.page.getByText(/Stamping…|Checking…/)).toHaveCount(0, { timeout: 60_000 });
   }
 
   async scriptGeocoder(script: Partial<GeocoderScript>): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChoiceRow, Section, StatusRow } from '@/components/settings/SettingRows';
-import { Screen, ScrollingBody } from '@/components/shared/Screen';
+import { Screen } from '@/components/shared/Screen';
+import { ScrollingBody } from '@/components/shared/ScrollingBody';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
 import { VisitField } from '@/components/visit/VisitField';
 import { useNotices } from '@/contexts/NoticeContext';

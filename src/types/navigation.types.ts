@@ -7,8 +7,8 @@ type OnPhoto = InVisit & { lineageId: string };
 export type Routes = {
   Visits: undefined;
   Settings: undefined;
-  /** `isNew` until the first change is stored. */
-  VisitForm: InVisit & { isNew?: 'yes' };
+  /** `isNew` until the first change is stored. `from` when Review opened it, to come back. */
+  VisitForm: InVisit & { isNew?: 'yes'; from?: 'Review' };
   Camera: InVisit;
   Review: InVisit;
   Preview: OnPhoto;

@@ -9,6 +9,8 @@ export interface ShutterFacts {
   mocked: boolean;
   capturedAt: string;
   tzOffset: string;
+  /** How far the phone's clock was ahead of GPS (behind if negative). When set, `capturedAt` is GPS time. */
+  clockErrorMs: number | null;
   coordFormat: CoordFormat;
   showMap: boolean;
 }
@@ -25,9 +27,16 @@ export interface Photo extends StampFacts {
   lineageId: string;
   state: 'pending' | 'live' | 'removed' | 'erasing';
   slot: number | null;
+  /** Orders the visit's lineages, removed ones too, so that each can return to its place. */
+  rank: number;
+  /** Rises with each removal in the visit. */
+  removalNo: number | null;
   formerSlot: number | null;
   removedAs: 'deleted' | 'replaced' | 'unplaced' | null;
   caption: string | null;
+  /** The camera's zoom, from 0 to 1, and lens. */
+  zoom: number;
+  isFront: boolean;
   addressSource: 'online' | 'cache' | 'none';
   originalPath: string;
   stampedPath: string | null;
@@ -35,6 +44,12 @@ export interface Photo extends StampFacts {
   /** Upright size of the stamped image. */
   width: number | null;
   height: number | null;
+  /** Null until the photo has been checked. */
+  brightness: number | null;
+  /** Null too for a scene with no detail to judge by. */
+  sharpness: number | null;
+  /** The inspector has accepted that it looks blurred or dark. */
+  isHintDismissed: boolean;
   /** Set while the photo's folder may hold files that this row does not point to. */
   needsSweep: boolean;
   galleryAssetId: string | null;

@@ -6,6 +6,7 @@ export interface VisitFields {
   pfNumber: string;
   branchCode: string;
   activity: string;
+  borrower: string;
   loanAccountNo: string;
   loanAmountText: string;
   loanType: string;
@@ -20,9 +21,20 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   loanType: string | null;
   signaturePath: string | null;
   signerName: string | null;
+  /** Otherwise the signer follows the inspector's name. */
+  isSignerTyped: boolean;
+  /** What the signature was given for. It holds only while the visit's content equals this. */
+  signedContent: string | null;
+  /** Null too for a signature stored in format 1. */
+  signedAt: string | null;
+  signedOffset: string | null;
   pdfPath: string | null;
   /** Whether the current PDF has a copy in public storage. */
   pdfCopied: boolean;
+  /** The name of the folder that took that copy, if known. */
+  pdfCopiedTo: string | null;
+  /** The version of the layout in which the current PDF was printed. */
+  reportLayout: number | null;
   /** Set from finalizing until the public copies have been tried. */
   copiesDue: boolean;
   createdAt: string;

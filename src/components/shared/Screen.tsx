@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { announce } from '@/contexts/NoticeContext';
 import { useBack } from '@/hooks/shared/useBack';
@@ -56,14 +56,6 @@ export function Screen({ title, onBack, headerEnd, footer, children }: ScreenPro
   );
 }
 
-export function ScrollingBody({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.navy },
   fill: { flex: 1 },
@@ -71,5 +63,4 @@ const styles = StyleSheet.create({
   headerWithoutBack: { paddingLeft: GUTTER + 4 },
   last: { paddingBottom: 6 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
-  body: { flexGrow: 1, gap: GUTTER, padding: GUTTER },
 });

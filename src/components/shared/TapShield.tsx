@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DOUBLE_TAP_MS } from '@/constants/timing';
 import { useObservable } from '@/hooks/shared/useObservable';
 import { createObservable } from '@/utils/observable';
 
-const DOUBLE_TAP_MS = 400;
 const REACH = 28;
 
 /** A press by keyboard or screen reader has no place. */

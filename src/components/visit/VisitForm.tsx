@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
-import { Screen, ScrollingBody } from '@/components/shared/Screen';
+import { Chips } from '@/components/shared/Chips';
+import { Screen } from '@/components/shared/Screen';
+import { ScrollingBody } from '@/components/shared/ScrollingBody';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useVisitForm } from '@/hooks/visit/useVisitForm';
 import { FIELD_NAMES, type FieldName } from '@/rules/visit/visitFields';
 import type { Navigation } from '@/types/navigation.types';
 import type { Visit } from '@/types/visit.types';
-import { RecentActivities } from './RecentActivities';
 import { VisitField } from './VisitField';
 
 export function VisitForm({ visitId, stored }: { visitId: string; stored?: Visit }): ReactNode {
@@ -56,7 +57,7 @@ export function VisitForm({ visitId, stored }: { visitId: string; stored?: Visit
               onSubmitEditing={() => focus(FIELD_NAMES[index + 1])}
             />
             {name === 'activity' && (
-              <RecentActivities
+              <Chips
                 labels={form.recentActivities}
                 typed={form.fields.activity}
                 onPick={(label) => form.change(name, label)}

@@ -31,6 +31,13 @@ export function patchPhoto(photos: Photo[], id: string, changes: Partial<Photo>)
   return photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo));
 }
 
+/** A new take carries on its lineage's caption and rank. A first take goes last. */
+export function addPending(photos: Photo[], photo: Photo): Photo[] {
+  const earlier = photos.find(({ lineageId }) => lineageId === photo.lineageId);
+  const rank = earlier?.rank ?? Math.max(0, ...photos.map((other) => other.rank)) + 1;
+  return [...photos, { ...photo, caption: earlier?.caption ?? null, rank }];
+}
+
 function numbered(photos: Photo[], order: Photo[]): Photo[] {
   return photos.map((photo) => {
     const slot = order.findIndex(({ id }) => id === photo.id) + 1;

@@ -13,7 +13,7 @@ export function shutterFacts(
   { at: capturedAt, tzOffset }: Moment,
   { coordFormat, showMap }: InspectorProfile,
 ): ShutterFacts {
-  return { ...(fix ?? NO_FIX), capturedAt, tzOffset, coordFormat, showMap };
+  return { ...(fix ?? NO_FIX), capturedAt, tzOffset, clockErrorMs: null, coordFormat, showMap };
 }
 
 /** `18.520400° N, 73.856700° E ±8 m` */

@@ -17,6 +17,7 @@ export const VISIT_FIELDS: Record<FieldName, FieldRule> = {
   pfNumber: { label: 'PF number', kind: 'code', min: 1, max: 20 },
   branchCode: { label: 'Branch code', kind: 'code', min: 1, max: 12 },
   activity: { label: 'Activity', kind: 'line', min: 1, max: 80 },
+  borrower: { label: 'Borrower or site', kind: 'line', min: 0, max: 80 },
   loanAccountNo: { label: 'Loan account number', kind: 'line', min: 0, max: 40 },
   loanAmountText: { label: 'Loan amount', kind: 'amount', min: 0, max: 40 },
   loanType: { label: 'Loan type', kind: 'line', min: 0, max: 60 },

@@ -1,5 +1,5 @@
 import { MAX_MEGAPIXELS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
-import { hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
+import { addPending, hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import { shutterFacts } from '@/rules/stamp/stampText';
@@ -35,17 +35,24 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     lineageId: shot.lineageId ?? key.id,
     state: 'pending',
     slot: null,
+    rank: 0,
+    removalNo: null,
     formerSlot: null,
     removedAs: null,
     caption: null,
     landmark: null,
     address: null,
     addressSource: 'none',
+    zoom: 0,
+    isFront: false,
     originalPath: originalPathOf(key),
     stampedPath: null,
     thumbPath: null,
     width: null,
     height: null,
+    brightness: null,
+    sharpness: null,
+    isHintDismissed: false,
     needsSweep: true,
     galleryAssetId: null,
   };
@@ -93,8 +100,7 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
   const recorded = services.visits.edit(shot.visitId, (record) => {
     requireDraft(record);
     if (!hasSlotFor(record.photos, photo.lineageId)) throw new Refusal(PHOTO_LIMIT_MESSAGE);
-    const caption = record.photos.find(({ lineageId }) => lineageId === photo.lineageId)?.caption ?? null;
-    return { ...record, photos: [...record.photos, { ...photo, caption }] };
+    return { ...record, photos: addPending(record.photos, photo) };
   });
   const taken = shot.takePicture();
   const picture = withDeadline(taken, CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));

@@ -1,4 +1,5 @@
 import { inkOf, isSigned, signatureSvg } from '@/rules/report/signature';
+import { signedContent } from '@/rules/report/signedContent';
 import { signaturePathOf, visitFolder } from '@/rules/shared/paths';
 import { tidyLine } from '@/rules/shared/typedText';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
@@ -24,7 +25,12 @@ export async function saveSignature(
   if (signaturePath) await files.write(signaturePath, signatureSvg(ink));
   const { visit } = await visits.edit(visitId, (record) => {
     requireDraft(record);
-    return patchVisit(record, signaturePath ? { signaturePath, signerName: tidyLine(signer) } : UNSIGNED);
+    return patchVisit(
+      record,
+      signaturePath
+        ? { signaturePath, signerName: tidyLine(signer), signedContent: signedContent(record) }
+        : UNSIGNED,
+    );
   });
   await bestEffort('sweep signatures', sweepSignatures(visit));
 }

@@ -7,15 +7,7 @@ const TYPES = {
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
 };
 
-let isSheetOpen = false;
-
-/** Opens the system's share sheet with a stored file, unless one is open: Android rejects a second. */
+/** Opens the system's share sheet with a stored file. Android rejects a second while one is open. */
 export async function shareFile(path: string): Promise<void> {
-  if (isSheetOpen) return;
-  isSheetOpen = true;
-  try {
-    await shareAsync(await files.uri(path), TYPES[path.slice(-3) as keyof typeof TYPES]);
-  } finally {
-    isSheetOpen = false;
-  }
+  await shareAsync(await files.uri(path), TYPES[path.slice(-3) as keyof typeof TYPES]);
 }

@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createQueue, settled } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS, type Migration } from './migrations';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
 
@@ -23,15 +23,18 @@ export async function inTransaction(sql: Sql, work: () => Promise<unknown>): Pro
   }
 }
 
-export async function migrate(sql: Sql, migrations: readonly string[]): Promise<void> {
+export async function migrate(sql: Sql, migrations: readonly Migration[]): Promise<void> {
   const version =
     (await sql.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > migrations.length) {
     throw new Refusal('Your visits were saved by a newer version of this app. Update the app to open them.');
   }
-  for (const [index, statements] of migrations.entries()) {
+  for (const [index, migration] of migrations.entries()) {
     if (index < version) continue;
-    await inTransaction(sql, () => sql.execAsync(`${statements}; PRAGMA user_version = ${index + 1}`));
+    await inTransaction(sql, async () => {
+      await migration(sql);
+      await sql.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }
 

@@ -1,4 +1,3 @@
-import { unsignIfChanged } from '@/rules/report/signedContent';
 import type { Photo } from '@/types/photo.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable, type Observable, type Writable } from '@/utils/observable';
@@ -93,7 +92,7 @@ export class VisitStore {
       const before = await this.current(sql, visitId);
       const base = before ?? (orCreate && { visit: orCreate(), photos: [] });
       if (!base) throw new Refusal(VISIT_GONE);
-      const after = unsignIfChanged(base, change(base));
+      const after = change(base);
       if (before && isSame(before, after)) return before;
       if (showEarly) this.show(visitId, after);
       try {

@@ -1,0 +1,60 @@
+import type { Sql } from '@/services/storage/database';
+
+const SCHEMA = `
+  ALTER TABLE visits ADD COLUMN borrower TEXT NOT NULL DEFAULT '';
+  ALTER TABLE visits ADD COLUMN signedContent TEXT;
+  ALTER TABLE visits ADD COLUMN signedAt TEXT;
+  ALTER TABLE visits ADD COLUMN signedOffset TEXT;
+  ALTER TABLE visits ADD COLUMN isSignerTyped INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE visits ADD COLUMN pdfCopiedTo TEXT;
+  ALTER TABLE visits ADD COLUMN reportLayout INTEGER;
+
+  ALTER TABLE photos ADD COLUMN clockErrorMs INTEGER;
+  ALTER TABLE photos ADD COLUMN zoom REAL NOT NULL DEFAULT 0;
+  ALTER TABLE photos ADD COLUMN isFront INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE photos ADD COLUMN rank REAL NOT NULL DEFAULT 0;
+  ALTER TABLE photos ADD COLUMN removalNo INTEGER;
+  ALTER TABLE photos ADD COLUMN brightness REAL;
+  ALTER TABLE photos ADD COLUMN sharpness REAL;
+  ALTER TABLE photos ADD COLUMN isHintDismissed INTEGER NOT NULL DEFAULT 0;
+
+  CREATE TRIGGER clock_error_never_changes BEFORE UPDATE ON photos
+  WHEN OLD.clockErrorMs IS NOT NEW.clockErrorMs
+  BEGIN SELECT RAISE(ABORT, 'a photo keeps its place and time'); END;
+
+  -- Its removed photos may now be erased.
+  DROP TRIGGER finalized_photos_stay_as_printed;
+  CREATE TRIGGER finalized_photos_stay_as_printed BEFORE UPDATE ON photos
+  WHEN (SELECT status FROM visits WHERE id = OLD.visitId) = 'finalized' AND (
+    (OLD.slot, OLD.caption) IS NOT (NEW.slot, NEW.caption)
+    OR (OLD.state = 'removed' AND NEW.state NOT IN ('removed', 'erasing'))
+    OR (OLD.state = 'live' AND (OLD.landmark, OLD.address) IS NOT (NEW.landmark, NEW.address))
+  )
+  BEGIN SELECT RAISE(ABORT, 'the visit is finalized'); END`;
+
+// A removed photo ranks with its lineage's live take, or else just before the photo now in its old slot.
+const RANKS = `
+  UPDATE photos SET
+    removalNo = CASE WHEN state = 'removed' THEN seq END,
+    rank = coalesce(slot, (
+      SELECT coalesce(max(slot), max(formerSlot) - 0.5, 7) FROM photos AS takes
+      WHERE takes.visitId = photos.visitId AND takes.lineageId = photos.lineageId))`;
+
+// Format 1 dropped a signature at any change, so one that is there holds for the present content.
+const SIGNATURES = `
+  UPDATE visits SET
+    isSignerTyped = signerName IS NOT inspectorName,
+    signedContent = json_object(
+      'fields', json_object(
+        'inspectorName', inspectorName, 'pfNumber', pfNumber, 'branchCode', branchCode, 'activity', activity,
+        'loanAccountNo', loanAccountNo, 'loanAmountText', loanAmountText, 'loanType', loanType, 'remarks', remarks),
+      'photos', json((
+        SELECT json_group_array(json_array(id, caption))
+        FROM (SELECT id, caption FROM photos WHERE visitId = visits.id AND slot > 0 ORDER BY slot))))
+  WHERE signaturePath IS NOT NULL`;
+
+const LAYOUTS = 'UPDATE visits SET reportLayout = 1 WHERE pdfPath IS NOT NULL';
+
+export async function toFormat2(sql: Sql): Promise<void> {
+  for (const statements of [SCHEMA, RANKS, SIGNATURES, LAYOUTS]) await sql.execAsync(statements);
+}
