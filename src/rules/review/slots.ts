@@ -1,4 +1,6 @@
+import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { MAX_CAPTION_LENGTH, MAX_PHOTOS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
 import { tidyLine } from '@/rules/shared/typedText';
 import type { Photo } from '@/types/photo.types';
@@ -14,9 +16,20 @@ export function livePhotos(photos: Photo[]): Photo[] {
   );
 }
 
-/** The latest taken first. */
+/** The latest removal first. */
 export function removedPhotos(photos: Photo[]): Photo[] {
-  return photos.filter((photo) => photo.state === 'removed').reverse();
+  return orderBy(
+    photos.filter((photo) => photo.state === 'removed'),
+    'removalNo',
+    'desc',
+  );
+}
+
+/** The takes of one photo that are in the visit or in Removed, in the order in which they were taken. */
+export function takesOf(photos: Photo[], lineageId: string): Photo[] {
+  return photos.filter(
+    (photo) => photo.lineageId === lineageId && (photo.state === 'live' || photo.state === 'removed'),
+  );
 }
 
 export function liveTake(photos: Photo[], lineageId: string): Photo | undefined {
@@ -38,30 +51,33 @@ export function addPending(photos: Photo[], photo: Photo): Photo[] {
   return [...photos, { ...photo, caption: earlier?.caption ?? null, rank }];
 }
 
-function numbered(photos: Photo[], order: Photo[]): Photo[] {
+/** Every lineage, removed ones too. Ranks that format 1 left equal go by the order of taking. */
+function lineagesInOrder(photos: Photo[]): string[] {
+  return uniq(sortBy(photos, 'rank', 'slot').map(({ lineageId }) => lineageId));
+}
+
+/** Ranks the lineages as in `order`, and gives the live ones their slots by it. */
+function arranged(photos: Photo[], order = lineagesInOrder(photos)): Photo[] {
+  const liveOrder = order.filter((lineageId) => liveTake(photos, lineageId));
   return photos.map((photo) => {
-    const slot = order.findIndex(({ id }) => id === photo.id) + 1;
-    return slot === 0 || slot === photo.slot
-      ? photo
-      : { ...photo, state: 'live', slot, formerSlot: null, removedAs: null };
+    const rank = order.indexOf(photo.lineageId) + 1;
+    const slot = photo.state === 'live' ? liveOrder.indexOf(photo.lineageId) + 1 : null;
+    return rank === photo.rank && slot === photo.slot ? photo : { ...photo, rank, slot };
   });
 }
 
 export function setAside(photos: Photo[], photo: Photo, removedAs: Photo['removedAs']): Photo[] {
-  return patchPhoto(photos, photo.id, { state: 'removed', slot: null, formerSlot: photo.slot, removedAs });
+  const removalNo = Math.max(0, ...photos.map((other) => other.removalNo ?? 0)) + 1;
+  const removal = { removalNo, removedAs, formerSlot: photo.slot };
+  return patchPhoto(photos, photo.id, { state: 'removed', slot: null, ...removal });
 }
 
 export function deletePhoto(photos: Photo[], id: string): Photo[] {
-  const photo = photos.find((candidate) => candidate.id === id && candidate.state === 'live');
-  if (!photo) return photos;
-  const rest = setAside(photos, photo, 'deleted');
-  return numbered(rest, livePhotos(rest));
+  const photo = livePhotos(photos).find((candidate) => candidate.id === id);
+  return photo ? arranged(setAside(photos, photo, 'deleted'), lineagesInOrder(photos)) : photos;
 }
 
-/**
- * Gives a new or removed photo a slot: that of its lineage's current take, which it replaces; else
- * the one it had; else the next free one.
- */
+/** Puts a new or removed photo in its lineage's place, where it replaces any current take. */
 export function placePhoto(photos: Photo[], id: string): Photo[] {
   const photo = photos.find((candidate) => candidate.id === id && candidate.state !== 'erasing');
   if (!photo) throw new Refusal('That photo was deleted forever');
@@ -71,9 +87,22 @@ export function placePhoto(photos: Photo[], id: string): Photo[] {
   }
   const current = liveTake(photos, photo.lineageId);
   const rest = current ? setAside(photos, current, 'replaced') : photos;
-  const order = livePhotos(rest);
-  order.splice((current?.slot ?? photo.formerSlot ?? MAX_PHOTOS) - 1, 0, photo);
-  return numbered(rest, order);
+  const placed = patchPhoto(rest, id, { state: 'live', removalNo: null, removedAs: null, formerSlot: null });
+  return arranged(placed, lineagesInOrder(photos));
+}
+
+/** Only live photos trade places. Removed ones keep theirs, so that a move taken back changes nothing. */
+export function movePhoto(photos: Photo[], id: string, toSlot: number): Photo[] {
+  const live = livePhotos(photos);
+  const photo = live.find((candidate) => candidate.id === id);
+  if (!photo || !live[toSlot - 1]) return photos;
+  const moved = live.filter((other) => other !== photo).map(({ lineageId }) => lineageId);
+  moved.splice(toSlot - 1, 0, photo.lineageId);
+  const order = lineagesInOrder(photos).map((lineageId) => {
+    const slot = liveTake(photos, lineageId)?.slot;
+    return (slot && moved[slot - 1]) || lineageId;
+  });
+  return arranged(photos, order);
 }
 
 /** A caption belongs to the whole lineage, so whichever take is restored carries the current one. */
