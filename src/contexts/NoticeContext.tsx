@@ -1,39 +1,45 @@
 import { createContext, useContext, useEffect, useMemo, useReducer, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { GLANCE_MS, READING_MS_PER_CHARACTER, UNDO_MS } from '@/constants/notices';
 import { describeFailure } from '@/services/shared/failures';
 
 export interface Notice {
   message: string;
   undo?: () => void;
-  shownAt: number;
+  /** It tells of an action that changes the screen, so it outlasts one such change. */
+  isAhead?: boolean;
 }
 
 interface Notices {
+  /** For this screen. One with an Undo also follows to the screens where that belongs. */
   notify: (message: string, undo?: () => void) => void;
+  /** For an action that leaves its screen: the message shows on the next one too. */
+  notifyAhead: (message: string) => void;
   dismiss: () => void;
-  /** On a change of screen: drops the notice, unless it told of this very change or its Undo still belongs. */
+  /** On a change of screen: drops the notice, unless it was sent ahead or its Undo still belongs. */
   leaveScreen: (keepsUndo: boolean) => void;
   /** Runs `work`, and says why if it fails. `action` completes "Could not …". Resolves to success. */
   attempt: (action: string, work: () => Promise<unknown>) => Promise<boolean>;
 }
 
 type NoticeEvent =
-  | { type: 'show' | 'expire'; notice: Notice }
-  | { type: 'dismiss' }
-  | { type: 'leave'; keepsUndo: boolean; at: number };
-
-const SAME_ACTION_MS = 400;
+  { type: 'show' | 'expire'; notice: Notice } | { type: 'dismiss' } | { type: 'leave'; keepsUndo: boolean };
 
 const CurrentNotice = createContext<Notice | null>(null);
 const NoticeActions = createContext<Notices | null>(null);
 
 function nextNotice(current: Notice | null, event: NoticeEvent): Notice | null {
-  if (event.type === 'show') return event.notice;
-  if (event.type === 'leave' && current) {
-    const belongs = current.undo ? event.keepsUndo : event.at - current.shownAt < SAME_ACTION_MS;
-    return belongs ? current : null;
+  switch (event.type) {
+    case 'show':
+      return event.notice;
+    case 'leave':
+      if (current?.isAhead) return { message: current.message };
+      return current?.undo && event.keepsUndo ? current : null;
+    case 'expire':
+      return event.notice === current ? null : current;
+    case 'dismiss':
+      return null;
   }
-  return event.type === 'expire' && event.notice !== current ? current : null;
 }
 
 /** For phones, where `aria-live` does not reach a text. Browsers read `aria-live` instead. */
@@ -47,14 +53,14 @@ export function NoticeProvider({ children }: { children: ReactNode }): ReactNode
   useEffect(() => {
     if (!notice) return;
     announce(notice.message);
-    const readingMs = notice.undo ? 10_000 : 2_500 + notice.message.length * 70;
-    const timer = setTimeout(() => dispatch({ type: 'expire', notice }), readingMs);
+    const shownMs = notice.undo ? UNDO_MS : GLANCE_MS + notice.message.length * READING_MS_PER_CHARACTER;
+    const timer = setTimeout(() => dispatch({ type: 'expire', notice }), shownMs);
     return () => clearTimeout(timer);
   }, [notice]);
 
   const actions = useMemo((): Notices => {
     const notify: Notices['notify'] = (message, undo) =>
-      dispatch({ type: 'show', notice: { message, undo, shownAt: performance.now() } });
+      dispatch({ type: 'show', notice: { message, undo } });
     const attempt: Notices['attempt'] = async (action, work) => {
       try {
         await work();
@@ -66,9 +72,10 @@ export function NoticeProvider({ children }: { children: ReactNode }): ReactNode
     };
     return {
       notify,
+      notifyAhead: (message) => dispatch({ type: 'show', notice: { message, isAhead: true } }),
       attempt,
       dismiss: () => dispatch({ type: 'dismiss' }),
-      leaveScreen: (keepsUndo) => dispatch({ type: 'leave', keepsUndo, at: performance.now() }),
+      leaveScreen: (keepsUndo) => dispatch({ type: 'leave', keepsUndo }),
     };
   }, []);
 
