@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { MAX_CAPTION_LENGTH } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { captionLineage } from '@/rules/review/slots';
 import { lengthProblem, tidyLine } from '@/rules/shared/typedText';
+import { saveCaption } from '@/services/review/photoCommands';
 import type { Photo } from '@/types/photo.types';
 
 interface Caption {
@@ -13,7 +13,8 @@ interface Caption {
 }
 
 /** Saves as it is typed. What was typed is kept by lineage, so it can never land on another photo. */
-export function useCaption({ visitId, lineageId, caption }: Photo): Caption {
+export function useCaption(photo: Photo): Caption {
+  const { lineageId, caption } = photo;
   const { visits } = useServices();
   const { attempt } = useNotices();
   const [typed, setTyped] = useState<Record<string, string>>({});
@@ -27,12 +28,7 @@ export function useCaption({ visitId, lineageId, caption }: Photo): Caption {
     change(next) {
       latest.current = { ...latest.current, [lineageId]: next };
       setTyped(latest.current);
-      // Read when the write's turn comes, so a burst of keystrokes costs few writes.
-      attempt('save the caption', () =>
-        visits.changeDraftPhotos(visitId, (photos) =>
-          captionLineage(photos, lineageId, latest.current[lineageId] ?? next),
-        ),
-      );
+      attempt('save the caption', () => saveCaption(visits, photo, () => latest.current[lineageId] ?? next));
     },
   };
 }

@@ -1,47 +1,58 @@
-import { useNotices } from '@/contexts/NoticeContext';
+import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { deletePhoto, liveTake, placePhoto } from '@/rules/review/slots';
+import { dismissHint, removePhoto, restorePhoto, shiftPhoto } from '@/services/review/photoCommands';
 import { erasePhoto } from '@/services/storage/erase';
 import type { Photo } from '@/types/photo.types';
 
+/** Each tells the inspector what happened once it is stored, and resolves to success. */
 export interface PhotoActions {
   remove: (photo: Photo) => Promise<boolean>;
   restore: (photo: Photo) => Promise<boolean>;
   erase: (photo: Photo) => Promise<boolean>;
+  shift: (photo: Photo, places: number) => Promise<boolean>;
+  keepAsItIs: (photo: Photo) => Promise<boolean>;
 }
 
 /** `onUndone` lets the screen that deleted a photo show it again. */
 export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions {
   const services = useServices();
-  const { attempt, notify } = useNotices();
+  const { visits } = services;
+  const { attempt, notify, notifyAhead } = useNotices();
 
   const restore = (photo: Photo): Promise<boolean> =>
-    attempt('restore the photo', () =>
-      services.visits.changeDraftPhotos(photo.visitId, (photos) => {
-        const placed = placePhoto(photos, photo.id);
-        const slot = liveTake(placed, photo.lineageId)?.slot;
-        const swapped = liveTake(photos, photo.lineageId);
-        if (swapped) notify(`Photo ${slot} restored. The other take is in Removed.`, () => restore(swapped));
-        else notify(`Photo ${slot} restored`);
-        return placed;
-      }),
-    );
+    attempt('restore the photo', async () => {
+      const { slot, replaced } = await restorePhoto(visits, photo);
+      if (replaced) notify(`Photo ${slot} restored. The other take is in Removed.`, () => restore(replaced));
+      else notifyAhead(`Photo ${slot} restored`);
+    });
 
   return {
     restore,
-    remove(photo) {
-      notify(`Photo ${photo.slot} deleted`, () => {
-        onUndone?.(photo);
-        restore(photo);
-      });
-      return attempt('delete the photo', () =>
-        services.visits.changeDraftPhotos(photo.visitId, (photos) => deletePhoto(photos, photo.id)),
-      );
-    },
+    remove: (photo) =>
+      attempt('delete the photo', async () => {
+        const slot = await removePhoto(visits, photo);
+        if (slot === null) return;
+        notify(`Photo ${slot} deleted`, () => {
+          onUndone?.(photo);
+          restore(photo);
+        });
+      }),
     erase: (photo) =>
       attempt('delete the photo', async () => {
         await erasePhoto(services, photo);
-        notify('Photo deleted forever');
+        notifyAhead('Photo deleted forever');
+      }),
+    shift: (photo, places) =>
+      attempt('move the photo', async () => {
+        const slot = await shiftPhoto(visits, photo, places);
+        if (slot !== null) announce(`Moved to place ${slot}`);
+      }),
+    keepAsItIs: (photo) =>
+      attempt('dismiss the warning', async () => {
+        await dismissHint(visits, photo);
+        notify('Photo kept as it is', () =>
+          attempt('bring the warning back', () => dismissHint(visits, photo, false)),
+        );
       }),
   };
 }

@@ -1,0 +1,75 @@
+import {
+  captionLineage,
+  deletePhoto,
+  liveTake,
+  movePhoto,
+  patchPhoto,
+  placePhoto,
+} from '@/rules/review/slots';
+import type { VisitStore } from '@/services/storage/visitStore';
+import type { Photo, PhotoKey } from '@/types/photo.types';
+
+// What the inspector can do to a draft's photos. Each command resolves once its change is committed, to what
+// really happened: the screen's copy of a photo may be older than the record that the change was made to.
+
+interface Change {
+  before: Photo[];
+  after: Photo[];
+}
+
+async function commit(
+  visits: VisitStore,
+  visitId: string,
+  change: (photos: Photo[]) => Photo[],
+): Promise<Change> {
+  let before: Photo[] = [];
+  const { photos: after } = await visits.changeDraftPhotos(visitId, (photos) => change((before = photos)));
+  return { before, after };
+}
+
+const slotIn = (photos: Photo[], { id }: PhotoKey): number | null =>
+  photos.find((photo) => photo.id === id)?.slot ?? null;
+
+/** Sends a photo to Removed. Resolves to the slot that it left, or to null if it had none. */
+export async function removePhoto(visits: VisitStore, photo: PhotoKey): Promise<number | null> {
+  const { before } = await commit(visits, photo.visitId, (photos) => deletePhoto(photos, photo.id));
+  return slotIn(before, photo);
+}
+
+export interface Restored {
+  slot: number | null;
+  /** The take that gave way to it, and is now in Removed. */
+  replaced?: Photo;
+}
+
+export async function restorePhoto(visits: VisitStore, photo: Photo): Promise<Restored> {
+  const { before, after } = await commit(visits, photo.visitId, (photos) => placePhoto(photos, photo.id));
+  const earlier = liveTake(before, photo.lineageId);
+  return { slot: slotIn(after, photo), replaced: earlier?.id === photo.id ? undefined : earlier };
+}
+
+/** Moves a photo by `places`, earlier if negative. Resolves to its new slot, or to null if it did not move. */
+export async function shiftPhoto(
+  visits: VisitStore,
+  photo: PhotoKey,
+  places: number,
+): Promise<number | null> {
+  const { before, after } = await commit(visits, photo.visitId, (photos) =>
+    movePhoto(photos, photo.id, (slotIn(photos, photo) ?? 0) + places),
+  );
+  return after === before ? null : slotIn(after, photo);
+}
+
+/** `typed` is read when the write's turn comes, so that a burst of keystrokes costs few writes. */
+export async function saveCaption(visits: VisitStore, photo: Photo, typed: () => string): Promise<void> {
+  await commit(visits, photo.visitId, (photos) => captionLineage(photos, photo.lineageId, typed()));
+}
+
+/** Accepts a photo that looks blurred or dark. With `isHintDismissed` false, takes that back. */
+export async function dismissHint(
+  visits: VisitStore,
+  photo: PhotoKey,
+  isHintDismissed = true,
+): Promise<void> {
+  await commit(visits, photo.visitId, (photos) => patchPhoto(photos, photo.id, { isHintDismissed }));
+}
