@@ -71,7 +71,10 @@ describe('stamping', () => {
     const app = await startWithVisit();
     phone.encodesToSpoil = 1;
     const [photo] = await shootAll(app, 'gate');
-    expect([photo.stampedPath, app.stamps.troubles.get()]).toEqual([null, { [photo.id]: 'failed' }]);
+    expect([photo.stampedPath, app.stamps.troubles.get()]).toEqual([
+      null,
+      { [photo.id]: { stampFailure: expect.any(String) } },
+    ]);
     await pass(1_000);
     expect([shown((await live(app))[0].stampedPath).name, app.stamps.troubles.get()]).toEqual(['gate', {}]);
   });

@@ -80,3 +80,19 @@ export async function siteScene(index: number, width: number, height: number): P
     .jpeg({ quality: 90 })
     .toBuffer();
 }
+
+/** `siteScene`, out of focus. */
+export async function blurredScene(index = 0, width = 900, height = 1200): Promise<Buffer> {
+  return sharp(await siteScene(index, width, height))
+    .blur(Math.max(width, height) / 120)
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}
+
+/** `siteScene`, almost without light. */
+export async function darkScene(index = 0, width = 900, height = 1200): Promise<Buffer> {
+  return sharp(await siteScene(index, width, height))
+    .linear(0.07)
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}

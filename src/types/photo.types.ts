@@ -57,4 +57,7 @@ export interface Photo extends StampFacts {
 
 export type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
 
-export type StampTrouble = 'failed' | 'lost';
+export type PhotoQuality = Pick<Photo, 'brightness' | 'sharpness'>;
+
+/** `unchecked`: no check for blur and darkness is coming. Read it through `rules/stamp/photoStatus`. */
+export type StampTrouble = 'lost' | 'unchecked' | { stampFailure: string };

@@ -6,7 +6,8 @@ import { captureMoment, formatForFileName } from './time';
 // Relative, because the app's folder moves between iOS updates. Each `version` makes a new name:
 // no file is ever overwritten, and no image cache can show an old one.
 
-export const visitFolder = (visitId: string): string => `visits/${visitId}`;
+export const VISITS_FOLDER = 'visits';
+export const visitFolder = (visitId: string): string => `${VISITS_FOLDER}/${visitId}`;
 export const photoFolder = (photo: PhotoKey): string => `${visitFolder(photo.visitId)}/${photo.id}`;
 export const originalPathOf = (photo: PhotoKey): string => `${photoFolder(photo)}/original.jpg`;
 export const folderOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
@@ -33,3 +34,5 @@ export function reportPathOf(visit: Visit, generated: Moment, version: string): 
 /** What will print; until the stamp is made, the original. */
 export const largeImageOf = (photo: Photo): string => photo.stampedPath ?? photo.originalPath;
 export const smallImageOf = (photo: Photo): string => photo.thumbPath ?? largeImageOf(photo);
+/** The smallest picture without the band that fills a screen. */
+export const cleanImageOf = (photo: Photo): string => photo.originalPath;

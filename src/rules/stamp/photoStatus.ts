@@ -2,17 +2,39 @@ import type { PhotoFlag } from '@/rules/review/photoFlags';
 import type { Photo, StampTrouble } from '@/types/photo.types';
 
 export const STAMPING_TEXT = 'Stamping…';
+export const CHECKING_TEXT = 'Checking…';
 
-const TROUBLE_FLAGS: Record<StampTrouble, PhotoFlag> = {
-  lost: { text: 'Photo file is missing', advice: 'It cannot be rebuilt. Retake it.' },
-  failed: { text: 'Stamp failed', advice: 'The original is safe, and stamping is tried again.' },
-};
+const LOST_FLAG = {
+  kind: 'lost',
+  text: 'Photo file is missing',
+  advice: 'It cannot be rebuilt. Retake it.',
+  remedy: 'retake',
+} as const;
+
+const failedFlag = (cause: string) =>
+  ({
+    kind: 'stampFailed',
+    text: 'Stamp failed',
+    advice: `${cause}. The original is safe, and stamping is tried again.`,
+    remedy: null,
+  }) as const;
+
+export const isLost = (trouble: StampTrouble | undefined): boolean => trouble === 'lost';
 
 export function isStamping(photo: Photo, trouble: StampTrouble | undefined): boolean {
-  return !trouble && !photo.stampedPath;
+  return !photo.stampedPath && (!trouble || trouble === 'unchecked');
+}
+
+export function progressText(
+  photo: Photo,
+  trouble: StampTrouble | undefined,
+): typeof STAMPING_TEXT | typeof CHECKING_TEXT | null {
+  if (isStamping(photo, trouble)) return STAMPING_TEXT;
+  return !trouble && photo.brightness === null ? CHECKING_TEXT : null;
 }
 
 /** Trouble with the stamp is worse than any other flag, so it goes first. */
 export function withTrouble(flags: PhotoFlag[], trouble: StampTrouble | undefined): PhotoFlag[] {
-  return trouble ? [TROUBLE_FLAGS[trouble], ...flags] : flags;
+  if (!trouble || trouble === 'unchecked') return flags;
+  return [trouble === 'lost' ? LOST_FLAG : failedFlag(trouble.stampFailure), ...flags];
 }

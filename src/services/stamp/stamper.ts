@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { pointOf } from '@/rules/location/coordinates';
 import { patchPhoto } from '@/rules/review/slots';
 import { photoFolder, stampPaths } from '@/rules/shared/paths';
@@ -5,6 +6,7 @@ import { withExif } from '@/rules/stamp/exif';
 import { sourceOf, wholeJpegSize } from '@/rules/stamp/jpeg';
 import type { AddressAnswer, AddressBook } from '@/services/location/addressBook';
 import { bestEffort } from '@/services/shared/errorLog';
+import { reasonOf } from '@/services/shared/failures';
 import { newId } from '@/services/shared/ids';
 import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
@@ -53,9 +55,9 @@ export class Stamper {
       const { [key.id]: solved, ...others } = this.troubles.get();
       if (solved) this.troubles.set(others);
     } catch (error) {
-      const trouble = error instanceof PhotoLost ? 'lost' : 'failed';
+      const trouble = error instanceof PhotoLost ? 'lost' : { stampFailure: upperFirst(reasonOf(error)) };
       this.troubles.set({ ...this.troubles.get(), [key.id]: trouble });
-      if (trouble === 'failed') this.retryLater(key, attempt);
+      if (trouble !== 'lost') this.retryLater(key, attempt);
       throw error;
     }
   }

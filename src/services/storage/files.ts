@@ -1,4 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import sumBy from 'lodash/sumBy';
+import { visitFolder, VISITS_FOLDER } from '@/rules/shared/paths';
+import { createPacer } from '@/utils/pacer';
 import type { FileStore } from './files.types';
 
 const LIBRARY_CACHES = ['Camera', 'ImageManipulator', 'Print'];
@@ -6,8 +9,35 @@ const LIBRARY_CACHES = ['Camera', 'ImageManipulator', 'Print'];
 const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
 
+/** By visit folder. No system call totals a tree, so a visit is walked once, and again only after a change. */
+const visitSizes = new Map<string, number>();
+
+function toChange(path: string): string {
+  visitSizes.delete(path.split('/', 2).join('/'));
+  return path;
+}
+
+function sizeOf(folder: string): number {
+  const directory = folderAt(folder);
+  return directory.exists ? (directory.size ?? 0) : 0;
+}
+
+async function usedBytes(): Promise<number> {
+  const others = Paths.document.list().filter(({ name }) => name !== VISITS_FOLDER);
+  let bytes = sumBy(others, ({ size }) => size ?? 0);
+  const pace = createPacer();
+  for (const name of await files.list(VISITS_FOLDER)) {
+    const folder = visitFolder(name);
+    const size = visitSizes.get(folder) ?? sizeOf(folder);
+    visitSizes.set(folder, size);
+    bytes += size;
+    await pace();
+  }
+  return bytes;
+}
+
 function newFileAt(path: string): File {
-  const file = fileAt(path);
+  const file = fileAt(toChange(path));
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
@@ -43,11 +73,13 @@ export const files: FileStore = {
     const directory = folderAt(folder);
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
-  remove: async (path) => removeEntry(fileAt(path)),
-  removeFolder: async (folder) => removeEntry(folderAt(folder)),
+  remove: async (path) => removeEntry(fileAt(toChange(path))),
+  removeFolder: async (folder) => removeEntry(folderAt(toChange(folder))),
   uri: async (path) => fileAt(path).uri,
   knownUri: (path) => fileAt(path).uri,
   // The print engines cannot read the app's files.
   htmlSource: async (path) => `data:image/jpeg;base64,${await fileAt(path).base64()}`,
+  sizeOf: async (folder) => sizeOf(folder),
+  space: async () => ({ usedBytes: await usedBytes(), freeBytes: Paths.availableDiskSpace }),
   hasFreeSpace: async (bytes) => Paths.availableDiskSpace >= bytes,
 };

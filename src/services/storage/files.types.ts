@@ -23,5 +23,9 @@ export interface FileStore {
   knownUri: (path: string) => string | undefined;
   /** A JPEG as the report's HTML can load it. */
   htmlSource: (path: string) => Promise<string>;
+  /** Bytes under a folder, at any depth; 0 if there is no such folder. */
+  sizeOf: (folder: string) => Promise<number>;
+  /** What the app's files and database take, and what is left. A browser only estimates what is left. */
+  space: () => Promise<{ usedBytes: number; freeBytes: number }>;
   hasFreeSpace: (bytes: number) => Promise<boolean>;
 }

@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import { folderOf, nameOf } from '@/rules/shared/paths';
 import type { FileStore } from './files.types';
 
@@ -47,6 +48,14 @@ async function uri(path: string): Promise<string> {
   return url;
 }
 
+async function sizeOfEntry(entry: FileSystemDirectoryHandle | FileSystemFileHandle): Promise<number> {
+  if (entry.kind === 'file') return (await entry.getFile()).size;
+  return sum(await Promise.all((await Array.fromAsync(entry.values())).map(sizeUnlessGone)));
+}
+
+const sizeUnlessGone = async (entry: FileSystemDirectoryHandle | FileSystemFileHandle): Promise<number> =>
+  (await sizeOfEntry(entry).catch(nullIfMissing)) ?? 0;
+
 export const files: FileStore = {
   async adopt(sourceUri, path) {
     await write(path, await (await fetch(sourceUri)).blob());
@@ -73,6 +82,11 @@ export const files: FileStore = {
   uri,
   knownUri: (path) => objectUrls.get(path),
   htmlSource: uri,
+  sizeOf: async (folder) => (await folderAt(folder).then(sizeOfEntry).catch(nullIfMissing)) ?? 0,
+  async space() {
+    const { usage = 0, quota = 0 } = await navigator.storage.estimate();
+    return { usedBytes: usage, freeBytes: Math.max(0, quota - usage) };
+  },
   // Tried out, because browsers report a made-up quota.
   hasFreeSpace: (size) =>
     write(PROBE, { type: 'truncate', size })
