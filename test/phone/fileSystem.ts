@@ -34,6 +34,10 @@ export class Directory extends Entry {
   get exists() {
     return phone.folders.has(this.uri);
   }
+  get size() {
+    const inside = [...phone.disk].filter(([uri]) => uri.startsWith(this.uri));
+    return this.exists ? inside.reduce((total, [, bytes]) => total + bytes.length, 0) : null;
+  }
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && idempotent) return;
     if (this.exists || (!intermediates && !this.parentDirectory.exists)) throw new Error('Unable to create');
@@ -78,6 +82,9 @@ export class File extends Entry {
     const bytes = phone.disk.get(this.uri)!.slice(offset, offset + length);
     if (this.name === 'original.jpg') phone.bytesReadFromOriginals += bytes.length;
     return bytes;
+  }
+  bytesSync() {
+    return this.read();
   }
   async bytes() {
     await phone.moduleThread;
