@@ -47,6 +47,7 @@ export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
   originalPath: 'original.jpg',
   stampedPath: 'stamped.jpg',
   thumbPath: 'thumb.jpg',
+  cleanPath: null,
   width: 1536,
   height: 2048,
   zoom: 0,
@@ -72,4 +73,11 @@ export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
   createdOffset: FACTS.tzOffset,
   updatedAt: FACTS.capturedAt,
   ...changes,
+});
+
+/** A position given in metres from a fixed point. */
+export const spot = (east: number, north: number, accuracyM: number | null = 8) => ({
+  lat: 18 + north / 111_195,
+  lon: 73 + east / (111_195 * Math.cos(Math.PI / 10)),
+  accuracyM,
 });

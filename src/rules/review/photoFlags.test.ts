@@ -1,47 +1,73 @@
-import { NO_POSITION, samplePhoto } from '@test/samples';
-import { compareTakes, reviewFlags } from './photoFlags';
+import { NO_POSITION, samplePhoto, sampleVisit, spot } from '@test/samples';
+import { openWarningsText, reviewFlags } from './photoFlags';
 
-const north = (metres: number, accuracyM = 5) => samplePhoto({ lat: 18 + metres / 111_195, accuracyM });
-const flagsOf = (...photos: ReturnType<typeof samplePhoto>[]) =>
-  photos.map((photo) =>
-    reviewFlags(photo, photos, true)
+const ONLINE = { isOnline: true };
+const visitOf = (...changes: object[]) => ({
+  visit: sampleVisit(),
+  photos: changes.map((change, index) =>
+    samplePhoto({ id: `${index}`, lineageId: `${index}`, slot: index + 1, ...spot(0, 0), ...change }),
+  ),
+});
+const textsOf = (record) =>
+  record.photos.map((photo) =>
+    reviewFlags(photo, record, ONLINE)
       .map(({ text }) => text)
       .join('; '),
   );
-
-test('far is over 100 m, beyond its accuracy, from where most photos are', () => {
-  expect(flagsOf(north(0), north(5), north(10), north(145))).toEqual(['', '', '', '140 m from others']);
-  expect(flagsOf(north(0), north(0), north(140, 45))).toEqual(['', '', '']);
-  expect(flagsOf(north(0), north(0), north(2500), samplePhoto(NO_POSITION))).toEqual([
-    '',
-    '',
-    '2.5 km from others',
-    'No location',
-  ]);
-});
-
-test('with no majority nothing is far', () => {
-  expect(flagsOf(north(0), north(500))).toEqual(['', '']);
-  expect(flagsOf(north(0), north(0), north(500), north(500))).toEqual(['', '', '', '']);
-});
+const at = (time: string) => ({ capturedAt: new Date(`2027-01-${time}:00+05:30`).toISOString() });
 
 test('flags come worst first, and 50 m is not yet weak', () => {
-  const doubtful = {
-    ...north(900, 50.2),
-    mocked: true,
-    address: null,
-    capturedAt: '2027-01-06T18:31:00.000Z',
-  };
-  expect(flagsOf(north(0, 50), north(0), doubtful)).toEqual([
+  const doubtful = { ...spot(900, 0, 50.2), mocked: true, address: null, brightness: 3, ...at('08T10:00') };
+  expect(textsOf(visitOf({ accuracyM: 50 }, {}, doubtful, NO_POSITION, { accuracyM: null }))).toEqual([
     '',
     '',
-    'Mocked location; Weak GPS ±51 m; 900 m from others; Taken another day; No address – refresh',
+    'Too dark; Mocked location; 900 m from others; Weak GPS ±51 m; Taken another day; No address',
+    'No location',
+    'Accuracy unknown',
   ]);
 });
 
-test('a retake is warned about if it lost its location or moved', () => {
-  expect(compareTakes(north(0), north(40))).toEqual({ distanceM: expect.closeTo(40, 0), warning: null });
-  expect(compareTakes(north(0), north(141)).warning).toContain('elsewhere, 141 m');
-  expect(compareTakes(north(0), samplePhoto(NO_POSITION)).warning).toContain('no location');
-  expect(compareTakes(samplePhoto(NO_POSITION), north(0)).warning).toBeNull();
+test.each([
+  [['06T23:59', '07T00:00'], []],
+  [['06T22:30', '06T23:40', '07T01:30'], []],
+  [['06T06:00', '06T21:00'], []],
+  [['06T18:00', '07T08:00'], [1]],
+  [['06T10:00', '07T10:00', '07T10:05'], [0]],
+])('of %j, those from another day are %j', (times, flagged) => {
+  const texts = textsOf(visitOf(...times.map(at)));
+  expect(texts.flatMap((text, index) => (text === 'Taken another day' ? [index] : []))).toEqual(flagged);
+});
+
+test.each([{ accuracyM: 72 }, NO_POSITION])('after a retake with %j, another is not advised', (signal) => {
+  const [first, retake] = [samplePhoto(signal), samplePhoto({ ...signal, id: 'retake' })];
+  const adviceOf = (photo, ...removed) => {
+    const photos = [photo, ...removed.map((take) => ({ ...take, state: 'removed', slot: null }))];
+    return reviewFlags(photo, { visit: sampleVisit(), photos }, ONLINE)[0];
+  };
+  expect(adviceOf(first)).toMatchObject({ remedy: 'retake' });
+  for (const flag of [adviceOf(retake, first), adviceOf(first, retake)]) {
+    expect(flag).toMatchObject({ remedy: null, advice: expect.stringContaining('It can stay') });
+  }
+});
+
+test('Refresh is advised only when it can work', () => {
+  const record = visitOf({ address: null });
+  const mentions = (lookup, visit = record.visit) => {
+    const [{ text, advice, remedy }] = reviewFlags(record.photos[0], { ...record, visit }, lookup);
+    return /refresh/i.test(text + advice + remedy);
+  };
+  expect([
+    mentions(ONLINE),
+    mentions({ isOnline: false }),
+    mentions({ isOnline: true, isLookupOn: false }),
+    mentions(ONLINE, sampleVisit({ status: 'finalized' })),
+  ]).toEqual([true, false, false, false]);
+});
+
+test('the open warnings are summed up, without those dismissed', () => {
+  const dark = { brightness: 3 };
+  expect(openWarningsText(visitOf({ address: null }, { address: null }, dark))).toBe(
+    '2 photos have no address, 1 is too dark',
+  );
+  expect(openWarningsText(visitOf({}, { ...dark, isHintDismissed: true }))).toBeNull();
 });

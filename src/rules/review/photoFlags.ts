@@ -1,103 +1,140 @@
 import countBy from 'lodash/countBy';
-import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
-import sumBy from 'lodash/sumBy';
-import { FAR_DISTANCE_M, WEAK_ACCURACY_M } from '@/constants/limits';
-import { formatAccuracy, distanceText, metresBetween, pointOf } from '@/rules/location/coordinates';
+import sortBy from 'lodash/sortBy';
+import { WEAK_ACCURACY_M } from '@/constants/limits';
+import { distanceText, formatAccuracy, pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
-import { captureMoment, formatDay, wallClock } from '@/rules/shared/time';
+import { captureMoment, formatDay } from '@/rules/shared/time';
+import { qualityFlag } from '@/rules/stamp/quality';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
-import type { ShutterFacts, StampFacts } from '@/types/photo.types';
-import type { LatLon } from '@/types/place.types';
+import type { Photo, ShutterFacts } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
+import { isFromAnotherDay } from './dayRule';
+import { metresFromSite } from './farRule';
+import { livePhotos } from './slots';
+
+export const UNKNOWN_ACCURACY_TEXT = 'Accuracy unknown';
+
+/** Each kind of warning, worst first, with how to say that one photo has it and that several have. */
+const KINDS = {
+  lost: ['is missing its file', 'are missing their files'],
+  stampFailed: ['has no stamp yet', 'have no stamp yet'],
+  dark: ['is too dark', 'are too dark'],
+  blurred: ['looks blurred', 'look blurred'],
+  noLocation: ['has no location', 'have no location'],
+  mocked: ['has a mocked location', 'have a mocked location'],
+  far: ['is far from the others', 'are far from the others'],
+  weak: ['has weak GPS', 'have weak GPS'],
+  unknownAccuracy: ['has unknown accuracy', 'have unknown accuracy'],
+  anotherDay: ['is from another day', 'are from another day'],
+  noAddress: ['has no address', 'have no address'],
+} as const;
+
+export type FlagKind = keyof typeof KINDS;
 
 export interface PhotoFlag {
+  kind: FlagKind;
   /** Short enough for a tile. */
   text: string;
   advice: string;
+  /** What the inspector can do about it now. */
+  remedy: 'retake' | 'refresh' | null;
 }
+
+/** Whether an address could be looked up now. */
+export interface LookupState {
+  isOnline: boolean;
+  isLookupOn?: boolean;
+}
+
+const rankOf = (kind: string): number => Object.keys(KINDS).indexOf(kind);
+const worstFirst = (flags: PhotoFlag[]): PhotoFlag[] => sortBy(flags, ({ kind }) => rankOf(kind));
+const othersOf = (photo: Photo, photos: Photo[]): Photo[] =>
+  photos.filter(({ lineageId }) => lineageId !== photo.lineageId);
 
 export function isWeak(accuracyM: number | null): boolean {
   return accuracyM !== null && accuracyM > WEAK_ACCURACY_M;
 }
 
-/** Doubts about a photo's own position, worst first. Review and the report share them. */
+/** No fix, or one that cannot be relied on. */
+function signalFlag(photo: ShutterFacts): PhotoFlag | null {
+  const retake = { advice: 'Retake it under open sky.', remedy: 'retake' } as const;
+  if (!pointOf(photo))
+    return { ...retake, kind: 'noLocation', text: 'No location', advice: 'Retake it once GPS has a fix.' };
+  if (photo.accuracyM === null) return { ...retake, kind: 'unknownAccuracy', text: UNKNOWN_ACCURACY_TEXT };
+  return isWeak(photo.accuracyM)
+    ? { ...retake, kind: 'weak', text: `Weak GPS ${formatAccuracy(photo.accuracyM)}` }
+    : null;
+}
+
+/** Doubts about a photo's own position, worst first. */
 export function positionFlags(photo: ShutterFacts): PhotoFlag[] {
-  if (!pointOf(photo)) {
-    return [{ text: 'No location', advice: 'Retake it once GPS has a fix.' }];
-  }
-  const flags: PhotoFlag[] = [];
-  if (photo.mocked) {
-    flags.push({
-      text: MOCKED_TEXT,
-      advice: 'Switch off the mock location app and retake it.',
-    });
-  }
-  if (isWeak(photo.accuracyM)) {
-    const text = `Weak GPS ${formatAccuracy(photo.accuracyM)}`;
-    flags.push({ text, advice: 'Retake it under open sky.' });
-  }
-  return flags;
+  const advice = 'Switch off the mock location app and retake it.';
+  const mocked: PhotoFlag | null = photo.mocked
+    ? { kind: 'mocked', text: MOCKED_TEXT, advice, remedy: 'retake' }
+    : null;
+  return [mocked, signalFlag(photo)].filter((flag) => flag !== null);
 }
 
-/** The most central photo of the cluster that holds more than half of the located photos, if any. */
-function siteOf(photos: ShutterFacts[]): LatLon | undefined {
-  const points = photos.flatMap((photo) => pointOf(photo) ?? []);
-  const clusters = points.map((seed) =>
-    points.filter((point) => metresBetween(seed, point) <= FAR_DISTANCE_M),
-  );
-  const largest = maxBy(clusters, 'length') ?? [];
-  if (largest.length * 2 <= points.length) return undefined;
-  return minBy(largest, (centre) => sumBy(largest, (point) => metresBetween(centre, point)));
-}
-
-const dayOf = (photo: ShutterFacts): string => wallClock(captureMoment(photo)).day;
-
-/** The day with the most photos; of equals, the first. */
-function mainDayOf(photos: ShutterFacts[]): string | undefined {
-  const counts = countBy(photos, dayOf);
-  return maxBy(Object.keys(counts).sort(), (day) => counts[day]);
-}
-
-/** Everything about `photo` that deserves a second look beside `visitPhotos`, worst first. */
-export function reviewFlags(
-  photo: StampFacts & { stampedPath: string | null },
-  visitPhotos: ShutterFacts[],
-  canRefresh: boolean,
-): PhotoFlag[] {
+/** Every doubt about where and when `photo` was taken, beside the visit's live photos. The report prints them. */
+export function placeAndTimeFlags(photo: Photo, visitPhotos: Photo[]): PhotoFlag[] {
   const flags = positionFlags(photo);
-  const point = pointOf(photo);
-  const site = siteOf(visitPhotos);
-  const distance = point && site ? metresBetween(point, site) : 0;
-  if (distance - (photo.accuracyM ?? 0) > FAR_DISTANCE_M) {
-    const text = `${distanceText(distance)} from others`;
-    flags.push({ text, advice: 'Check that it shows the same site.' });
+  const others = othersOf(photo, visitPhotos);
+  const metres = metresFromSite(photo, others);
+  if (metres !== null) {
+    const text = `${distanceText(metres)} from others`;
+    flags.push({ kind: 'far', text, advice: 'Check that it shows the same site.', remedy: 'retake' });
   }
-  if (dayOf(photo) !== (mainDayOf(visitPhotos) ?? dayOf(photo))) {
+  if (isFromAnotherDay(photo, others)) {
     const advice = `It was taken on ${formatDay(captureMoment(photo))}, unlike the others.`;
-    flags.push({ text: 'Taken another day', advice });
+    flags.push({ kind: 'anotherDay', text: 'Taken another day', advice, remedy: 'retake' });
   }
+  return worstFirst(flags);
+}
+
+function addressFlag(photo: Photo, { isOnline, isLookupOn = true }: LookupState): PhotoFlag | null {
   // Until the first stamp, the address is still being looked up.
-  if (lacksAddress(photo) && photo.stampedPath !== null) {
-    flags.push({
-      text: canRefresh ? 'No address – refresh' : 'No address',
-      advice: 'The stamp has coordinates only.',
-    });
-  }
-  return flags;
+  if (!lacksAddress(photo) || photo.stampedPath === null) return null;
+  const flag = { kind: 'noAddress', text: 'No address', remedy: null } as const;
+  if (!isLookupOn) return { ...flag, advice: 'Address lookup is off in Settings.' };
+  if (!isOnline) return { ...flag, advice: 'It can be added once you are online.' };
+  return { ...flag, advice: 'Refresh looks it up again.', remedy: 'refresh' };
 }
 
-export interface TakeComparison {
-  distanceM: number | null;
-  warning: string | null;
+/** Everything about `photo` that deserves a second look, worst first, with advice that can be followed now. */
+export function reviewFlags(photo: Photo, { visit, photos }: VisitRecord, lookup: LookupState): PhotoFlag[] {
+  const all = [
+    qualityFlag(photo),
+    ...placeAndTimeFlags(photo, livePhotos(photos)),
+    addressFlag(photo, lookup),
+  ];
+  const wasRetriedInVain = photos.some(
+    (take) => take.lineageId === photo.lineageId && take.id !== take.lineageId && signalFlag(take),
+  );
+  const signalKind = signalFlag(photo)?.kind;
+
+  return worstFirst(all.filter((flag) => flag !== null)).map((flag) => {
+    if (visit.status !== 'draft')
+      return { ...flag, advice: 'Reopen the visit as a draft to change it.', remedy: null };
+    return flag.kind === signalKind && wasRetriedInVain
+      ? {
+          ...flag,
+          advice: 'A retake found no good fix either. It can stay, flagged in the report.',
+          remedy: null,
+        }
+      : flag;
+  });
 }
 
-export function compareTakes(previous: ShutterFacts, next: ShutterFacts): TakeComparison {
-  const [from, to] = [pointOf(previous), pointOf(next)];
-  if (!from || !to) {
-    return { distanceM: null, warning: from ? 'The new photo has no location. The previous one has.' : null };
-  }
-  const distanceM = metresBetween(from, to);
-  const isElsewhere = distanceM - (next.accuracyM ?? 0) > FAR_DISTANCE_M;
-  const warning = `The new photo was taken elsewhere, ${distanceText(distanceM)} away.`;
-  return { distanceM, warning: isElsewhere ? warning : null };
+/** "2 photos have no address, 1 looks blurred": the most frequent first. Null when nothing is open. */
+export function openWarningsText(record: VisitRecord): string | null {
+  const flags = livePhotos(record.photos).flatMap((photo) => reviewFlags(photo, record, { isOnline: true }));
+  const counts = sortBy(Object.entries(countBy(flags, 'kind')), [
+    ([, count]) => -count,
+    ([kind]) => rankOf(kind),
+  ]);
+  const parts = counts.map(([kind, count], index) => {
+    const noun = index > 0 ? '' : count === 1 ? ' photo' : ' photos';
+    return `${count}${noun} ${KINDS[kind as FlagKind][count === 1 ? 0 : 1]}`;
+  });
+  return parts.join(', ') || null;
 }

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { NO_POSITION, spot } from '@test/samples';
+import { farDistances, metresFromSite, metresMoved } from './farRule';
+
+const together = (count: number, east = 0, accuracyM = 8) =>
+  Array.from({ length: count }, (_, index) => spot(east, 2 * index, accuracyM));
+const GATE_AND_SHED = [...together(3), ...together(2, 130)];
+const CORNERS = [spot(0, 0), spot(120, 0), spot(120, 120), spot(0, 120)];
+const farOnes = (places) => farDistances(places).flatMap((metres, index) => (metres === null ? [] : [index]));
+
+test.each([
+  ['five together, one 150 m off', [...together(5), spot(150, 0)], [5]],
+  ['a gate and a shed', GATE_AND_SHED, []],
+  ['the corners of a plot', CORNERS, []],
+  ['the corners, with two more at one of them', [...CORNERS, ...together(2)], []],
+  ['a gate, a shed and one 20 km away', [...GATE_AND_SHED, spot(20_000, 0)], [5]],
+  ['the corners and one 20 km away', [...CORNERS, spot(0, 20_000)], [4]],
+  ['the corners and one 400 m away', [...CORNERS, spot(520, 0)], [4]],
+  ['two 20 km apart', [spot(0, 0), spot(20_000, 0)], [0, 1]],
+  ['two pairs 5 km apart', [...together(2), ...together(2, 5_000)], [0, 1, 2, 3]],
+  ['four and a pair 2 km away', [...together(4), ...together(2, 2_000)], [4, 5]],
+  ['one accurate and two coarse', [spot(0, 0), ...together(2, 600, 900)], []],
+  ['the same and one 20 km away', [spot(0, 0), ...together(2, 600, 900), spot(20_000, 0)], [3]],
+  ['a coarse fix between two sites', [...together(3), spot(2_000, 0, 2_000), spot(4_000, 0)], [4]],
+  ['a coarse fix beside a stray', [...together(4), spot(100, 0, 900), spot(150, 0)], [5]],
+  ['two strays', [...together(4), spot(150, 0), spot(-450, 0)], [4, 5]],
+  ['one within its own accuracy', [...together(3), spot(140, 0, 45)], []],
+  ['a walk along a road', [0, 150, 300, 450, 600, 750].map((east) => spot(east, 0)), []],
+  ['photos without location', [NO_POSITION, NO_POSITION, spot(0, 0)], []],
+])('%s', (_, places, far) => expect(farOnes(places)).toEqual(far));
+
+test('the distance is to the nearest photo of the site', () => {
+  expect(metresFromSite(spot(16_700, 0), [spot(0, 0)])).toBeCloseTo(16_700, -1);
+  expect(metresFromSite(spot(1_130, 0), GATE_AND_SHED)).toBeCloseTo(1_000, -1);
+  expect(metresFromSite(spot(0, 0), [])).toBeNull();
+});
+
+test('both accuracies count in a move', () => {
+  expect(metresMoved(spot(0, 0, 500), spot(300, 0))).toBeNull();
+  expect(metresMoved(spot(0, 0), spot(300, 0, 500))).toBeNull();
+  expect(metresMoved(spot(0, 0), spot(300, 0))).toBeCloseTo(300, 0);
+});
+
+const onSite = fc
+  .tuple(
+    fc.integer({ min: 0, max: 300 }),
+    fc.integer({ min: 0, max: 300 }),
+    fc.constantFrom(3, 8, 40, 72, 900),
+  )
+  .map(([east, north, accuracyM]) => spot(east, north, accuracyM));
+
+test('on any site, a photo from 20 km away is far and changes nothing for the rest, in any order', () => {
+  const property = fc.property(fc.array(onSite, { minLength: 2, maxLength: 5 }), (site) => {
+    const before = farOnes(site);
+    expect(before.length).toBeLessThan(site.length);
+    expect(farOnes([...site, spot(20_000, 0)])).toEqual([...before, site.length]);
+    expect(farDistances(site.toReversed())).toEqual(farDistances(site).reverse());
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});

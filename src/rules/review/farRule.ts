@@ -1,0 +1,86 @@
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import { FAR_DISTANCE_M, OTHER_SITE_M, WEAK_ACCURACY_M } from '@/constants/limits';
+import { metresBetween, pointOf } from '@/rules/location/coordinates';
+import type { ShutterFacts } from '@/types/photo.types';
+import type { LatLon } from '@/types/place.types';
+
+// The one rule for "far", in the camera, Review, the comparison and the report.
+
+export type Located = Pick<ShutterFacts, 'lat' | 'lon' | 'accuracyM'>;
+
+interface Spot extends LatLon {
+  radius: number;
+}
+
+/** How many times the site's own longest step a lone photo must be away. */
+const STRAY_FACTOR = 1.5;
+
+function spotOf(place: Located): Spot | null {
+  const point = pointOf(place);
+  return point && { ...point, radius: place.accuracyM ?? WEAK_ACCURACY_M };
+}
+
+/** The least distance that both accuracies allow. */
+const gap = (a: Spot, b: Spot): number => Math.max(0, metresBetween(a, b) - a.radius - b.radius);
+const gapTo = (spot: Spot, others: Spot[]): number => Math.min(...others.map((other) => gap(spot, other)));
+
+/** A coarse fix lies near everything, so it neither joins two sites nor vouches for another photo. */
+const isWitness = ({ radius }: Spot): boolean => radius <= FAR_DISTANCE_M;
+
+function sitesOf(spots: Spot[]): Spot[][] {
+  return sortBy(spots, 'radius').reduce<Spot[][]>((sites, spot) => {
+    const near = sortBy(
+      sites.filter((site) => gapTo(spot, site) <= OTHER_SITE_M),
+      ({ length }) => -length,
+    );
+    const joined = isWitness(spot) ? near : near.slice(0, 1);
+    return [...sites.filter((site) => !joined.includes(site)), [...joined.flat(), spot]];
+  }, []);
+}
+
+/** The longest step that a walk to all of `spots` cannot avoid. */
+function longestStep(waiting: Spot[], reached = waiting.slice(0, 1)): number {
+  const [next] = sortBy(
+    waiting.filter((spot) => !reached.includes(spot)),
+    (spot) => gapTo(spot, reached),
+  );
+  return next ? Math.max(gapTo(next, reached), longestStep(waiting, [...reached, next])) : 0;
+}
+
+/** Leaves out each photo that stands alone, further from the rest than they are from each other. */
+function withoutStrays(site: Spot[]): Spot[] {
+  const isStray = (spot: Spot): boolean => {
+    const rest = site.filter((other) => other !== spot && isWitness(other));
+    return rest.length >= 2 && gapTo(spot, rest) > Math.max(FAR_DISTANCE_M, STRAY_FACTOR * longestStep(rest));
+  };
+  const kept = site.filter((spot) => !isStray(spot));
+  return kept.length === site.length ? site : withoutStrays(kept);
+}
+
+/** For each place, its distance from the site if it is far, or else null. With no main site, all are far. */
+export function farDistances(places: Located[]): (number | null)[] {
+  const spots = places.map(spotOf);
+  const sites = sitesOf(spots.filter((spot) => spot !== null));
+  const largest = maxBy(sites, 'length') ?? [];
+  const isTied = sites.some((site) => site !== largest && site.length === largest.length);
+  const main = isTied ? [] : withoutStrays(largest);
+
+  return spots.map((spot) => {
+    if (!spot || main.includes(spot)) return null;
+    const others = isTied ? sites.filter((site) => !site.includes(spot)).flat() : main;
+    const measured = others.some(isWitness) ? others.filter(isWitness) : others;
+    return Math.min(...measured.map((other) => metresBetween(spot, other)));
+  });
+}
+
+/** How far `place` would be from the visit's site if it joined `others`. Null unless that is far. */
+export function metresFromSite(place: Located, others: Located[]): number | null {
+  return farDistances([...others, place]).at(-1) ?? null;
+}
+
+/** The distance between two places, if it is more than their accuracies and a short walk explain. */
+export function metresMoved(from: Located, to: Located): number | null {
+  const [a, b] = [spotOf(from), spotOf(to)];
+  return a && b && gap(a, b) > FAR_DISTANCE_M ? metresBetween(a, b) : null;
+}
