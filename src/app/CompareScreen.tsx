@@ -1,76 +1,96 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TakeComparison } from '@/components/review/compare/TakeComparison';
+import { TakeDifferences } from '@/components/review/compare/TakeDifferences';
+import type { TakeName } from '@/components/review/compare/TakePane';
 import { PhotoGone } from '@/components/review/PhotoGone';
-import { TakeCard } from '@/components/review/TakeCard';
-import { Button, ButtonRow } from '@/components/shared/Button';
-import { Label } from '@/components/shared/Label';
+import { Button, ButtonRow, IconButton } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
-import { ScrollingBody } from '@/components/shared/ScrollingBody';
-import { Warning } from '@/components/shared/Warning';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useNotices } from '@/contexts/NoticeContext';
-import { usePhotoActions } from '@/hooks/review/usePhotoActions';
-import { distanceText } from '@/rules/location/coordinates';
-import { compareTakes } from '@/rules/review/photoFlags';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
+import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { compareTakes, unchangedText } from '@/rules/review/compareTakes';
+import { livePhotos, takesOf } from '@/rules/review/slots';
+import { isLost, progressText } from '@/rules/stamp/photoStatus';
+import { restorePhoto } from '@/services/review/photoCommands';
+import type { Photo } from '@/types/photo.types';
+
+const NEW_KEPT = 'New photo kept. The previous one is in Removed.';
+const PREVIOUS_KEPT = 'Previous photo kept. The new one is in Removed.';
 
 function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): ReactNode {
   const { visitId, lineageId, previousId } = route.params;
-  const { restore } = usePhotoActions();
-  const { notify } = useNotices();
-  const takes = record.photos.filter((photo) => photo.lineageId === lineageId);
-  const [previous, latest] = [takes.find(({ id }) => id === previousId), takes.at(-1)];
-  const slot = previous?.slot ?? latest?.slot;
-  if (!previous || !latest || !slot) return <PhotoGone visitId={visitId} />;
+  const { visits } = useServices();
+  const { attempt, notifyAhead } = useNotices();
+  const zoom = useLinkedZoom();
+  const [enlarged, setEnlarged] = useState<TakeName | null>(null);
+  const takes = takesOf(record.photos, lineageId);
+  const [previous, next] = [takes.find(({ id }) => id === previousId), takes.at(-1)];
+  const troubles = useStampCheck(visitId, previous && next ? [previous, next] : []);
+  const slot = previous?.slot ?? next?.slot;
+  if (!previous || !next || !slot) return <PhotoGone visitId={visitId} />;
 
-  const { distanceM, warning } = compareTakes(previous, latest);
-  const isUpright = (previous.height ?? 0) > (previous.width ?? 0);
-  const facts = [
-    ...(distanceM === null || warning ? [] : [`Taken ${distanceText(distanceM)} from the previous photo.`]),
-    ...(takes.length > 2 ? ['Earlier takes are in Removed.'] : []),
-  ];
+  const differences = compareTakes({
+    previous,
+    next,
+    others: livePhotos(record.photos).filter((photo) => photo.lineageId !== lineageId),
+    lostIds: [previous.id, next.id].filter((id) => isLost(troubles[id])),
+  });
+  const isSettled = !progressText(next, troubles[next.id]);
+
   // The new take is already in the visit, so Back and a kill keep it too.
-  const keepNew = async (): Promise<void> => {
-    if (latest.state === 'live') notify('New photo kept. The previous one is in Removed.');
-    else await restore(latest);
-    navigation.goBack();
-  };
+  const choose = (take: Photo, then: () => void): Promise<boolean> =>
+    attempt('keep the photo', async () => {
+      await restorePhoto(visits, take);
+      if (navigation.isFocused()) then();
+    });
+  const keep = (take: Photo, message: string): Promise<boolean> =>
+    choose(take, () => {
+      notifyAhead(message);
+      navigation.goBack();
+    });
+  const retakeAgain = (): Promise<boolean> =>
+    choose(previous, () => navigation.replace('Retake', { visitId, lineageId, isRepeat: 'yes' }));
 
   return (
     <Screen
-      title={latest.state === 'live' ? `Photo ${slot} replaced` : `Photo ${slot} kept`}
-      onBack={navigation.goBack}
+      title={`Retake of photo ${slot}`}
+      onBack={enlarged ? () => setEnlarged(null) : () => keep(next, NEW_KEPT)}
+      headerEnd={
+        <IconButton
+          label={zoom.isZoomed ? 'Zoom out' : 'Zoom in'}
+          icon={zoom.isZoomed ? 'zoom-out' : 'zoom-in'}
+          onPress={zoom.toggle}
+        />
+      }
       footer={
-        <>
-          {warning && <Warning text={warning} />}
-          <ButtonRow>
-            <Button
-              label="Keep previous"
-              onPress={async () => (await restore(previous)) && navigation.goBack()}
-            />
-            <Button
-              label="Retake again"
-              onPress={() => navigation.replace('Retake', { visitId, lineageId, isRepeat: 'yes' })}
-            />
-          </ButtonRow>
-          <Button label="Keep new" kind="main" onPress={keepNew} />
-        </>
+        !enlarged && (
+          <>
+            <ButtonRow>
+              <Button label="Keep previous" onPress={() => keep(previous, PREVIOUS_KEPT)} />
+              <Button label="Keep new" kind="main" onPress={() => keep(next, NEW_KEPT)} />
+            </ButtonRow>
+            {/* Only words lie where the shutter was, under a finger that may press again. */}
+            <View style={styles.bottom}>
+              <TakeDifferences
+                differences={differences}
+                note={isSettled && differences.length === 0 ? unchangedText(previous, next) : null}
+              />
+              <Button label="Retake again" style={styles.again} onPress={retakeAgain} />
+            </View>
+          </>
+        )
       }
     >
-      <ScrollingBody>
-        <View style={[styles.takes, isUpright && styles.beside]}>
-          <View style={isUpright ? styles.half : styles.grow}>
-            <TakeCard name="Previous" photo={previous} />
-          </View>
-          <View style={isUpright ? styles.half : styles.grow}>
-            <TakeCard name="New" photo={latest} />
-          </View>
-        </View>
-        {facts.length > 0 && (
-          <Label size={13} color="detail">
-            {facts.join(' ')}
-          </Label>
-        )}
-      </ScrollingBody>
+      <TakeComparison
+        takes={{ Previous: previous, New: next }}
+        troubles={troubles}
+        zoom={zoom}
+        enlarged={enlarged}
+        onEnlarge={setEnlarged}
+      />
     </Screen>
   );
 }
@@ -78,8 +98,6 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
 export const CompareScreen = visitScreen(Compare, { needsDraft: true });
 
 const styles = StyleSheet.create({
-  takes: { flexGrow: 1, gap: 8 },
-  beside: { flexDirection: 'row' },
-  half: { flex: 1 },
-  grow: { flexGrow: 1 },
+  bottom: { height: 84, flexDirection: 'row', gap: 8 },
+  again: { flexGrow: 0, minWidth: 0, width: '28%', padding: 0 },
 });

@@ -8,14 +8,14 @@ import { liveTake } from '@/rules/review/slots';
 
 function Retake({ navigation, route, record }: VisitScreenProps<'Retake'>): ReactNode {
   const { visitId, lineageId, isRepeat } = route.params;
-  const { notify } = useNotices();
+  const { notifyAhead } = useNotices();
   const retaken = liveTake(record.photos, lineageId);
   if (!useIsFocused()) return null;
   if (!retaken) return <PhotoGone visitId={visitId} />;
   // Replacing the screen keeps repeated retakes from piling up behind Back.
   const compare = (): void => navigation.replace('Compare', { visitId, lineageId, previousId: retaken.id });
   const cancel = (): void => {
-    if (isRepeat) notify(`Photo ${retaken.slot} is your latest take. Earlier ones are in Removed.`);
+    if (isRepeat) notifyAhead(`Photo ${retaken.slot} is unchanged. Rejected takes are in Removed.`);
     navigation.goBack();
   };
   return <CameraWorkspace record={record} retaken={retaken} onStored={compare} onClose={cancel} />;

@@ -1,0 +1,66 @@
+import { useCallback, useRef, useState } from 'react';
+import type { CommonZoomState, ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+const BUTTON_ZOOM = 3;
+const ZOOMED_SCALE = 1.01;
+
+/** The point of a picture that is in the middle, as shares of its size, so that it fits a pane of any size. */
+interface Spot {
+  scale: number;
+  x: number;
+  y: number;
+}
+
+export interface LinkedZoom {
+  isZoomed: boolean;
+  toggle: () => void;
+  attach: (name: string, pane: ResumableZoomRefType | null) => void;
+  /** The pane under the inspector's fingers leads, and the other follows it. */
+  lead: (name: string) => void;
+  moved: (name: string, state: CommonZoomState<number>) => void;
+  /** Brings every pane back to the shared spot, after a change of layout. */
+  realign: () => void;
+}
+
+function show(pane: ResumableZoomRefType, { scale, x, y }: Spot): void {
+  const { width, height } = pane.getState().childSize;
+  pane.setTransformState({ scale, translateX: x * width, translateY: y * height }, false);
+}
+
+/** Keeps several zoomable pictures on the same spot. */
+export function useLinkedZoom(): LinkedZoom {
+  const panes = useRef(new Map<string, ResumableZoomRefType>());
+  const leader = useRef<string>(null);
+  const spot = useRef<Spot>({ scale: 1, x: 0, y: 0 });
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  const goTo = useCallback((next: Spot): void => {
+    spot.current = next;
+    setIsZoomed(next.scale > ZOOMED_SCALE);
+    panes.current.forEach((pane, name) => name !== leader.current && show(pane, next));
+  }, []);
+  const moved = useCallback<LinkedZoom['moved']>(
+    (name, { scale, translateX, translateY, childSize }) => {
+      if (name === leader.current)
+        goTo({ scale, x: translateX / childSize.width, y: translateY / childSize.height });
+    },
+    [goTo],
+  );
+  const moveAll = (next: Spot): void => {
+    leader.current = null;
+    goTo(next);
+  };
+
+  return {
+    isZoomed,
+    moved,
+    toggle: () => moveAll({ scale: isZoomed ? 1 : BUTTON_ZOOM, x: 0, y: 0 }),
+    attach: (name, pane) => void (pane ? panes.current.set(name, pane) : panes.current.delete(name)),
+    lead: (name) => void (leader.current = name),
+    realign() {
+      leader.current = null;
+      // The library learns its new size in a layout event of its own.
+      requestAnimationFrame(() => moveAll(spot.current));
+    },
+  };
+}
