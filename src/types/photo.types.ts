@@ -41,6 +41,8 @@ export interface Photo extends StampFacts {
   originalPath: string;
   stampedPath: string | null;
   thumbPath: string | null;
+  /** A screen-size copy without the band. Phones only, and only of an original larger than a stamp. */
+  cleanPath: string | null;
   /** Upright size of the stamped image. */
   width: number | null;
   height: number | null;

@@ -29,6 +29,8 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   signedAt: string | null;
   signedOffset: string | null;
   pdfPath: string | null;
+  /** Set while a PDF is being moved in. After a kill it names a file that never was a report. */
+  pendingPdfPath: string | null;
   /** Whether the current PDF has a copy in public storage. */
   pdfCopied: boolean;
   /** The name of the folder that took that copy, if known. */

@@ -10,6 +10,7 @@ export const UNSIGNED = {
 };
 export const UNREPORTED = {
   pdfPath: null,
+  pendingPdfPath: null,
   pdfCopied: false,
   pdfCopiedTo: null,
   reportLayout: null,

@@ -48,6 +48,7 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     originalPath: originalPathOf(key),
     stampedPath: null,
     thumbPath: null,
+    cleanPath: null,
     width: null,
     height: null,
     brightness: null,
