@@ -63,7 +63,11 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
       </PhotoViewer>
       <Filmstrip photos={photos} index={index} onPick={show} />
       {!isFullScreen && (
-        <StampDetails photo={photo} flags={reviewFlags(photo, photos, isDraft)} trouble={troubles[photo.id]}>
+        <StampDetails
+          photo={photo}
+          flags={reviewFlags(photo, record, { isOnline: true })}
+          trouble={troubles[photo.id]}
+        >
           {isDraft && photo.stampedPath && (
             <RefreshAddressButton key={photo.id} label="Refresh address" photos={[photo]} />
           )}

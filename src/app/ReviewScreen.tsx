@@ -60,6 +60,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
       }
     >
       <PhotoGrid
+        record={record}
         photos={photos}
         troubles={troubles}
         onOpen={({ lineageId }) => navigation.navigate('Preview', { visitId, lineageId })}

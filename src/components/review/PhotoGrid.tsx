@@ -8,11 +8,13 @@ import { reviewFlags } from '@/rules/review/photoFlags';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
 import { PhotoTile } from './PhotoTile';
 
 const ROW_STARTS = Array.from({ length: MAX_PHOTOS / 2 }, (_, row) => row * 2);
 
 interface PhotoGridProps {
+  record: VisitRecord;
   photos: Photo[];
   troubles: Record<string, StampTrouble>;
   onOpen: (photo: Photo) => void;
@@ -21,14 +23,14 @@ interface PhotoGridProps {
 }
 
 /** All six slots share the screen's height, and scroll only when large text needs more. */
-export function PhotoGrid({ photos, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
+export function PhotoGrid({ record, photos, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
   const slot = (index: number): ReactNode => {
     const photo = photos[index];
     if (photo) {
       return (
         <PhotoTile
           photo={photo}
-          flags={reviewFlags(photo, photos, changes !== undefined)}
+          flags={reviewFlags(photo, record, { isOnline: true })}
           trouble={troubles[photo.id]}
           onOpen={() => onOpen(photo)}
           onRetake={changes && (() => changes.onRetake(photo))}
