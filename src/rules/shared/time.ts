@@ -51,3 +51,14 @@ export function formatMoment(moment: Moment): string {
 export function formatForFileName(moment: Moment): string {
   return `${wallClock(moment).day}_${formatMinute(moment)}`.replace(/[-:]/g, '');
 }
+
+/** `55 s`, `12 min`, `5 h 30 min`, `3 days`, `10 years`, whatever the sign. */
+export function durationText(ms: number): string {
+  const seconds = Math.abs(ms) / 1000;
+  const minutes = Math.round(seconds / 60);
+  const days = Math.round(seconds / 86_400);
+  if (seconds < 119.5) return `${Math.round(seconds)} s`;
+  if (minutes < 60) return `${minutes} min`;
+  if (minutes < 48 * 60) return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
+  return days < 730 ? `${days} days` : `${Number((days / 365.25).toFixed(1))} years`;
+}
