@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Platform } from 'react-native';
@@ -26,30 +26,52 @@ beforeAll(() => {
 });
 afterAll(() => rmSync(project, { recursive: true }));
 
+const linking = (command: string) =>
+  JSON.parse(run('expo/bin/autolinking', command, '--platform', 'android', '--json'));
+
+/** What Gradle's merge would give: the app's own, and those of Expo's and React Native's libraries. */
+function androidPermissions(): string[] {
+  const folders = [
+    ...linking('resolve').modules.flatMap(({ projects }) => projects),
+    ...Object.values(linking('react-native-config').dependencies).map(({ platforms }) => platforms.android),
+  ].map(({ sourceDir }) => sourceDir);
+  const manifests = [path.join(project, 'android/app'), ...folders]
+    .flatMap((folder) => ['', 'New'].map((kind) => path.join(folder, `src/main/AndroidManifest${kind}.xml`)))
+    .filter((file) => existsSync(file))
+    .map((file) => readFileSync(file, 'utf8'));
+  const tags = manifests.join().match(/<uses-permission[^>]*>/g)!;
+  const nameOf = (tag: string) => /permission\.(\w+)/.exec(tag)![1];
+  const blocked = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
+  return [...new Set(tags.map(nameOf))].filter((name) => !blocked.includes(name)).sort();
+}
+
+const iosPermissions = () =>
+  read('InspectionCamera/Info.plist')
+    .match(/NS\w+UsageDescription/g)!
+    .sort();
+
+test('the privacy page names each permission', () => {
+  const page = readFileSync(path.join(ROOT, 'docs/privacy.md'), 'utf8');
+  const permissions = Platform.OS === 'android' ? androidPermissions() : iosPermissions();
+  expect(permissions.filter((name) => !page.includes(name))).toEqual([]);
+});
+
 if (Platform.OS === 'android') {
-  test('Android asks for no microphone, background location or gallery reading, and has no backup', () => {
-    const manifest = read('app/src/main/AndroidManifest.xml');
-    const linked = JSON.parse(run('expo/bin/autolinking', 'resolve', '--platform', 'android', '--json'));
-    const libraries = linked.modules
-      .flatMap(({ projects }) => projects)
-      .map(({ sourceDir }) => {
-        try {
-          return readFileSync(path.join(sourceDir, 'src/main/AndroidManifest.xml'), 'utf8');
-        } catch {
-          return '';
-        }
-      });
-    const tags = [manifest, ...libraries].join().match(/<uses-permission[^>]*>/g)!;
-    const nameOf = (tag: string) => /permission\.(\w+)/.exec(tag)![1];
-    const blocked = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
-    expect([...new Set(tags.map(nameOf))].filter((name) => !blocked.includes(name)).sort()).toEqual([
+  test('Android asks for no microphone, background location or gallery reading', () => {
+    expect(androidPermissions()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
       'CAMERA',
       'INTERNET',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('Android has no backup, and its libraries report nothing to Google', () => {
+    const manifest = read('app/src/main/AndroidManifest.xml');
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('android:dataExtractionRules="@xml/no_extraction"');
     expect(read('app/src/main/res/xml/no_extraction.xml')).toContain(
@@ -58,20 +80,33 @@ if (Platform.OS === 'android') {
     expect(manifest).toContain('"com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"');
     expect(manifest).toContain('WebView.MetricsOptOut" android:value="true"');
     expect(manifest).toContain('WebView.EnableSafeBrowsing" android:value="false"');
-    expect(linked.configuration.buildFromSource).toEqual(['expo-camera']);
+    expect(linking('resolve').configuration.buildFromSource).toEqual(['expo-camera']);
     expect(read('gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
   });
 } else {
-  test('iOS asks for three things only, shares no files, and keeps the data out of iCloud', () => {
-    const plist = read('InspectionCamera/Info.plist');
-    expect(plist.match(/NS\w+UsageDescription/g)!.sort()).toEqual([
+  test('iOS has the three strings that it shows, and the two that the App Store demands for linked code', () => {
+    expect(iosPermissions()).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
-    expect(plist).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/);
+  });
+
+  test('iOS starts through a scene, without which a build by Xcode 27 crashes at launch', () => {
+    expect(read('InspectionCamera/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]+EXExpoAppSceneDelegate/,
+    );
+    const delegate = read('InspectionCamera/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('UIWindow(frame:');
+  });
+
+  test('iOS shares no files, and keeps the data out of iCloud from the start of each launch', () => {
+    expect(read('InspectionCamera/Info.plist')).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/);
     expect(read('InspectionCamera/AppDelegate.swift')).toMatch(
-      /-> Bool \{\s+var documents[^}]+isExcludedFromBackup = true/,
+      /didFinishLaunchingWithOptions[^{]+-> Bool \{\s+var documents[^}]+isExcludedFromBackup = true/,
     );
   });
 }
