@@ -1,13 +1,18 @@
-import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { announce } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
-
 import { RADIUS, fontFamily, textSize } from '@/theme/metrics';
 import { Label } from './Label';
+import { useKeepInView } from './ScrollingBody';
 
 // A phone's multi-line input does this by itself.
 const GROWS_WITH_TEXT: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
+
+export interface FieldHandle {
+  /** Also brings the field and its problem into view, even if it has the focus already. */
+  focus: () => void;
+}
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -16,15 +21,24 @@ export interface FieldProps extends TextInputProps {
   note?: string;
   /** Shows the label inside the empty input, where there is no room above it. */
   isCompact?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<FieldHandle>;
 }
 
-export function Field({ label, problem, note, isCompact, ...props }: FieldProps): ReactNode {
+export function Field({ label, problem, note, isCompact, ref, ...props }: FieldProps): ReactNode {
+  const whole = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  const { keep, release } = useKeepInView();
+  useImperativeHandle(ref, () => ({
+    focus() {
+      input.current?.focus();
+      keep(whole);
+    },
+  }));
   const announceProblem = useEffectEvent(() => problem && announce(problem));
   const isInvalid = Boolean(problem);
   useEffect(() => void announceProblem(), [isInvalid]);
   return (
-    <View style={styles.field}>
+    <View ref={whole} collapsable={false} style={styles.field}>
       {!isCompact && (
         <Label size={14}>
           {label}
@@ -38,10 +52,20 @@ export function Field({ label, problem, note, isCompact, ...props }: FieldProps)
         placeholderTextColor={palette.mutedOnPaper}
         autoComplete="off"
         {...props}
+        ref={input}
+        onFocus={(event) => {
+          keep(whole);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          release(whole);
+          props.onBlur?.(event);
+        }}
         style={[
           styles.input,
           props.multiline && styles.multiline,
           props.multiline && !isCompact && styles.tall,
+          props.style,
           problem ? styles.invalid : null,
         ]}
       />

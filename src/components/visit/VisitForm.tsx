@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useRef, type ReactNode } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Chips } from '@/components/shared/Chips';
+import type { FieldHandle } from '@/components/shared/Field';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollingBody } from '@/components/shared/ScrollingBody';
 import { useNotices } from '@/contexts/NoticeContext';
@@ -16,7 +17,7 @@ export function VisitForm({ visitId, stored }: { visitId: string; stored?: Visit
   const navigation = useNavigation<Navigation>();
   const { notify } = useNotices();
   const form = useVisitForm(visitId, stored);
-  const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
+  const inputs = useRef<Partial<Record<FieldName, FieldHandle | null>>>({});
   const focus = (name: FieldName | undefined): void => name && inputs.current[name]?.focus();
 
   const saveDraft = async (): Promise<void> => {
