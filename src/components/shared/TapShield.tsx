@@ -4,6 +4,7 @@ import { DOUBLE_TAP_MS } from '@/constants/timing';
 import { useObservable } from '@/hooks/shared/useObservable';
 import { createObservable } from '@/utils/observable';
 
+/** How far the second tap of a double tap can land from the first: just over half a touch target. */
 const REACH = 28;
 
 /** A press by keyboard or screen reader has no place. */
