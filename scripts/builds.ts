@@ -1,4 +1,5 @@
 import { expo } from './expo';
+import { makeInstallable } from './makeInstallable';
 
 const STAND_IN_GEOCODER = { 'src/services/location/geocoder.ts': 'e2e/support/standInGeocoder.ts' };
 
@@ -17,12 +18,23 @@ export type BuildName = keyof typeof SWAPS;
 
 export const folderOfBuild = (name: BuildName): string => `build/web-${name}`;
 
-export function buildWeb(name: BuildName): string {
-  const folder = folderOfBuild(name);
+export function buildWeb(name: BuildName, folder = folderOfBuild(name)): string {
   const env = { MODULE_SWAPS: JSON.stringify(SWAPS[name]) };
   console.log(`Building ${folder}…`);
   expo(['export', '--platform', 'web', '--output-dir', folder], { env, isQuiet: true });
   return folder;
 }
 
-if (require.main === module) process.argv.slice(2).forEach((name) => buildWeb(name as BuildName));
+/** Only the release has a service worker, which would hide requests from the tests and the benchmark. */
+export async function buildRelease(folder = folderOfBuild('release')): Promise<void> {
+  await makeInstallable(buildWeb('release', folder));
+}
+
+async function buildAll(names: BuildName[]): Promise<void> {
+  for (const name of names) {
+    if (name === 'release') await buildRelease();
+    else buildWeb(name);
+  }
+}
+
+if (require.main === module) buildAll(process.argv.slice(2) as BuildName[]);
