@@ -4,10 +4,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { AddressMiss } from '@/services/location/addressBook';
 import type { Photo } from '@/types/photo.types';
 
-const MISS_MESSAGES: Record<AddressMiss, string> = {
+const MISS_MESSAGES: Record<AddressMiss | 'error', string> = {
   offline: 'You are offline. Refresh the address once you have a connection.',
   lookupOff: 'Online address lookup is off. Switch it on in Settings.',
   timeout: 'The address lookup timed out. Try again.',
+  error: 'The address lookup failed. Try again.',
   nothing: 'No address was found for this position.',
 };
 
