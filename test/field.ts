@@ -15,9 +15,12 @@ import { FIELDS } from './samples';
 export const VISIT = 'visit-1';
 export const FIX = { lat: 18.5204, lon: 73.8567, accuracyM: 8, altitudeM: null, mocked: false };
 
+// Stands in for the stage, which stampStage.test.tsx and the screens' tests mount.
 stageScene.subscribe(() => {
   const scene = stageScene.get();
-  scene?.onDrawn({ props: { style: scene.size, collapsable: false } } as any);
+  if (!scene) return;
+  const drawing = { imageUri: scene.imageUri, bandText: scene.band.texts.map(({ text }) => text).join('|') };
+  scene.onDrawn({ props: { style: scene.size, collapsable: false }, drawing } as any);
 });
 
 /** Lets all background work that waits for no timer run to its end. */

@@ -69,12 +69,13 @@ describe('stamping', () => {
 
   test('keeps the original after a failure and tries again', async () => {
     const app = await startWithVisit();
-    phone.encodesToSpoil = 1;
+    phone.encodesToSpoil = Infinity;
     const [photo] = await shootAll(app, 'gate');
     expect([photo.stampedPath, app.stamps.troubles.get()]).toEqual([
       null,
       { [photo.id]: { stampFailure: expect.any(String) } },
     ]);
+    phone.encodesToSpoil = 0;
     await pass(1_000);
     expect([shown((await live(app))[0].stampedPath).name, app.stamps.troubles.get()]).toEqual(['gate', {}]);
   });

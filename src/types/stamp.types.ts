@@ -1,4 +1,5 @@
 import type { Box, Size } from './geometry.types';
+import type { PhotoQuality, StampFacts } from './photo.types';
 
 export type BandShape =
   | ({ kind: 'box'; color: string } & Box)
@@ -22,4 +23,24 @@ export interface BandLayout extends Size {
 export interface StampedImages {
   stamped: Uint8Array<ArrayBuffer>;
   thumbnail: Uint8Array<ArrayBuffer>;
+}
+
+/** A picture's brightness from 0 to 255, row by row. */
+export interface Luma extends Size {
+  values: Uint8Array;
+}
+
+/** The check's small copy of a photo. It outlives the working copy that it was taken from. */
+export interface Sample {
+  measure: () => Promise<PhotoQuality>;
+}
+
+/** An original, decoded once, upright and no larger than its stamp. Each other picture is made from it. */
+export interface WorkingCopy {
+  sample: () => Promise<Sample>;
+  /** A screen-size JPEG for `files.adopt`, or null where the original serves as well. */
+  cleanCopy: () => Promise<string | null>;
+  /** Burns in the band. Nothing but `close` may follow. */
+  stamp: (facts: StampFacts) => Promise<StampedImages>;
+  close: () => void;
 }

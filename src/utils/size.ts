@@ -14,3 +14,13 @@ export function shrinkToEdge(size: Size, edge: number): Size {
     height: Math.max(1, Math.round(size.height * scale)),
   };
 }
+
+/** The sizes to pass on the way to `shrinkToEdge`. Bilinear scaling skips pixels when it more than halves. */
+export function shrinkSteps(size: Size, edge: number): Size[] {
+  const steps: Size[] = [];
+  for (let reached = Math.max(size.width, size.height); reached > edge;) {
+    reached = Math.max(edge, Math.ceil(reached / 2));
+    steps.push(shrinkToEdge(size, reached));
+  }
+  return steps;
+}

@@ -1,6 +1,7 @@
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
-import { stageScene } from '@/services/stamp/stampStage';
+import { imaging } from './imagingState';
 import { cutOff, jpegOf, pictureIn, type Picture } from './picture';
+import { drawingOf, type Drawing } from './stage';
 import { intoCache, phone, requireAlive } from './state';
 
 // expo-image-manipulator and react-native-view-shot.
@@ -9,66 +10,93 @@ export const SaveFormat = { JPEG: 'jpeg' };
 
 function held<T extends object>(object: T) {
   phone.heldImages += 1;
-  return Object.assign(object, { release: () => void (phone.heldImages -= 1) });
+  const result = Object.assign(object, {
+    isReleased: false,
+    release() {
+      phone.heldImages -= 1;
+      result.isReleased = true;
+    },
+  });
+  return result;
 }
 
-async function decode(uri: string): Promise<Picture> {
-  await phone.decodeGate;
-  await phone.moduleThread;
-  requireAlive();
+function decode(uri: string): Picture {
   const { orientation = 1, ...picture } = pictureIn(phone.disk.get(uri));
+  imaging().decodes.push(picture);
   if (Math.max(picture.width, picture.height) > 2048) phone.fullSizeDecodes += 1;
   return orientation > 4 ? { ...picture, width: picture.height, height: picture.width } : picture;
 }
 
+function encode(picture: Picture) {
+  imaging().encodes.push(picture);
+  return jpegOf(picture, phone.scene.name === 'large' ? (picture.width * picture.height) >> 2 : undefined);
+}
+
 function imageRef(picture: Picture) {
   async function saveAsync({ compress }: { compress: number }) {
-    const bytes = jpegOf({ ...picture, quality: compress });
+    if (image.isReleased) throw new Error('Cannot use shared object that was already released');
+    await phone.moduleThread;
+    const bytes = encode({ ...picture, quality: compress });
     const isSpoiled = phone.encodesToSpoil > 0 && phone.encodesToSpoil--;
     if (isSpoiled && Platform.OS === 'ios') throw new Error('Writing image data has failed');
     // Android ignores the result of the encode.
-    return {
-      uri: intoCache('ImageManipulator', 'jpg', isSpoiled ? cutOff(bytes) : bytes),
-      width: picture.width,
-      height: picture.height,
-    };
+    return { uri: intoCache('ImageManipulator', 'jpg', isSpoiled ? cutOff(bytes) : bytes) };
   }
-  return held({ width: picture.width, height: picture.height, saveAsync });
+  const image = held({ picture, width: picture.width, height: picture.height, saveAsync });
+  return image as typeof image & { isReleased: boolean };
 }
 
 export const ImageManipulator = {
-  manipulate(uri: string) {
-    let task = decode(uri);
-    const context = held({
-      resize(size: object) {
-        task = task.then((picture) => ({ ...picture, ...size }));
-        return context;
+  manipulate(source: string | { picture: Picture; isReleased: boolean }) {
+    if (typeof source !== 'string' && source.isReleased) {
+      throw new Error('Cannot use shared object that was already released');
+    }
+    const edits: ((picture: Picture) => Picture)[] = [];
+    const edit = (change: (picture: Picture) => Picture) => (edits.push(change), context);
+    const context: object = held({
+      resize: ({ width, height }: Picture) =>
+        edit((picture) => {
+          // Android's bilinear scaling skips pixels when it more than halves.
+          const skips = Platform.OS === 'android' && picture.width > 2 * width + 1;
+          return { ...picture, width, height, name: skips ? 'aliased' : picture.name };
+        }),
+      crop: ({ originY, width, height }: Picture & { originY: number }) =>
+        edit((picture) => {
+          if (width > picture.width || originY + height > picture.height)
+            throw new Error('Invalid crop options');
+          return { ...picture, width, height };
+        }),
+      async renderAsync() {
+        if (typeof source === 'string') await phone.decodeGate;
+        await phone.moduleThread;
+        requireAlive();
+        const picture = typeof source === 'string' ? decode(source) : source.picture;
+        return imageRef(edits.reduce((result, change) => change(result), picture));
       },
-      renderAsync: async () => imageRef(await task),
     });
     return context;
   },
 };
 
-export async function captureRef(view: any, options: any) {
-  const { imageUri, band } = stageScene.get()!;
+/** `view` is the mounted stage, or the stand-in of a test without screens, which brings its `drawing`. */
+export async function captureRef(view: { props: any; drawing?: Drawing }, options: any) {
   const isIos = Platform.OS === 'ios';
   if (!isIos && view.props.collapsable !== false) throw new Error('Failed to capture view snapshot');
   if (options.format !== 'jpg') return intoCache('ViewShot', 'png', new Uint8Array(8));
-  const photo = pictureIn(phone.disk.get(imageUri));
-  const isSharp = Math.round(StyleSheet.flatten(view.props.style).width * PixelRatio.get()) >= photo.width;
+  const missing = isIos && !options.useRenderInContext ? 'both' : imaging().captureMishaps.shift();
+  const { imageUri, bandText } = view.drawing ?? drawingOf(view);
+  const photo = imageUri && missing !== 'photo' && missing !== 'both' ? decode(imageUri) : null;
+  const band = bandText && missing !== 'band' && missing !== 'both' ? [bandText] : [];
+  const viewWidth = Math.round(StyleSheet.flatten(view.props.style).width * PixelRatio.get());
   const pixels = (length: number) => (isIos ? Math.ceil(length * PixelRatio.get()) : length);
-  const uri = intoCache(
-    'ViewShot',
-    'jpg',
-    jpegOf({
-      name: isIos && !options.useRenderInContext ? 'blank' : isSharp ? photo.name : 'blurred',
-      width: pixels(options.width),
-      height: pixels(options.height),
-      bands: [...(photo.bands ?? []), band.texts.map(({ text }) => text).join('|')],
-      quality: options.quality,
-    }),
-  );
+  const bytes = encode({
+    name: !photo ? 'blank' : viewWidth >= photo.width ? photo.name : 'enlarged',
+    width: pixels(options.width),
+    height: pixels(options.height),
+    bands: [...(photo?.bands ?? []), ...band],
+    quality: options.quality,
+  });
+  const uri = intoCache('ViewShot', 'jpg', bytes);
   return isIos ? uri.replace('file://', '') : uri;
 }
 

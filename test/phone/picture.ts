@@ -9,24 +9,19 @@ export interface Picture {
   quality?: number;
 }
 
-const u16 = (value: number) => [value >> 8, value & 0xff];
-const segment = (marker: number, body: Iterable<number>) => [
-  0xff,
-  marker,
-  ...u16([...body].length + 2),
-  ...body,
-];
+const u16 = (value: number) => String.fromCharCode(value >> 8, value & 0xff);
+const segment = (marker: string, body: string) => `\xff${marker}${u16(body.length + 2)}${body}`;
 
 /** Has the segments of a real JPEG, and the picture in a comment. */
 export function jpegOf(picture: Picture, scanBytes = 40): Uint8Array {
   const head = [
-    ...[0xff, 0xd8, ...segment(0xe0, Buffer.from('JFIF\0\x01\x01\0\0\x01\0\x01\0\0', 'latin1'))],
-    ...segment(0xfe, Buffer.from(`<<${JSON.stringify(picture)}>>`)),
-    ...segment(0xc0, [8, ...u16(picture.height), ...u16(picture.width), 1, 1, 0x11, 0]),
-    ...segment(0xda, [1, 1, 0, 0, 63, 0]),
-  ];
+    `\xff\xd8${segment('\xe0', 'JFIF\0\x01\x01\0\0\x01\0\x01\0\0')}`,
+    segment('\xfe', Buffer.from(`<<${JSON.stringify(picture)}>>`).toString('latin1')),
+    segment('\xc0', `\x08${u16(picture.height)}${u16(picture.width)}\x01\x01\x11\0`),
+    segment('\xda', '\x01\x01\0\0\x3f\0'),
+  ].join('');
   const bytes = new Uint8Array(head.length + scanBytes + 2).fill(0x55);
-  bytes.set(head);
+  bytes.set(Buffer.from(head, 'latin1'));
   bytes.set([0xff, 0xd9], bytes.length - 2);
   return bytes;
 }

@@ -1,16 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/shared/useObservable';
+import { useVisitRecord } from '@/hooks/visit/useVisitRecord';
+import { uncheckedTroubles } from '@/rules/stamp/photoStatus';
 import { bestEffort } from '@/services/shared/errorLog';
 import type { Photo, StampTrouble } from '@/types/photo.types';
 
 // Lets the screen draw first.
 const CHECK_DELAY_MS = 300;
 
-/** Rebuilds the stamps of `photos` that are missing or damaged, and tells which could not be. */
+/** Has `photos` stamped and checked where they are not, and tells by id where that failed. */
 export function useStampCheck(visitId: string, photos: Photo[]): Record<string, StampTrouble> {
-  const { stamps } = useServices();
+  const { stamps, checks } = useServices();
   const ids = photos.map(({ id }) => id).join();
   useFocusEffect(
     useCallback(() => {
@@ -21,5 +23,15 @@ export function useStampCheck(visitId: string, photos: Photo[]): Record<string, 
       return () => clearTimeout(timer);
     }, [stamps, visitId, ids]),
   );
-  return useObservable(stamps.troubles);
+
+  const record = useVisitRecord(visitId);
+  const troubles = useObservable(stamps.troubles);
+  const failedChecks = useObservable(checks.failedIds);
+  return useMemo(
+    () =>
+      record && !(record instanceof Error)
+        ? { ...uncheckedTroubles(record, failedChecks), ...troubles }
+        : troubles,
+    [record, failedChecks, troubles],
+  );
 }

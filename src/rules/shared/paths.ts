@@ -13,8 +13,13 @@ export const originalPathOf = (photo: PhotoKey): string => `${photoFolder(photo)
 export const folderOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
 export const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
+const tagOf = (version: string): string => version.slice(-8);
+
+export const cleanPathOf = (photo: PhotoKey, version: string): string =>
+  `${photoFolder(photo)}/clean_${tagOf(version)}.jpg`;
+
 export function stampPaths(photo: Photo, version: string): { stampedPath: string; thumbPath: string } {
-  const tag = version.slice(-8);
+  const tag = tagOf(version);
   return {
     // The gallery shows this name.
     stampedPath: `${photoFolder(photo)}/Photo_${formatForFileName(captureMoment(photo))}_${tag}.jpg`,
@@ -31,8 +36,8 @@ export function reportPathOf(visit: Visit, generated: Moment, version: string): 
   return `${visitFolder(visit.id)}/report_${version}/Visit_${visit.branchCode}_${formatForFileName(generated)}.pdf`;
 }
 
-/** What will print; until the stamp is made, the original. */
-export const largeImageOf = (photo: Photo): string => photo.stampedPath ?? photo.originalPath;
-export const smallImageOf = (photo: Photo): string => photo.thumbPath ?? largeImageOf(photo);
 /** The smallest picture without the band that fills a screen. */
-export const cleanImageOf = (photo: Photo): string => photo.originalPath;
+export const cleanImageOf = (photo: Photo): string => photo.cleanPath ?? photo.originalPath;
+/** What will print; until the stamp is made, the photo without it. */
+export const largeImageOf = (photo: Photo): string => photo.stampedPath ?? cleanImageOf(photo);
+export const smallImageOf = (photo: Photo): string => photo.thumbPath ?? largeImageOf(photo);

@@ -1,5 +1,6 @@
 import type { PhotoFlag } from '@/rules/review/photoFlags';
 import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
 
 export const STAMPING_TEXT = 'Stamping…';
 export const CHECKING_TEXT = 'Checking…';
@@ -11,11 +12,11 @@ const LOST_FLAG = {
   remedy: 'retake',
 } as const;
 
-const failedFlag = (cause: string) =>
+const failedFlag = (failure: string) =>
   ({
     kind: 'stampFailed',
     text: 'Stamp failed',
-    advice: `${cause}. The original is safe, and stamping is tried again.`,
+    advice: `${failure.replace(/\.$/, '')}. The original is safe, and stamping is tried again.`,
     remedy: null,
   }) as const;
 
@@ -37,4 +38,15 @@ export function progressText(
 export function withTrouble(flags: PhotoFlag[], trouble: StampTrouble | undefined): PhotoFlag[] {
   if (!trouble || trouble === 'unchecked') return flags;
   return [trouble === 'lost' ? LOST_FLAG : failedFlag(trouble.stampFailure), ...flags];
+}
+
+/** The photos for which no check is coming. A finalized visit is not checked: it is too late for a retake. */
+export function uncheckedTroubles(
+  { visit, photos }: VisitRecord,
+  failedIds: string[],
+): Record<string, StampTrouble> {
+  const unchecked = photos.filter(
+    ({ id, brightness }) => brightness === null && (visit.status !== 'draft' || failedIds.includes(id)),
+  );
+  return Object.fromEntries(unchecked.map(({ id }) => [id, 'unchecked']));
 }

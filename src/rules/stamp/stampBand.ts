@@ -7,7 +7,7 @@ import type { LatLon } from '@/types/place.types';
 import type { BandLayout, BandShape, BandText } from '@/types/stamp.types';
 import { MOCKED_TEXT, positionText, timeText } from './stampText';
 
-const BAND_SHARE = 0.22;
+export const BAND_SHARE = 0.22;
 // Room for the marks above and below Indian scripts.
 const LINE_HEIGHT = 1.34;
 const BOLD_WIDENING = 1.06;

@@ -1,50 +1,80 @@
 import { JPEG_QUALITY, STAMPED_EDGE_PX, THUMBNAIL_EDGE_PX } from '@/constants/limits';
+import { lumaOfRgba } from '@/rules/stamp/luma';
+import { measureQuality, sampleSteps } from '@/rules/stamp/measureQuality';
 import type { Size } from '@/types/geometry.types';
+import type { PhotoQuality } from '@/types/photo.types';
 import type { StampedImages } from '@/types/stamp.types';
 import { createPen, type Pen } from '@/utils/canvas';
-import { shrinkToEdge } from '@/utils/size';
+import { shrinkSteps } from '@/utils/size';
+import type { WorkerCall, WorkerReply } from './workerLine.web';
 
-// The browser's stamping thread. It is sent an original and answers with the size it will have; it is
-// then sent the band for that size, and answers with the finished images.
+// The browser's thread for pixels. It keeps each open photo under the caller's id.
 
-export type StampRequest = { original: Blob } | { band: ImageBitmap };
-export type StampReply = Size | StampedImages | { failure: string };
+const photos = new Map<string, Pen>();
 
-let photo: Pen | null = null;
+function photoOf(id: string): Pen {
+  const photo = photos.get(id);
+  if (!photo) throw new Error('the stamping worker was restarted');
+  return photo;
+}
 
-function shrunkCopy(source: ImageBitmap | OffscreenCanvas, edge: number): Pen {
-  const { width, height } = shrinkToEdge(source, edge);
+/** Frees the pixels now rather than at some later collection. */
+function release({ canvas }: Pen): void {
+  canvas.width = 0;
+}
+
+function resized(source: ImageBitmap | OffscreenCanvas, steps: Size[]): Pen {
+  const [{ width, height } = source, ...further] = steps;
   const pen = createPen(width, height, { alpha: false });
-  // Beyond halving, the quick filter skips pixels.
-  pen.imageSmoothingQuality = source.width > 2 * width ? 'medium' : 'low';
   pen.drawImage(source, 0, 0, width, height);
-  return pen;
+  if (further.length === 0) return pen;
+  const smaller = resized(pen.canvas, further);
+  release(pen);
+  return smaller;
 }
 
 async function jpegOf({ canvas }: Pen): Promise<Uint8Array<ArrayBuffer>> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  // Frees the pixels now rather than at some later collection.
-  canvas.width = 0;
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-async function open(original: Blob): Promise<Size> {
-  const bitmap = await createImageBitmap(original);
-  photo = shrunkCopy(bitmap, STAMPED_EDGE_PX);
-  bitmap.close();
-  return { width: photo.canvas.width, height: photo.canvas.height };
-}
+const jobs = {
+  async open(id: string, original: Blob): Promise<Size> {
+    const bitmap = await createImageBitmap(original);
+    const photo = resized(bitmap, shrinkSteps(bitmap, STAMPED_EDGE_PX));
+    bitmap.close();
+    photos.set(id, photo);
+    return { width: photo.canvas.width, height: photo.canvas.height };
+  },
 
-async function finish(band: ImageBitmap): Promise<StampedImages> {
-  if (!photo) throw new Error('the stamping worker was restarted');
-  photo.drawImage(band, 0, photo.canvas.height - band.height);
-  band.close();
-  const small = shrunkCopy(photo.canvas, THUMBNAIL_EDGE_PX);
-  const [stamped, thumbnail] = await Promise.all([jpegOf(photo), jpegOf(small)]);
-  return { stamped, thumbnail };
-}
+  async sample(id: string): Promise<ImageData> {
+    const { canvas } = photoOf(id);
+    const small = resized(canvas, sampleSteps(canvas));
+    return small.getImageData(0, 0, small.canvas.width, small.canvas.height);
+  },
 
-self.onmessage = async ({ data }: MessageEvent<StampRequest>) => {
-  const work = 'original' in data ? open(data.original) : finish(data.band);
-  self.postMessage((await work.catch((error: Error) => ({ failure: error.message }))) satisfies StampReply);
+  measure: async (sample: ImageData): Promise<PhotoQuality> => measureQuality(lumaOfRgba(sample)),
+
+  async stamp(id: string, band: ImageBitmap): Promise<StampedImages> {
+    const photo = photoOf(id);
+    photo.drawImage(band, 0, photo.canvas.height - band.height);
+    band.close();
+    const small = resized(photo.canvas, shrinkSteps(photo.canvas, THUMBNAIL_EDGE_PX));
+    const [stamped, thumbnail] = await Promise.all([jpegOf(photo), jpegOf(small)]);
+    return { stamped, thumbnail };
+  },
+
+  async close(id: string): Promise<void> {
+    release(photoOf(id));
+    photos.delete(id);
+  },
+};
+export type StampJobs = typeof jobs;
+
+self.onmessage = ({ data: { job, args }, ports: [port] }: MessageEvent<WorkerCall>) => {
+  const reply = (message: WorkerReply): void => port?.postMessage(message);
+  (jobs[job] as (...values: unknown[]) => Promise<unknown>)(...args).then(
+    (result) => reply({ result }),
+    (error: Error) => reply({ failure: error.message }),
+  );
 };

@@ -1,23 +1,23 @@
-import upperFirst from 'lodash/upperFirst';
 import { pointOf } from '@/rules/location/coordinates';
-import { patchPhoto } from '@/rules/review/slots';
-import { photoFolder, stampPaths } from '@/rules/shared/paths';
-import { withExif } from '@/rules/stamp/exif';
-import { sourceOf, wholeJpegSize } from '@/rules/stamp/jpeg';
+import { lacksAddress } from '@/rules/location/photoAddress';
+import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import type { AddressAnswer, AddressBook } from '@/services/location/addressBook';
 import { bestEffort } from '@/services/shared/errorLog';
-import { reasonOf } from '@/services/shared/failures';
-import { newId } from '@/services/shared/ids';
-import type { FileLock } from '@/services/storage/fileLock';
+import { describeFailure } from '@/services/shared/failures';
 import { files } from '@/services/storage/files';
-import { removeStrays } from '@/services/storage/removeStrays';
 import { requireDraft, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey, StampTrouble } from '@/types/photo.types';
-import { settled } from '@/utils/async';
+import type { Sample, WorkingCopy } from '@/types/stamp.types';
+import { createQueue, settled, withDeadline } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
-import { renderStamp } from './stampRenderer';
+import { keptPhoto, type PhotoFiles } from './photoFiles';
+import type { QualityChecker } from './qualityChecker';
+import { openWorkingCopy } from './workingCopy';
 
 const RETRY_DELAYS_MS = [1_000, 5_000, 30_000, 120_000];
+// Android's geocoder blocks the manipulator's thread, so the check takes its sample first. The lookup waits no
+// longer than this, or a run of photos would each sit out a hanging geocoder in turn.
+const HEAD_START_MS = 2_000;
 
 class PhotoLost extends Error {
   constructor() {
@@ -29,33 +29,39 @@ async function isWhole(path: string | null): Promise<boolean> {
   return path !== null && (await wholeJpegSize(await files.open(path))) !== null;
 }
 
+/** Without a find, the photo keeps the address that it has, such as the one shown at the shutter. */
 function addressChanges(answer: AddressAnswer | null): Partial<Photo> {
   return answer?.outcome === 'found'
     ? { ...answer.place, addressSource: answer.source, galleryAssetId: null }
     : {};
 }
 
-/** Makes and remakes stamped images from originals, in the background. */
+/** Makes and remakes stamped images from originals, in the background, and starts each photo's check. */
 export class Stamper {
   /** By photo id. */
   readonly troubles = createObservable<Record<string, StampTrouble>>({});
   private readonly jobs = new Map<string, Promise<void>>();
   private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
+  // One decoded original in memory, and one photo on the stage.
+  private readonly decoding = createQueue();
+  private readonly drawing = createQueue();
 
   constructor(
     private readonly visits: VisitStore,
-    private readonly fileLock: FileLock,
+    private readonly photoFiles: PhotoFiles,
     private readonly addresses: AddressBook,
+    private readonly checks: QualityChecker,
   ) {}
 
   /** Resolves once the photo has a whole stamped image, making one if need be. A failure is retried. */
   async ensure(key: PhotoKey, attempt = 0): Promise<void> {
     try {
-      await this.inTurn(key, (photo) => this.repair(photo));
+      await this.inTurn(key, (photo, isDraft) => this.repair(photo, isDraft));
       const { [key.id]: solved, ...others } = this.troubles.get();
       if (solved) this.troubles.set(others);
     } catch (error) {
-      const trouble = error instanceof PhotoLost ? 'lost' : { stampFailure: upperFirst(reasonOf(error)) };
+      const trouble =
+        error instanceof PhotoLost ? 'lost' : { stampFailure: await describeFailure('stamp a photo', error) };
       this.troubles.set({ ...this.troubles.get(), [key.id]: trouble });
       if (trouble !== 'lost') this.retryLater(key, attempt);
       throw error;
@@ -65,20 +71,24 @@ export class Stamper {
   /** Looks up the photo's stored position and, only if that finds an address, stamps it again. */
   async refreshAddress(key: PhotoKey): Promise<AddressAnswer['outcome']> {
     requireDraft(await this.visits.require(key.visitId));
-    const outcome = await this.inTurn(key, async (photo) => {
-      if (photo.address !== null) return 'found';
+    const outcome = await this.inTurn(key, async (photo, isDraft) => {
+      if (photo.address !== null && !lacksAddress(photo)) return 'found';
       const answer = await this.addressOf(photo);
-      if (answer?.outcome === 'found') await this.stamp(photo, addressChanges(answer));
+      if (answer?.outcome === 'found') await this.stamp(photo, isDraft, async () => answer);
       return answer?.outcome;
     });
     return outcome ?? 'nothing';
   }
 
   /** Jobs on one photo follow each other. Those on different photos wait for addresses side by side. */
-  private inTurn<T>(key: PhotoKey, job: (photo: Photo) => Promise<T>): Promise<T | undefined> {
+  private inTurn<T>(
+    key: PhotoKey,
+    job: (photo: Photo, isDraft: boolean) => Promise<T>,
+  ): Promise<T | undefined> {
     const result = (this.jobs.get(key.id) ?? Promise.resolve()).then(async () => {
-      const photo = await this.kept(key);
-      return photo && job(photo);
+      const record = await this.visits.read(key.visitId);
+      const photo = keptPhoto(record, key);
+      return photo && job(photo, record?.visit.status === 'draft');
     });
     const done: Promise<void> = settled(result).then(() => {
       if (this.jobs.get(key.id) === done) this.jobs.delete(key.id);
@@ -97,61 +107,72 @@ export class Stamper {
     );
   }
 
-  private async kept(key: PhotoKey): Promise<Photo | undefined> {
-    const record = await this.visits.read(key.visitId);
-    return record?.photos.find(({ id, state }) => id === key.id && (state === 'live' || state === 'removed'));
-  }
-
   private async addressOf(photo: Photo): Promise<AddressAnswer | null> {
     const point = pointOf(photo);
     return point && this.addresses.find(point);
   }
 
-  private async repair(photo: Photo): Promise<void> {
-    if (photo.stampedPath === null) return this.stamp(photo, addressChanges(await this.addressOf(photo)));
-    const [hasStamp, hasThumbnail] = await Promise.all([
-      isWhole(photo.stampedPath),
-      isWhole(photo.thumbPath),
-    ]);
-    if (!hasStamp || (!hasThumbnail && (await isWhole(photo.originalPath)))) return this.stamp(photo, {});
-    if (!hasThumbnail && photo.thumbPath) await this.patch(photo, { thumbPath: null, needsSweep: true });
-    await bestEffort('sweep a photo', this.sweep(photo));
+  private async repair(stored: Photo, isDraft: boolean): Promise<void> {
+    const [hasStamp, hasThumbnail, hasCleanCopy] = await Promise.all(
+      [stored.stampedPath, stored.thumbPath, stored.cleanPath].map(isWhole),
+    );
+    const photo = hasCleanCopy ? stored : await this.forget(stored, 'cleanPath');
+    if (!hasStamp || (!hasThumbnail && (await isWhole(photo.originalPath)))) {
+      return this.stamp(photo, isDraft, async () =>
+        photo.stampedPath === null ? this.addressOf(photo) : null,
+      );
+    }
+    if (!hasThumbnail) await this.forget(photo, 'thumbPath');
+    if (isDraft) void this.checks.start(photo, () => this.sampleAlone(photo));
+    await this.photoFiles.sweep(photo);
   }
 
-  private async stamp(key: PhotoKey, address: Partial<Photo>): Promise<void> {
+  /** Lets go of a damaged file, so that screens show a larger picture instead. */
+  private async forget(photo: Photo, file: 'cleanPath' | 'thumbPath'): Promise<Photo> {
+    if (photo[file] !== null) await this.photoFiles.patch(photo, { [file]: null, needsSweep: true });
+    return { ...photo, [file]: null };
+  }
+
+  private open({ originalPath }: Photo): Promise<WorkingCopy> {
+    return this.decoding(async () => {
+      if (!(await isWhole(originalPath))) throw new PhotoLost();
+      return openWorkingCopy(originalPath);
+    });
+  }
+
+  private async sampleAlone(photo: Photo): Promise<Sample> {
+    const copy = await this.open(photo);
+    return copy.sample().finally(copy.close);
+  }
+
+  private async stamp(
+    photo: Photo,
+    isDraft: boolean,
+    findAddress: () => Promise<AddressAnswer | null>,
+  ): Promise<void> {
+    const opened = this.open(photo);
+    const prepared = opened.then((copy) => this.prepare(photo, copy, isDraft));
+    const answer = settled(withDeadline(prepared, HEAD_START_MS, new Error('still preparing'))).then(
+      findAddress,
+    );
+    settled(answer);
+    const copy = await opened;
     try {
-      await this.fileLock(async () => {
-        const photo = await this.kept(key);
-        if (photo) await this.writeStamp(photo, address);
-      });
+      await prepared;
+      const address = addressChanges(await answer);
+      const images = await this.drawing(() => copy.stamp({ ...photo, ...address }));
+      await this.photoFiles.addStamp(photo, images, address);
     } finally {
-      await bestEffort('sweep a photo', this.sweep(key));
+      copy.close();
+      await this.photoFiles.sweep(photo);
     }
   }
 
-  private async writeStamp(photo: Photo, address: Partial<Photo>): Promise<void> {
-    if (!(await isWhole(photo.originalPath))) throw new PhotoLost();
-    const { stamped, thumbnail } = await renderStamp(photo.originalPath, { ...photo, ...address });
-    const size = await wholeJpegSize(sourceOf(stamped));
-    if (!size) throw new Error('the stamped image was cut off');
-
-    if (!photo.needsSweep) await this.patch(photo, { needsSweep: true });
-    const paths = stampPaths(photo, newId());
-    await files.write(paths.stampedPath, withExif(stamped, photo, size));
-    await files.write(paths.thumbPath, thumbnail);
-    await this.patch(photo, { ...address, ...paths, ...size });
-  }
-
-  /** Deletes the files that the photo no longer points to. */
-  private async sweep(key: PhotoKey): Promise<void> {
-    const photo = await this.kept(key);
-    if (!photo?.needsSweep) return;
-    const wanted = [photo.originalPath, photo.stampedPath, photo.thumbPath];
-    await removeStrays(photoFolder(photo), (path) => !wanted.includes(path));
-    await this.patch(photo, { needsSweep: false });
-  }
-
-  private async patch(key: PhotoKey, changes: Partial<Photo>): Promise<void> {
-    await this.visits.updatePhotoRows(key.visitId, (photos) => patchPhoto(photos, key.id, changes));
+  /** What needs no address. A failure here costs the stamp nothing. */
+  private async prepare(photo: Photo, copy: WorkingCopy, isDraft: boolean): Promise<void> {
+    if (isDraft) await this.checks.start(photo, copy.sample);
+    if (photo.cleanPath !== null) return;
+    const kept = copy.cleanCopy().then((uri) => (uri ? this.photoFiles.addCleanCopy(photo, uri) : undefined));
+    await bestEffort('keep a clean copy', kept);
   }
 }

@@ -1,14 +1,19 @@
 import type { LocationServices } from '@/services/location/startLocation';
 import type { StorageServices } from '@/services/storage/openStorage';
+import { PhotoFiles } from './photoFiles';
+import { QualityChecker } from './qualityChecker';
 import { Stamper } from './stamper';
 
 export interface StampServices {
   stamps: Stamper;
+  checks: QualityChecker;
 }
 
 export function startStamping(
   { visits, fileLock }: StorageServices,
   { addresses }: LocationServices,
 ): StampServices {
-  return { stamps: new Stamper(visits, fileLock, addresses) };
+  const photoFiles = new PhotoFiles(visits, fileLock);
+  const checks = new QualityChecker(photoFiles);
+  return { stamps: new Stamper(visits, photoFiles, addresses, checks), checks };
 }

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import sumBy from 'lodash/sumBy';
 import { visitFolder, VISITS_FOLDER } from '@/rules/shared/paths';
+import type { ByteSource } from '@/rules/stamp/jpeg';
 import { createPacer } from '@/utils/pacer';
 import type { FileStore } from './files.types';
 
@@ -56,18 +57,19 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
   }
 }
 
+export function byteSourceOf(file: File): ByteSource | null {
+  return file.exists
+    ? { size: file.size, read: async (offset, length) => readRange(file, offset, length) }
+    : null;
+}
+
 export const files: FileStore = {
   // A rename. On Android the async `move` queues behind the geocoder, which blocks Expo's one module thread.
   adopt: async (sourceUri, path) => new File(sourceUri).moveSync(newFileAt(path)),
   discard: async (sourceUri) => removeEntry(new File(sourceUri)),
   discardAll: async () => LIBRARY_CACHES.forEach((name) => removeEntry(new Directory(Paths.cache, name))),
   write: async (path, content) => newFileAt(path).write(content),
-  async open(path) {
-    const file = fileAt(path);
-    return file.exists
-      ? { size: file.size, read: async (offset, length) => readRange(file, offset, length) }
-      : null;
-  },
+  open: async (path) => byteSourceOf(fileAt(path)),
   readText: async (path) => (fileAt(path).exists ? fileAt(path).text() : null),
   async list(folder) {
     const directory = folderAt(folder);
