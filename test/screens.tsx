@@ -3,6 +3,7 @@ import { AppState, DeviceEventEmitter, Modal, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Root } from '@/app/Root';
+import { newRuntime } from './phone/runtime';
 import { rows } from './phone/sqlite';
 import { phone } from './phone/state';
 
@@ -25,6 +26,17 @@ export async function wait(ms = 500) {
 }
 
 export async function launch() {
+  newRuntime();
+  await mount();
+}
+
+/** As when Android recreates the Activity: the same runtime draws the app anew. */
+export async function remount() {
+  screen.unmount();
+  await mount();
+}
+
+async function mount() {
   AppState.currentState = 'active';
   render(<Root />);
   await wait();

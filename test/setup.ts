@@ -1,6 +1,7 @@
 import { phone as mockPhone, resetPhone, storageStep as mockStep } from './phone/state';
 import { resetDatabase } from './phone/sqlite';
 
+jest.mock('@/services/startOnce', () => jest.requireActual('./phone/runtime'));
 jest.mock('expo-camera', () => jest.requireActual('./phone/camera'));
 jest.mock('expo-file-system', () => jest.requireActual('./phone/fileSystem'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./phone/imaging'));

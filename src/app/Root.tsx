@@ -5,19 +5,25 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
 import { Explanation } from '@/components/shared/Explanation';
+import { ShareErrorLogButton } from '@/components/shared/ShareErrorLogButton';
 import { TapShield } from '@/components/shared/TapShield';
 import { StampStage } from '@/components/stamp/StampStage';
 import { NoticeProvider } from '@/contexts/NoticeContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { useStartup } from '@/hooks/shared/useStartup';
-import { holdSplash, restartApp } from '@/services/shared/system';
+import { holdSplash } from '@/services/shared/system';
+import { logUncaughtErrors } from '@/services/shared/uncaughtErrors';
+import { createStarter } from '@/services/startOnce';
 import { palette } from '@/theme/colors';
 import { Navigator } from './Navigator';
 
 holdSplash();
+logUncaughtErrors();
+
+const startInThisRuntime = createStarter();
 
 export function Root(): ReactNode {
-  const startup = useStartup();
+  const { startup, retry } = useStartup(startInThisRuntime);
   return (
     <GestureHandlerRootView style={styles.ground}>
       <StatusBar style="light" />
@@ -29,7 +35,8 @@ export function Root(): ReactNode {
               title={startup.failure}
               text="Nothing has been changed or deleted."
             >
-              <Button label="Try again" kind="main" onPress={restartApp} />
+              <Button label="Try again" kind="main" onPress={retry} />
+              <ShareErrorLogButton />
             </Explanation>
           )}
           {startup && 'services' in startup && (

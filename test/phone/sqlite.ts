@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
 import initSqlJs, { type Database, type SqlJsStatic, type Statement } from 'sql.js';
-import { requireAlive, storageStep } from './state';
+import { Platform } from 'react-native';
+import { phone, requireAlive, storageStep } from './state';
+
+const JOURNAL_BYTES = 50;
 
 let engine: SqlJsStatic;
 let database: Database;
@@ -32,7 +35,14 @@ export function rows(source: string, params: unknown[] = []): Record<string, any
   return found;
 }
 
-export async function openDatabaseAsync() {
+/** Android hands out one native database for a name, and closes it when any of its wrappers is collected. */
+export function collectUnusedWrappers() {
+  if (Platform.OS === 'android' && phone.sharedConnections > 1) connection += 1;
+}
+
+export async function openDatabaseAsync(_name?: string, { useNewConnection = false } = {}) {
+  phone.databaseOpenings += 1;
+  if (!useNewConnection) phone.sharedConnections += 1;
   // As for a new process: what was not committed is gone, and foreign keys are off.
   try {
     database.exec('ROLLBACK');
@@ -44,8 +54,12 @@ export async function openDatabaseAsync() {
     async (source: string, params?: unknown[]) => {
       await null;
       requireAlive();
-      if (own !== connection) throw new Error('the connection belongs to a killed app');
+      if (own !== connection) throw new Error('the connection is closed');
       if (isWrite && source !== 'ROLLBACK') storageStep(source.trim().split(/\s/, 1)[0]);
+      // Any change needs room for the journal, a deletion too.
+      if (/^\s*(INSERT|REPLACE|UPDATE|DELETE|ALTER|CREATE)/.test(source) && phone.freeBytes < JOURNAL_BYTES) {
+        throw new Error('database or disk is full');
+      }
       return run(source, params);
     };
   return {

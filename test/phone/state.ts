@@ -7,10 +7,21 @@ export const DOCUMENTS = 'file:///app/documents/';
 export const CACHE = 'file:///app/cache/';
 export const PICKED_FOLDER = 'file:///shared/Reports/';
 
+const bytesOnDisk = () => [...phone.disk.values()].reduce((sum, { length }) => sum + length, 0);
+
 const fresh = () => ({
   disk: new Map<string, Uint8Array>(),
   folders: new Set([DOCUMENTS, CACHE, PICKED_FOLDER]),
-  freeBytes: 8e9,
+  capacity: Infinity,
+  /** Once it is set, it follows what is written and deleted. */
+  get freeBytes() {
+    return this.capacity === Infinity ? 8e9 : Math.max(0, this.capacity - bytesOnDisk());
+  },
+  set freeBytes(bytes: number) {
+    this.capacity = bytes >= 8e9 ? Infinity : bytes + bytesOnDisk();
+  },
+  databaseOpenings: 0,
+  sharedConnections: 0,
   bytesReadFromOriginals: 0,
   settings: new Map<string, string>(),
 

@@ -6,12 +6,22 @@ import { Explanation } from './Explanation';
 import { Screen } from './Screen';
 
 /** For a screen that has nothing to show. There is always a way back to the list. */
-export function DeadEnd({ title, text }: { title: string; text?: string }): ReactNode {
+export function DeadEnd({
+  title,
+  text,
+  children,
+}: {
+  title: string;
+  text?: string;
+  children?: ReactNode;
+}): ReactNode {
   const navigation = useNavigation<Navigation>();
   const toList = (): void => navigation.reset({ routes: [{ name: 'Visits' }] });
   return (
     <Screen title="Inspection Camera" footer={<Button label="Go to Visits" kind="main" onPress={toList} />}>
-      <Explanation icon="error-outline" title={title} text={text} />
+      <Explanation icon="error-outline" title={title} text={text}>
+        {children}
+      </Explanation>
     </Screen>
   );
 }

@@ -1,28 +1,12 @@
-import { useEffect, useState } from 'react';
-import type { Services } from '@/services/services.types';
-import { bestEffort } from '@/services/shared/errorLog';
-import { describeFailure } from '@/services/shared/failures';
-import { loadFonts } from '@/services/shared/fonts';
-import { hideSplash } from '@/services/shared/system';
-import { startServices } from '@/services/start';
+import { useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { hideSplash, restartApp } from '@/services/shared/system';
+import type { Startup } from '@/services/startOnce';
 
-export type Startup = { services: Services } | { failure: string } | null;
-
-async function start(): Promise<Startup> {
-  const fonts = bestEffort('load the fonts', loadFonts());
-  try {
-    return { services: await startServices() };
-  } catch (error) {
-    return { failure: await describeFailure('open the stored visits', error) };
-  } finally {
-    await fonts;
-  }
-}
-
-export function useStartup(): Startup {
-  const [startup, setStartup] = useState<Startup>(null);
-  useEffect(() => {
-    start().then(setStartup).then(hideSplash);
-  }, []);
-  return startup;
+export function useStartup(start: () => Promise<Startup>): { startup: Startup | null; retry: () => void } {
+  const [startup, setStartup] = useState<Startup | null>(null);
+  const run = useCallback(() => void start().then(setStartup).then(hideSplash), [start]);
+  useEffect(run, [run]);
+  // A browser's database worker keeps its failure until the page is loaded again.
+  return { startup, retry: Platform.OS === 'web' ? restartApp : run };
 }

@@ -39,7 +39,8 @@ export async function migrate(sql: Sql, migrations: readonly Migration[]): Promi
 }
 
 export async function openDatabase(): Promise<Database> {
-  const sql = await openDatabaseAsync('inspections.db');
+  // On Android, a start that is tried again would otherwise share a connection that closes with the first.
+  const sql = await openDatabaseAsync('inspections.db', { useNewConnection: true });
   // secure_delete: a deleted visit's loan details do not linger in free pages.
   await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   await migrate(sql, MIGRATIONS);

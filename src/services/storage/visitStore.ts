@@ -1,3 +1,4 @@
+import { logFailure } from '@/services/shared/errorLog';
 import type { Photo } from '@/types/photo.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable, type Observable, type Writable } from '@/utils/observable';
@@ -110,7 +111,10 @@ export class VisitStore {
   private startWatching(visitId: string): { state: Writable<WatchedRecord>; watchers: number } {
     const entry = { state: createObservable<WatchedRecord>(undefined), watchers: 0 };
     this.watched.set(visitId, entry);
-    this.database(async (sql) => entry.state.set(await this.current(sql, visitId))).catch(entry.state.set);
+    this.database(async (sql) => entry.state.set(await this.current(sql, visitId))).catch((error) => {
+      logFailure('read a visit', error);
+      entry.state.set(error);
+    });
     return entry;
   }
 
