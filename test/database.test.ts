@@ -14,12 +14,12 @@ import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { phone } from './phone/state';
 
 test.each([
-  ['visits', VISIT_COLUMNS],
-  ['photos', PHOTO_COLUMNS],
-])('the columns of %s are those of the schema', async (table, columns) => {
+  ['visits', VISIT_COLUMNS, ['seq', 'searchText']],
+  ['photos', PHOTO_COLUMNS, ['seq']],
+])('the columns of %s are those of the schema', async (table, columns, own) => {
   await startServices();
   const names = rows(`PRAGMA table_info(${table})`).map(({ name }) => name);
-  expect(names.sort()).toEqual(['seq', ...Object.keys(columns)].sort());
+  expect(names.sort()).toEqual([...own, ...Object.keys(columns)].sort());
 });
 
 test('a field of a fix that has no column does not fail the capture', async () => {
@@ -78,7 +78,7 @@ test('start-up and the list never read all photos or sort all visits', async () 
   await listVisits(explain, 20);
   // The one scan walks back from the newest visit and stops at the limit.
   expect(plan.filter((step) => /^SCAN|B-TREE/.test(step) && !step.includes('unfinished_'))).toEqual([
-    'SCAN visits',
+    'SCAN visits USING INDEX visit_search',
   ]);
 });
 

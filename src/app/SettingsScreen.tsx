@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { ChoiceRow, Section, StatusRow } from '@/components/settings/SettingRows';
+import { StorageSection } from '@/components/settings/StorageSection';
+import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollingBody } from '@/components/shared/ScrollingBody';
+import { ShareErrorLogButton } from '@/components/shared/ShareErrorLogButton';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
 import { VisitField } from '@/components/visit/VisitField';
 import { useNotices } from '@/contexts/NoticeContext';
@@ -54,6 +57,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             isOn={profile.showMap}
             onPress={() => change({ showMap: !profile.showMap })}
           />
+          <ChoiceRow
+            role="switch"
+            label="Online address lookup"
+            note="Sends coordinates to the phone's address service. Nothing else leaves the phone."
+            isOn={profile.onlineLookup}
+            onPress={() => change({ onlineLookup: !profile.onlineLookup })}
+          />
+        </Section>
+        <Section title="Coordinate format">
           {FORMATS.map(([coordFormat, label]) => (
             <ChoiceRow
               key={coordFormat}
@@ -64,19 +76,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
               onPress={() => change({ coordFormat })}
             />
           ))}
-          <ChoiceRow
-            role="switch"
-            label="Online address lookup"
-            note="Sends coordinates to the phone's address service. Nothing else leaves the phone."
-            isOn={profile.onlineLookup}
-            onPress={() => change({ onlineLookup: !profile.onlineLookup })}
-          />
         </Section>
+        <StorageSection />
         <Section title="Permissions">
           {permissions.map((permission) => (
-            <StatusRow key={permission.name} {...permission} />
+            <StatusRow key={permission.name} testID={`permission-${permission.name}`} {...permission} />
           ))}
           <SystemSettingsButton />
+        </Section>
+        <Section title="Errors">
+          <Label size={13} color="muted">
+            The log says what failed and when. It holds no names, loan details or places.
+          </Label>
+          <ShareErrorLogButton />
         </Section>
       </ScrollingBody>
     </Screen>

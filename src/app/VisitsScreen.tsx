@@ -1,23 +1,24 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/shared/Button';
 import { Explanation } from '@/components/shared/Explanation';
+import { Field } from '@/components/shared/Field';
+import { LowSpaceWarning } from '@/components/shared/LowSpaceWarning';
 import { Screen } from '@/components/shared/Screen';
-import { titleOf, VisitCard } from '@/components/visit/VisitCard';
-import { useNotices } from '@/contexts/NoticeContext';
-import { useServices } from '@/contexts/ServicesContext';
+import { DeleteVisitDialog } from '@/components/visit/DeleteVisitDialog';
+import { VisitCard } from '@/components/visit/VisitCard';
 import { useVisitList } from '@/hooks/visit/useVisitList';
 import { newId } from '@/services/shared/ids';
-import { eraseVisit } from '@/services/storage/erase';
 import { GUTTER } from '@/theme/metrics';
 import type { ScreenProps } from '@/types/navigation.types';
 import type { VisitSummary } from '@/types/visit.types';
 
+const MAX_QUERY_LENGTH = 300;
+
 export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
-  const services = useServices();
-  const { attempt, notify } = useNotices();
-  const { summaries, failure, loadMore } = useVisitList();
+  const [query, setQuery] = useState('');
+  const { summaries, isFiltered, failure, loadMore } = useVisitList(query);
+  const hasNoVisits = summaries?.length === 0 && !isFiltered;
   const [visitToDelete, setVisitToDelete] = useState<VisitSummary | null>(null);
 
   const open = useCallback(
@@ -25,11 +26,10 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
       navigation.navigate(status === 'draft' ? 'VisitForm' : 'Report', { visitId: id }),
     [navigation],
   );
-  const answerDelete = async (isConfirmed: boolean): Promise<void> => {
-    setVisitToDelete(null);
-    if (!isConfirmed || !visitToDelete) return;
-    if (await attempt('delete the visit', () => eraseVisit(services, visitToDelete.id)))
-      notify('Visit deleted');
+  const startVisit = (): void => {
+    // The new visit must not be hidden from the list that it returns to.
+    setQuery('');
+    navigation.navigate('VisitForm', { visitId: newId(), isNew: 'yes' });
   };
 
   return (
@@ -38,17 +38,31 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
       headerEnd={
         <IconButton label="Settings" icon="settings" onPress={() => navigation.navigate('Settings')} />
       }
-      footer={
-        <Button
-          label="New Visit"
-          kind="main"
-          icon="add"
-          onPress={() => navigation.navigate('VisitForm', { visitId: newId(), isNew: 'yes' })}
-        />
-      }
+      footer={<Button label="New Visit" kind="main" icon="add" onPress={startVisit} />}
     >
+      <LowSpaceWarning />
+      {(query !== '' || (summaries && !hasNoVisits)) && (
+        <View style={styles.search}>
+          <Field
+            isCompact
+            label="Search"
+            returnKeyType="search"
+            autoCorrect={false}
+            maxLength={MAX_QUERY_LENGTH}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      {summaries?.length === 0 && isFiltered && (
+        <Explanation
+          icon="search-off"
+          title="No visit matches"
+          text="Search looks at the borrower or site, account, activity and address."
+        />
+      )}
       {failure && <Explanation icon="error-outline" title={failure} />}
-      {summaries?.length === 0 && (
+      {hasNoVisits && (
         <Explanation
           icon="add-location-alt"
           title="No visits yet"
@@ -57,6 +71,7 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
       )}
       {summaries?.[0] && (
         <FlatList
+          keyboardShouldPersistTaps="handled"
           data={summaries}
           renderItem={({ item }) => <VisitCard visit={item} onOpen={open} onDelete={setVisitToDelete} />}
           onEndReached={loadMore}
@@ -64,19 +79,12 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
           contentContainerStyle={styles.list}
         />
       )}
-      {visitToDelete && (
-        <ConfirmDialog
-          isDestructive
-          title="Delete this visit?"
-          text={`“${titleOf(visitToDelete)}” will be erased from the app, with its photos and reports. Files already copied to the gallery or downloads are kept.`}
-          confirmLabel="Delete"
-          onAnswer={answerDelete}
-        />
-      )}
+      {visitToDelete && <DeleteVisitDialog visit={visitToDelete} onClose={() => setVisitToDelete(null)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingTop: 4 },
   list: { gap: GUTTER, padding: GUTTER },
 });

@@ -7,7 +7,7 @@ type OnPhoto = InVisit & { lineageId: string };
 export type Routes = {
   Visits: undefined;
   Settings: undefined;
-  /** `isNew` until the first change is stored. `from` when Review opened it, to come back. */
+  /** `isNew` until it is saved with Save Draft or Next. `from` when Review opened it, to come back. */
   VisitForm: InVisit & { isNew?: 'yes'; from?: 'Review' };
   Camera: InVisit;
   Review: InVisit;

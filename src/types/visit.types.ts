@@ -54,7 +54,7 @@ export interface VisitRecord {
 
 export interface VisitSummary extends Pick<
   Visit,
-  'id' | 'status' | 'activity' | 'branchCode' | 'createdAt' | 'createdOffset'
+  'id' | 'status' | 'activity' | 'borrower' | 'loanAccountNo' | 'createdAt' | 'createdOffset'
 > {
   photoCount: number;
   firstAddress: string | null;

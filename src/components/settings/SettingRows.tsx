@@ -54,9 +54,17 @@ export function ChoiceRow({ role, label, note, isOn, onPress }: ChoiceRowProps):
   );
 }
 
-export function StatusRow({ name, status }: { name: string; status: string }): ReactNode {
+export function StatusRow({
+  name,
+  status,
+  testID,
+}: {
+  name: string;
+  status: string;
+  testID: string;
+}): ReactNode {
   return (
-    <View style={styles.status} accessible testID={`permission-${name}`}>
+    <View style={styles.status} accessible testID={testID}>
       <Label size={16}>{name}</Label>
       <Label size={16} color="detail">
         {status}

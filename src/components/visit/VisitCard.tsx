@@ -6,10 +6,9 @@ import { Pill } from '@/components/shared/Pill';
 import { Tappable } from '@/components/shared/Tappable';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { formatDay, formatMinute } from '@/rules/shared/time';
+import { subjectOf, titleOf } from '@/rules/visit/visitTitle';
 import { cardStyle, TOUCH_TARGET } from '@/theme/metrics';
 import type { VisitSummary } from '@/types/visit.types';
-
-export const titleOf = (visit: VisitSummary): string => visit.activity || 'Untitled visit';
 
 interface VisitCardProps {
   visit: VisitSummary;
@@ -31,6 +30,11 @@ export const VisitCard = memo(function VisitCard({ visit, onOpen, onDelete }: Vi
         <Label bold size={18} numberOfLines={2}>
           {titleOf(visit)}
         </Label>
+        {subjectOf(visit).map((line, index) => (
+          <Label key={index} numberOfLines={2}>
+            {line}
+          </Label>
+        ))}
         <Label size={14} color="muted" numberOfLines={2}>
           {visit.firstAddress ?? 'No address'}
         </Label>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import throttle from 'lodash/throttle';
+import debounce from 'lodash/debounce';
 import { useCallback, useState } from 'react';
 import { LOW_SPACE_WARNING_BYTES } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
@@ -20,9 +20,7 @@ export function useIsSpaceLow(): boolean {
     useCallback(() => {
       if (!isForeground) return;
       const read = async (): Promise<void> => setIsLow(!(await files.hasFreeSpace(LOW_SPACE_WARNING_BYTES)));
-      const check = throttle(() => bestEffort('read the free space', read()), CHECK_DELAY_MS, {
-        leading: false,
-      });
+      const check = debounce(() => bestEffort('read the free space', read()), CHECK_DELAY_MS);
       check();
       const unsubscribe = visits.revision.subscribe(check);
       return () => {

@@ -1,36 +1,116 @@
+import groupBy from 'lodash/groupBy';
 import { markErasing } from '@/rules/review/slots';
 import { visitFolder } from '@/rules/shared/paths';
+import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import { dropPhoto } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
-import type { Photo } from '@/types/photo.types';
+import { bestEffort, logFailure } from '@/services/shared/errorLog';
+import { describeFailure, isDiskFull } from '@/services/shared/failures';
+import type { Photo, PhotoKey } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
+import { Refusal } from '@/utils/refusal';
+import { dropVisitRows } from './dropVisitRows';
 import { files } from './files';
-import { dropErasedVisit } from './queries';
-import { patchVisit } from './visitStore';
+import { holdReserve, releaseReserve } from './reserve';
+import { patchVisit, requireDraft } from './visitStore';
 
 // Mark, then delete the files, then the rows: an original is erased only while a row says that the
 // inspector asked for it, and the next start finishes whatever was interrupted.
 
-export function finishErasingPhoto(services: Services, photo: Photo): Promise<void> {
-  return services.fileLock(() => dropPhoto(services, photo));
+const FINISHED_LATER = 'The app tries again at its next start.';
+
+/** Deletes the copies that can be made again from a whole original. */
+async function dropStampedCopies(photos: Photo[]): Promise<void> {
+  for (const { originalPath, stampedPath, thumbPath } of photos) {
+    if (!(await wholeJpegSize(await files.open(originalPath)))) continue;
+    for (const path of [stampedPath, thumbPath]) if (path) await files.remove(path);
+  }
 }
 
-export async function erasePhoto(services: Services, photo: Photo): Promise<void> {
-  const { photos } = await services.visits.changeDraftPhotos(photo.visitId, (all) =>
-    markErasing(all, photo.id),
-  );
-  if (photos.some(({ id, state }) => id === photo.id && state === 'erasing')) {
-    await finishErasingPhoto(services, photo);
+/** Even a deletion is a write. On a full disk, room for it is made from what is no evidence. */
+async function despiteFullDisk<T>(write: () => Promise<T>, leaving: Photo[] = []): Promise<T> {
+  try {
+    return await write();
+  } catch (error) {
+    if (error instanceof Refusal || !(await isDiskFull(error))) throw error;
+    await releaseReserve();
+    await dropStampedCopies(leaving);
+    return await write().finally(() => bestEffort('set room aside', holdReserve()));
   }
+}
+
+/** Once the mark is stored the thing is gone from the app, so a later failure must not read as "not deleted". */
+async function finishOrSay(message: string, finishing: Promise<unknown>): Promise<void> {
+  await finishing.catch((error) => {
+    logFailure('erase files', error);
+    throw new Refusal(`${message} ${FINISHED_LATER}`);
+  });
+}
+
+export function finishErasingPhoto(services: Services, photo: Photo): Promise<void> {
+  return services.fileLock(() => despiteFullDisk(() => dropPhoto(services, photo)));
+}
+
+/** Marks those of `ids` that are still removed, if `isAllowed`. Resolves to the photos being erased. */
+async function markPhotos(
+  { visits }: Services,
+  visitId: string,
+  ids: string[],
+  isAllowed: (record: VisitRecord) => boolean,
+): Promise<Photo[]> {
+  const chosen = ({ photos }: VisitRecord, state: Photo['state']): Photo[] =>
+    photos.filter((photo) => ids.includes(photo.id) && photo.state === state);
+  const mark = (record: VisitRecord): VisitRecord =>
+    isAllowed(record) ? { ...record, photos: ids.reduce(markErasing, record.photos) } : record;
+  const leaving = chosen(await visits.require(visitId), 'removed');
+  return chosen(await despiteFullDisk(() => visits.edit(visitId, mark), leaving), 'erasing');
+}
+
+export async function erasePhoto(services: Services, { id, visitId }: PhotoKey): Promise<void> {
+  const [photo] = await markPhotos(services, visitId, [id], (record) => {
+    requireDraft(record);
+    return true;
+  });
+  if (!photo) return;
+  await finishOrSay('Photo deleted, but its files could not be erased.', finishErasingPhoto(services, photo));
+}
+
+/** Erases exactly the photos that the inspector was told of, where their visits are still finalized. */
+export async function eraseRemovedPhotos(services: Services, keys: PhotoKey[]): Promise<number> {
+  let erased = 0;
+  try {
+    for (const [visitId, group] of Object.entries(groupBy(keys, 'visitId'))) {
+      const ids = group.map(({ id }) => id);
+      for (const photo of await markPhotos(
+        services,
+        visitId,
+        ids,
+        ({ visit }) => visit.status === 'finalized',
+      )) {
+        await finishErasingPhoto(services, photo);
+        erased += 1;
+      }
+    }
+  } catch (error) {
+    throw new Refusal(`${erased} of ${keys.length} erased. ${await describeFailure('finish', error)}`);
+  }
+  return erased;
 }
 
 export function finishErasingVisit({ fileLock, database }: Services, visitId: string): Promise<void> {
   return fileLock(async () => {
     await files.removeFolder(visitFolder(visitId));
-    await dropErasedVisit(database, visitId);
+    await despiteFullDisk(() => dropVisitRows(database, visitId));
   });
 }
 
 export async function eraseVisit(services: Services, visitId: string): Promise<void> {
-  await services.visits.edit(visitId, (record) => patchVisit(record, { status: 'erasing' }));
-  await finishErasingVisit(services, visitId);
+  const { visits } = services;
+  const mark = (): Promise<unknown> =>
+    visits.edit(visitId, (record) => patchVisit(record, { status: 'erasing' }));
+  await despiteFullDisk(mark, (await visits.require(visitId)).photos);
+  await finishOrSay(
+    'Visit deleted, but not all of its data could be erased.',
+    finishErasingVisit(services, visitId),
+  );
 }

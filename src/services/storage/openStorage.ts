@@ -4,6 +4,7 @@ import { openDatabase, type Database } from './database';
 import { createFileLock, type FileLock } from './fileLock';
 import { files } from './files';
 import { openProfileStore, type ProfileStore } from './profileStore';
+import { holdReserve } from './reserve';
 import { VisitStore } from './visitStore';
 
 export interface StorageServices {
@@ -18,5 +19,6 @@ export async function openStorage(): Promise<StorageServices> {
   await claimStorage();
   await bestEffort('empty the caches', files.discardAll());
   const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
+  bestEffort('set room aside', holdReserve());
   return { database, profile, visits: new VisitStore(database), fileLock: createFileLock() };
 }

@@ -1,17 +1,26 @@
+import { searchTerms } from '@/rules/visit/search';
+import type { PhotoKey } from '@/types/photo.types';
 import type { Visit, VisitSummary } from '@/types/visit.types';
 import type { Database } from './database';
 
+// A draft keeps a paste of any length.
+const NAMES = ['activity', 'borrower', 'loanAccountNo']
+  .map((name) => `substr(${name}, 1, 100) AS ${name}`)
+  .join();
 const RECENT_ACTIVITY_COUNT = 6;
 
-export function listVisits(database: Database, limit: number): Promise<VisitSummary[]> {
+/** Newest first. `query` is text as typed, never SQL or a pattern. */
+export function listVisits(database: Database, limit: number, query = ''): Promise<VisitSummary[]> {
+  const terms = searchTerms(query);
   return database((sql) =>
     sql.getAllAsync<VisitSummary>(
-      `SELECT id, status, activity, branchCode, createdAt, createdOffset,
+      `SELECT id, status, ${NAMES}, createdAt, createdOffset,
          (SELECT count(slot) FROM photos WHERE visitId = visits.id) AS photoCount,
          (SELECT address FROM photos WHERE visitId = visits.id AND slot > 0 AND address IS NOT NULL
           ORDER BY slot LIMIT 1) AS firstAddress
-       FROM visits WHERE status != 'erasing' ORDER BY seq DESC LIMIT ?`,
-      [limit],
+       FROM visits INDEXED BY visit_search
+       WHERE ${'instr(searchText, ?) AND '.repeat(terms.length)}status != 'erasing' ORDER BY seq DESC LIMIT ?`,
+      [...terms, limit],
     ),
   );
 }
@@ -29,8 +38,13 @@ export function listUnfinishedVisits(database: Database): Promise<Pick<Visit, 'i
   );
 }
 
-export async function dropErasedVisit(database: Database, visitId: string): Promise<void> {
-  await database((sql) => sql.runAsync("DELETE FROM visits WHERE id = ? AND status = 'erasing'", [visitId]));
+export function listRemovedOfFinalized(database: Database): Promise<PhotoKey[]> {
+  return database((sql) =>
+    sql.getAllAsync<PhotoKey>(
+      `SELECT photos.id, visitId FROM photos JOIN visits ON visits.id = visitId
+       WHERE state = 'removed' AND status = 'finalized'`,
+    ),
+  );
 }
 
 export async function listRecentActivities(database: Database): Promise<string[]> {

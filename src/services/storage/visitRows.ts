@@ -1,5 +1,6 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import mapValues from 'lodash/mapValues';
+import { searchTextOf } from '@/rules/visit/search';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { PHOTO_COLUMNS, VISIT_COLUMNS, type Columns } from './columns';
@@ -63,4 +64,9 @@ export async function writeChanges(sql: Sql, before: VisitRecord | null, after: 
     PHOTO_COLUMNS,
     after.photos.filter((photo) => !earlier.includes(photo)),
   );
+
+  const text = searchTextOf(after);
+  if (text !== (before ? searchTextOf(before) : '')) {
+    await sql.runAsync('UPDATE visits SET searchText = ? WHERE id = ?', [text, after.visit.id]);
+  }
 }

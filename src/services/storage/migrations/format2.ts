@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+import { searchText } from '@/rules/visit/search';
 import type { Sql } from '@/services/storage/database';
 
 const SCHEMA = `
@@ -9,6 +11,7 @@ const SCHEMA = `
   ALTER TABLE visits ADD COLUMN pendingPdfPath TEXT;
   ALTER TABLE visits ADD COLUMN pdfCopiedTo TEXT;
   ALTER TABLE visits ADD COLUMN reportLayout INTEGER;
+  ALTER TABLE visits ADD COLUMN searchText TEXT NOT NULL DEFAULT '';
 
   ALTER TABLE photos ADD COLUMN clockErrorMs INTEGER;
   ALTER TABLE photos ADD COLUMN zoom REAL NOT NULL DEFAULT 0;
@@ -57,6 +60,34 @@ const SIGNATURES = `
 
 const LAYOUTS = 'UPDATE visits SET reportLayout = 1 WHERE pdfPath IS NOT NULL';
 
+// The first lets a search read little but the text. The second finds the photos near a cached address.
+const INDEXES = `
+  CREATE INDEX visit_search ON visits (seq, searchText);
+  CREATE INDEX photo_latitudes ON photos (lat)`;
+
+const VISITS_AT_ONCE = 2_000;
+
+/** SQLite itself can fold only the case of ASCII. */
+async function fillSearchText(sql: Sql): Promise<void> {
+  const visits = await sql.getAllAsync<{ seq: number; own: string; places: string }>(
+    `SELECT seq, json_array(loanAccountNo, activity) AS own,
+       (SELECT json_group_array(json_array(landmark, address)) FROM photos WHERE visitId = visits.id AND slot > 0) AS places
+     FROM visits`,
+  );
+  for (const some of chunk(visits, VISITS_AT_ONCE)) {
+    const texts = some.map(({ seq, own, places }) => [
+      seq,
+      searchText([...JSON.parse(own), ...JSON.parse(places).flat()]),
+    ]);
+    await sql.runAsync(
+      "UPDATE visits SET searchText = json_extract(value, '$[1]') FROM json_each(?) WHERE seq = json_extract(value, '$[0]')",
+      [JSON.stringify(texts)],
+    );
+  }
+}
+
 export async function toFormat2(sql: Sql): Promise<void> {
   for (const statements of [SCHEMA, RANKS, SIGNATURES, LAYOUTS]) await sql.execAsync(statements);
+  await fillSearchText(sql);
+  await sql.execAsync(INDEXES);
 }

@@ -1,0 +1,41 @@
+import uniq from 'lodash/uniq';
+import { livePhotos } from '@/rules/review/slots';
+import { tidyCode } from '@/rules/shared/typedText';
+import type { VisitRecord } from '@/types/visit.types';
+
+// Each visit stores its folded text, so a change to the folding needs a migration that stores it anew.
+
+// A draft keeps a paste of any length.
+const MAX_VALUE_LENGTH = 500;
+const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f\ufe0f\p{Cf}]/gu;
+
+/** Equal for texts that differ only in letter case, accents, spacing or the script of their digits. */
+function folded(text: string): string {
+  return tidyCode(text)
+    .normalize('NFKD')
+    .toUpperCase()
+    .toLowerCase()
+    .replace(ACCENTS_AND_INVISIBLES, '')
+    .replace(/ς/g, 'σ')
+    .replace(/[‘’]/g, "'")
+    .replace(/[‐-―]/g, '-')
+    .replace(/\s+/g, ' ')
+    .replace(/(\d)[ -](?=\d)/g, '$1');
+}
+
+/** What a search looks through. No term can span two of `values`. */
+export function searchText(values: (string | null)[]): string {
+  return uniq(values)
+    .flatMap((value) => (value ? folded(value.slice(0, MAX_VALUE_LENGTH)).replace(/ ?(\d) ?/g, '$1') : []))
+    .join('\n');
+}
+
+export function searchTextOf({ visit, photos }: VisitRecord): string {
+  const places = livePhotos(photos).flatMap(({ landmark, address }) => [landmark, address]);
+  return searchText([visit.borrower, visit.loanAccountNo, visit.activity, ...places]);
+}
+
+/** A visit matches if its text holds every term. */
+export function searchTerms(query: string): string[] {
+  return uniq(folded(query).split(' ').filter(Boolean));
+}
