@@ -5,6 +5,8 @@ import { FONT_NAMES, SCRIPT_FONTS } from './fonts';
 export const TOUCH_TARGET = 48;
 export const GUTTER = 12;
 export const RADIUS = 8;
+/** What a notice may cover of Preview's photo, which keeps 55% of a 640 px screen beneath it. */
+export const SLIM_NOTICE_HEIGHT = 34;
 
 export function fontFamily(isBold = false): string {
   const name = isBold ? FONT_NAMES.bold : FONT_NAMES.regular;

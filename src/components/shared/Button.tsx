@@ -24,6 +24,22 @@ export function Button({ label, kind = 'plain', icon, style, ...props }: ButtonP
   );
 }
 
+interface SmallButtonProps extends TappableProps {
+  label: string;
+  color?: keyof typeof palette;
+}
+
+/** A lesser action in little width: the two words of its label go one above the other. */
+export function SmallButton({ label, color, style, ...props }: SmallButtonProps): ReactNode {
+  return (
+    <Tappable aria-label={label} {...props} style={[styles.small, style]}>
+      <Label bold size={13} color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
+        {label.replace(' ', '\n')}
+      </Label>
+    </Tappable>
+  );
+}
+
 /** Buttons of equal width, which stack when large text leaves no room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
@@ -56,6 +72,15 @@ const styles = StyleSheet.create({
     padding: 8,
     borderRadius: RADIUS,
     borderWidth: 1,
+  },
+  small: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: palette.outline,
   },
   main: { backgroundColor: palette.teal, borderColor: palette.tealEdge },
   plain: { borderColor: palette.outline },

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentNotice, useNotices } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
-import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import { GUTTER, SLIM_NOTICE_HEIGHT, TOUCH_TARGET } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
 
-/** Takes room of its own, so that it hides nothing. */
-export function NoticeBar(): ReactNode {
+/** Takes room of its own, so that it hides nothing. One that `floats` is slim, and moves nothing instead. */
+export function NoticeBar({ floats }: { floats?: boolean }): ReactNode {
   const notice = useCurrentNotice();
   const { dismiss } = useNotices();
   const isFocused = useIsFocused();
@@ -18,20 +18,28 @@ export function NoticeBar(): ReactNode {
     notice?.undo?.();
   };
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" style={floats && styles.floating}>
       {notice && isFocused && (
-        <View style={styles.bar} role="alert">
-          <Label size={14} color="navy" style={styles.message}>
+        <View style={[styles.bar, !floats && styles.inFlow]} role="alert">
+          <Label
+            bold
+            size={14}
+            color="navy"
+            maxFontSizeMultiplier={floats ? 1.5 : undefined}
+            style={styles.message}
+          >
             {notice.message}
           </Label>
-          {notice.undo && (
-            <Tappable onPress={undo} style={styles.undo}>
-              <Label bold size={16} color="teal">
-                Undo
-              </Label>
-            </Tappable>
-          )}
-          <IconButton label="Dismiss" icon="close" color="mutedOnPaper" onPress={dismiss} />
+          <View style={[styles.buttons, floats && styles.overhanging]}>
+            {notice.undo && (
+              <Tappable onPress={undo} style={styles.undo}>
+                <Label bold size={16} color="navy" maxFontSizeMultiplier={1.5} style={styles.link}>
+                  Undo
+                </Label>
+              </Tappable>
+            )}
+            <IconButton label="Dismiss" icon="close" color="navy" onPress={dismiss} />
+          </View>
         </View>
       )}
     </View>
@@ -39,14 +47,13 @@ export function NoticeBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: GUTTER,
-    marginTop: 6,
-    borderRadius: RADIUS,
-    backgroundColor: palette.paper,
-  },
-  message: { flex: 1, paddingLeft: 14, paddingVertical: 4 },
-  undo: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, justifyContent: 'center' },
+  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, backgroundColor: palette.detail },
+  inFlow: { marginTop: 6 },
+  message: { flex: 1, paddingLeft: GUTTER + 4, paddingVertical: 4 },
+  buttons: { flexDirection: 'row' },
+  // The buttons keep a thumb's height in a bar that is lower.
+  overhanging: { marginVertical: (SLIM_NOTICE_HEIGHT - TOUCH_TARGET) / 2 },
+  undo: { minHeight: TOUCH_TARGET, paddingHorizontal: GUTTER, justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
 });

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { announce } from '@/contexts/NoticeContext';
 import { useBack } from '@/hooks/shared/useBack';
 import { palette } from '@/theme/colors';
-import { GUTTER } from '@/theme/metrics';
+import { GUTTER, TOUCH_TARGET } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { Label } from './Label';
 import { NoticeBar } from './NoticeBar';
@@ -16,11 +16,20 @@ interface ScreenProps {
   headerEnd?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Notices lie over the top of the content, so that nothing moves. For a photo, which has no control there. */
+  floatsNotices?: boolean;
   children: ReactNode;
 }
 
 /** A navy screen: header, content, notices and the main actions. */
-export function Screen({ title, onBack, headerEnd, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  onBack,
+  headerEnd,
+  footer,
+  floatsNotices,
+  children,
+}: ScreenProps): ReactNode {
   const isFocused = useIsFocused();
   useBack(onBack);
   useEffect(() => {
@@ -46,9 +55,9 @@ export function Screen({ title, onBack, headerEnd, footer, children }: ScreenPro
           </Label>
           {headerEnd}
         </View>
-        <View style={styles.fill}>{children}</View>
-        <View style={!footer && styles.last}>
-          <NoticeBar />
+        <View style={styles.fill}>
+          <View style={styles.fill}>{children}</View>
+          <NoticeBar floats={floatsNotices} />
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -59,8 +68,13 @@ export function Screen({ title, onBack, headerEnd, footer, children }: ScreenPro
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.navy },
   fill: { flex: 1 },
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4 },
+  header: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+  },
   headerWithoutBack: { paddingLeft: GUTTER + 4 },
-  last: { paddingBottom: 6 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
 });
