@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import { positionFlags } from '@/rules/review/photoFlags';
-import { liveTake } from '@/rules/review/slots';
+import { removedFlags } from '@/rules/review/removedFlags';
+import { liveTake, takesOf } from '@/rules/review/slots';
 import { withTrouble } from '@/rules/stamp/photoStatus';
 import { timeText } from '@/rules/stamp/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
@@ -28,6 +28,7 @@ interface RemovedCardProps {
 export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps): ReactNode {
   const current = liveTake(record.photos, photo.lineageId);
   const title = current ? `Other take of photo ${current.slot}` : historyOf(photo);
+  const takes = takesOf(record.photos, photo.lineageId);
   const isDraft = record.visit.status === 'draft';
 
   return (
@@ -36,6 +37,9 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
         <Thumbnail photo={photo} style={styles.picture} />
         <View style={styles.words}>
           <Label bold>{title}</Label>
+          {takes.length > 1 && (
+            <Label size={14}>{`Take ${takes.indexOf(photo) + 1} of ${takes.length}`}</Label>
+          )}
           {photo.caption && (
             <Label size={14} numberOfLines={2}>
               {photo.caption}
@@ -44,7 +48,7 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
           <Label size={13} color="detail">
             {timeText(photo)}
           </Label>
-          {withTrouble(positionFlags(photo), trouble).map(({ text }) => (
+          {withTrouble(removedFlags(photo), trouble).map(({ text }) => (
             <Warning key={text} size={13} text={text} />
           ))}
           {current && isDraft && (
