@@ -1,28 +1,33 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CaptionRow } from '@/components/review/CaptionRow';
 import { Filmstrip } from '@/components/review/Filmstrip';
 import { OriginalToggle } from '@/components/review/OriginalToggle';
 import { PhotoGone } from '@/components/review/PhotoGone';
-import { PhotoViewer, viewerToolStyle } from '@/components/review/PhotoViewer';
+import { PhotoViewer } from '@/components/review/PhotoViewer';
 import { PreviewActions } from '@/components/review/PreviewActions';
-import { RefreshAddressButton } from '@/components/review/RefreshAddressButton';
+import { SharePhotoButton } from '@/components/review/SharePhotoButton';
 import { StampDetails } from '@/components/review/StampDetails';
-import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
+import { useLookupState } from '@/hooks/review/useLookupState';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useShownPhoto } from '@/hooks/review/useShownPhoto';
 import { useKeys } from '@/hooks/shared/useKeys';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
 import { reviewFlags } from '@/rules/review/photoFlags';
 import { livePhotos } from '@/rules/review/slots';
+import { GUTTER } from '@/theme/metrics';
 
 function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): ReactNode {
   const { visitId } = route.params;
   const photos = livePhotos(record.photos);
   const { index, show } = useShownPhoto(photos, route.params.lineageId);
   const troubles = useStampCheck(visitId, photos);
-  const { remove } = usePhotoActions(show);
+  const lookup = useLookupState();
+  const { remove, shift } = usePhotoActions(show);
   const [showsOriginal, setShowsOriginal] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [previous, photo, next] = [photos[index - 1], photos[index], photos[index + 1]];
@@ -31,20 +36,22 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   if (!photo) return <PhotoGone visitId={visitId} />;
   const isDraft = record.visit.status === 'draft';
   const title = `Photo ${index + 1} of ${photos.length}`;
-  const retake = (): void => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId });
+  const move = (places: number): void => {
+    // After a delete, the screen still waits for the deleted photo. It must follow the one that moves.
+    show(photo);
+    shift(photo, places);
+  };
 
   return (
     <Screen
+      floatsNotices
       title={title}
       onBack={isFullScreen ? () => setIsFullScreen(false) : navigation.goBack}
-      headerEnd={<OriginalToggle isOn={showsOriginal} onChange={setShowsOriginal} />}
-      footer={
-        !isFullScreen &&
-        (isDraft ? (
-          <PreviewActions photo={photo} onDelete={() => remove(photo)} onRetake={retake} />
-        ) : (
-          <Label>{photo.caption ?? 'No caption'}</Label>
-        ))
+      headerEnd={
+        <View style={styles.headerEnd}>
+          <OriginalToggle isOn={showsOriginal} onChange={setShowsOriginal} />
+          <SharePhotoButton photo={photo} />
+        </View>
       }
     >
       <PhotoViewer
@@ -52,29 +59,48 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
         label={`${title}, ${showsOriginal ? 'without' : 'with'} its stamp`}
         showsOriginal={showsOriginal}
         paging={{ previous, next, onTurn: show }}
+        fullScreen={{ isOn: isFullScreen, onChange: setIsFullScreen }}
+        trouble={troubles[photo.id]}
         testID="preview-image"
-      >
-        <IconButton
-          label={isFullScreen ? 'Show details' : 'Full screen'}
-          icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
-          style={viewerToolStyle}
-          onPress={() => setIsFullScreen(!isFullScreen)}
-        />
-      </PhotoViewer>
-      <Filmstrip photos={photos} index={index} onPick={show} />
+      />
       {!isFullScreen && (
         <StampDetails
           photo={photo}
-          flags={reviewFlags(photo, record, { isOnline: true })}
+          flags={reviewFlags(photo, record, lookup)}
           trouble={troubles[photo.id]}
-        >
-          {isDraft && photo.stampedPath && (
-            <RefreshAddressButton key={photo.id} label="Refresh address" photos={[photo]} />
+          notes={[nearestLocatedNote(photo, photos), clockNote(photo)].filter((note) => note !== null)}
+          isEditable={isDraft}
+        />
+      )}
+      <Filmstrip photos={photos} index={index} onPick={show} />
+      {!isFullScreen && (
+        <View style={styles.controls}>
+          {isDraft ? (
+            <>
+              <CaptionRow photo={photo} photos={photos} onShow={show} />
+              <PreviewActions
+                canMoveEarlier={previous !== undefined}
+                canMoveLater={next !== undefined}
+                onMove={move}
+                onDelete={() => remove(photo)}
+                onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
+              />
+            </>
+          ) : (
+            <Label color={photo.caption ? 'white' : 'muted'} numberOfLines={1} style={styles.caption}>
+              {photo.caption ?? 'No caption'}
+            </Label>
           )}
-        </StampDetails>
+        </View>
       )}
     </Screen>
   );
 }
 
 export const PreviewScreen = visitScreen(Preview);
+
+const styles = StyleSheet.create({
+  headerEnd: { flexDirection: 'row' },
+  controls: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
+  caption: { paddingVertical: 8, textAlign: 'center' },
+});

@@ -4,11 +4,10 @@ import { PhotoGone } from '@/components/review/PhotoGone';
 import { PhotoViewer } from '@/components/review/PhotoViewer';
 import { RemovedActions } from '@/components/review/RemovedActions';
 import { StampDetails } from '@/components/review/StampDetails';
-import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { positionFlags } from '@/rules/review/photoFlags';
+import { removedFlags } from '@/rules/review/removedFlags';
 import { removedPhotos } from '@/rules/review/slots';
 
 function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPhoto'>): ReactNode {
@@ -19,15 +18,20 @@ function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPh
   if (!photo) return <PhotoGone visitId={visitId} list="Removed" />;
   return (
     <Screen
+      floatsNotices
       title="Removed photo"
       onBack={navigation.goBack}
       headerEnd={<OriginalToggle isOn={showsOriginal} onChange={setShowsOriginal} />}
       footer={record.visit.status === 'draft' && <RemovedActions photo={photo} />}
     >
-      <PhotoViewer photo={photo} label="Removed photo" showsOriginal={showsOriginal} testID="removed-image" />
-      <StampDetails photo={photo} flags={positionFlags(photo)} trouble={troubles[photo.id]}>
-        {photo.caption && <Label size={14}>{photo.caption}</Label>}
-      </StampDetails>
+      <PhotoViewer
+        photo={photo}
+        label="Removed photo"
+        showsOriginal={showsOriginal}
+        trouble={troubles[photo.id]}
+        testID="removed-image"
+      />
+      <StampDetails photo={photo} flags={removedFlags(photo)} trouble={troubles[photo.id]} />
     </Screen>
   );
 }

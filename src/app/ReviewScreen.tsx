@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PhotoGrid } from '@/components/review/PhotoGrid';
-import { RefreshAddressButton } from '@/components/review/RefreshAddressButton';
-import { Button, ButtonRow } from '@/components/shared/Button';
+import { RefreshAllButton } from '@/components/review/RefreshAllButton';
+import { Button, ButtonRow, SmallButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
+import { useLookupState } from '@/hooks/review/useLookupState';
+import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { reviewFlags, type PhotoFlag } from '@/rules/review/photoFlags';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
 import { GUTTER } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 
 function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
   const { notify } = useNotices();
+  const { shift } = usePhotoActions();
   const visitId = record.visit.id;
   const photos = livePhotos(record.photos);
   const troubles = useStampCheck(visitId, photos);
+  const lookup = useLookupState();
   const isDraft = record.visit.status === 'draft';
+  const flagsOf = (photo: Photo): PhotoFlag[] => reviewFlags(photo, record, lookup);
 
   const changes = {
     onAdd: () => navigation.navigate('Camera', { visitId }),
     onRetake: ({ lineageId }: Photo) => navigation.navigate('Retake', { visitId, lineageId }),
+    onMove: shift,
   };
   const proceed = (): void =>
     photos.length === 0
@@ -33,35 +41,35 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
       title={isDraft ? 'Review photos' : 'Finalized photos'}
       onBack={navigation.goBack}
       headerEnd={
-        <Label
-          bold
-          size={17}
-          color="detail"
-          testID="photo-count"
-          style={{ paddingRight: GUTTER }}
-        >{`${photos.length}/${MAX_PHOTOS}`}</Label>
+        <Label bold size={17} color="detail" testID="photo-count" style={styles.count}>
+          {`${photos.length}/${MAX_PHOTOS}`}
+        </Label>
       }
       footer={
         <>
-          {isDraft && (
-            <RefreshAddressButton
-              label="Refresh all addresses"
-              photos={photos.filter(({ stampedPath }) => stampedPath)}
-            />
-          )}
+          <RefreshAllButton
+            photos={photos.filter((photo) => flagsOf(photo).some(({ remedy }) => remedy === 'refresh'))}
+          />
           <ButtonRow>
+            {isDraft && (
+              <SmallButton
+                label="Edit details"
+                onPress={() => navigation.push('VisitForm', { visitId, from: 'Review' })}
+              />
+            )}
             <Button
               label={`Removed (${removedPhotos(record.photos).length})`}
+              style={styles.third}
               onPress={() => navigation.navigate('Removed', { visitId })}
             />
-            {isDraft && <Button label="Continue" kind="main" onPress={proceed} />}
+            {isDraft && <Button label="Continue" kind="main" style={styles.third} onPress={proceed} />}
           </ButtonRow>
         </>
       }
     >
       <PhotoGrid
-        record={record}
         photos={photos}
+        flagsOf={flagsOf}
         troubles={troubles}
         onOpen={({ lineageId }) => navigation.navigate('Preview', { visitId, lineageId })}
         changes={isDraft ? changes : undefined}
@@ -71,3 +79,8 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
 }
 
 export const ReviewScreen = visitScreen(Review);
+
+const styles = StyleSheet.create({
+  count: { paddingRight: GUTTER },
+  third: { minWidth: '33%' },
+});

@@ -1,6 +1,5 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '@/components/shared/Button';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
@@ -44,47 +43,17 @@ export function Filmstrip({
   index: number;
   onPick: ShowPhoto;
 }): ReactNode {
-  const strip = useRef<ScrollView>(null);
-  const overflow = (photos.length + 2) * TOUCH_TARGET - useWindowDimensions().width;
-  const offset = index < photos.length / 2 ? 0 : overflow;
-  useEffect(() => {
-    if (overflow > 0) strip.current?.scrollTo({ x: offset, animated: false });
-  }, [overflow, offset]);
-
-  const [previous, next] = [photos[index - 1], photos[index + 1]];
   return (
     <View style={styles.row}>
-      <IconButton
-        repeatable
-        label="Previous photo"
-        icon="chevron-left"
-        disabled={!previous}
-        onPress={() => onPick(previous)}
-      />
-      <ScrollView
-        ref={strip}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.frames}
-      >
-        {photos.map((photo, position) => (
-          <Frame key={photo.id} photo={photo} isCurrent={position === index} onPick={onPick} />
-        ))}
-      </ScrollView>
-      <IconButton
-        repeatable
-        label="Next photo"
-        icon="chevron-right"
-        disabled={!next}
-        onPress={() => onPick(next)}
-      />
+      {photos.map((photo, position) => (
+        <Frame key={photo.id} photo={photo} isCurrent={position === index} onPick={onPick} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: 4 },
-  frames: { flexGrow: 1, justifyContent: 'center' },
+  row: { flexDirection: 'row', justifyContent: 'center' },
   frame: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

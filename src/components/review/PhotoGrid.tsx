@@ -1,75 +1,103 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/shared/Icon';
-import { Label } from '@/components/shared/Label';
-import { Tappable } from '@/components/shared/Tappable';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { MAX_PHOTOS } from '@/constants/limits';
-import { reviewFlags } from '@/rules/review/photoFlags';
-import { palette } from '@/theme/colors';
-import { GUTTER, RADIUS } from '@/theme/metrics';
+import { DRAG_HOLD_MS } from '@/constants/review';
+import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
+import type { PhotoFlag } from '@/rules/review/photoFlags';
+import { GUTTER } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
-import type { VisitRecord } from '@/types/visit.types';
+import { FreeSlot } from './FreeSlot';
 import { PhotoTile } from './PhotoTile';
 
-const ROW_STARTS = Array.from({ length: MAX_PHOTOS / 2 }, (_, row) => row * 2);
+const COLUMNS = 2;
+const ROWS = MAX_PHOTOS / COLUMNS;
+const GAP = 8;
+const MIN_CELL_HEIGHT = 120;
+/** The header and the footer, to go by until the grid is measured. */
+const USUAL_CHROME = 114;
+
+/** A photo, or the index of a free slot. */
+type Cell = Photo | number;
+
+const keyOf = (cell: Cell): string => (typeof cell === 'number' ? `free ${cell}` : cell.lineageId);
 
 interface PhotoGridProps {
-  record: VisitRecord;
   photos: Photo[];
+  flagsOf: (photo: Photo) => PhotoFlag[];
   troubles: Record<string, StampTrouble>;
   onOpen: (photo: Photo) => void;
   /** Absent when the visit is finalized. */
-  changes?: { onAdd: () => void; onRetake: (photo: Photo) => void };
+  changes?: {
+    onAdd: () => void;
+    onRetake: (photo: Photo) => void;
+    onMove: (photo: Photo, places: number) => Promise<boolean>;
+  };
 }
 
-/** All six slots share the screen's height, and scroll only when large text needs more. */
-export function PhotoGrid({ record, photos, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
-  const slot = (index: number): ReactNode => {
-    const photo = photos[index];
-    if (photo) {
-      return (
-        <PhotoTile
-          photo={photo}
-          flags={reviewFlags(photo, record, { isOnline: true })}
-          trouble={troubles[photo.id]}
-          onOpen={() => onOpen(photo)}
-          onRetake={changes && (() => changes.onRetake(photo))}
-        />
-      );
-    }
-    if (index > photos.length || !changes) return <View style={styles.free} />;
-    return (
-      <Tappable style={[styles.free, styles.add]} onPress={changes.onAdd}>
-        <Icon name="add-a-photo" size={32} color="detail" />
-        <Label size={16} color="detail">
-          Add photo
-        </Label>
-      </Tappable>
-    );
+/** All six slots share the screen's height, and scroll only when large text needs more. A held tile can be dragged. */
+export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const [area, onLayout] = useMeasuredSize();
+  const window = useWindowDimensions();
+  const height = area?.height ?? window.height - USUAL_CHROME;
+  const minHeight = Math.max(MIN_CELL_HEIGHT, Math.floor((height - (ROWS - 1) * GAP) / ROWS));
+
+  // A browser ends a drag with a click on the tile.
+  const isDragging = useRef(false);
+  // The library keeps an order of its own, which must not outlast a move that was not stored.
+  const [failedMoves, setFailedMoves] = useState(0);
+  const drop = async ({ key, fromIndex, toIndex }: SortableGridDragEndParams<Cell>): Promise<void> => {
+    const photo = photos.find(({ lineageId }) => lineageId === key);
+    if (!photo || fromIndex === toIndex) return;
+    if (!(await changes?.onMove(photo, toIndex - fromIndex))) setFailedMoves((count) => count + 1);
   };
+
+  const renderCell = ({ item }: { item: Cell }): ReactNode => (
+    <Sortable.Handle
+      mode={typeof item !== 'number' && changes ? 'draggable' : 'fixed-order'}
+      style={{ minHeight }}
+    >
+      {typeof item === 'number' ? (
+        <FreeSlot onAdd={item === photos.length ? changes?.onAdd : undefined} />
+      ) : (
+        <PhotoTile
+          photo={item}
+          flags={flagsOf(item)}
+          trouble={troubles[item.id]}
+          onOpen={() => !isDragging.current && onOpen(item)}
+          onRetake={changes && (() => changes.onRetake(item))}
+        />
+      )}
+    </Sortable.Handle>
+  );
+
   return (
-    <ScrollView contentContainerStyle={styles.grid}>
-      {ROW_STARTS.map((first) => (
-        <View key={first} style={styles.row}>
-          <View style={styles.cell}>{slot(first)}</View>
-          <View style={styles.cell}>{slot(first + 1)}</View>
-        </View>
-      ))}
-    </ScrollView>
+    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.grid} onLayout={onLayout}>
+      <Sortable.Grid
+        key={failedMoves}
+        customHandle
+        columns={COLUMNS}
+        rowGap={GAP}
+        columnGap={GAP}
+        data={Array.from({ length: MAX_PHOTOS }, (_, index): Cell => photos[index] ?? index)}
+        keyExtractor={keyOf}
+        renderItem={renderCell}
+        scrollableRef={scroller}
+        dragActivationDelay={DRAG_HOLD_MS}
+        activeItemScale={1.04}
+        itemEntering={null}
+        itemExiting={null}
+        itemsLayoutTransitionMode="reorder"
+        onDragStart={() => void (isDragging.current = true)}
+        onDragEnd={drop}
+        onActiveItemDropped={() => void (isDragging.current = false)}
+      />
+    </Animated.ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: 8, paddingHorizontal: GUTTER, paddingBottom: 2 },
-  row: { flexGrow: 1, flexDirection: 'row', gap: 8 },
-  cell: { flex: 1, minHeight: 120 },
-  free: { flexGrow: 1, borderRadius: RADIUS, borderWidth: 1, borderColor: palette.cardEdge },
-  add: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    borderStyle: 'dashed',
-    borderColor: palette.detail,
-    backgroundColor: palette.card,
-  },
+  grid: { paddingHorizontal: GUTTER },
 });

@@ -6,7 +6,7 @@ import { Pill } from '@/components/shared/Pill';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
 import type { PhotoFlag } from '@/rules/review/photoFlags';
-import { isStamping, STAMPING_TEXT, withTrouble } from '@/rules/stamp/photoStatus';
+import { isLost, progressText, withTrouble } from '@/rules/stamp/photoStatus';
 import { briefText } from '@/rules/stamp/stampText';
 import { cardStyle } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
@@ -23,7 +23,8 @@ interface PhotoTileProps {
 
 export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTileProps): ReactNode {
   const warnings = withTrouble(flags, trouble).map(({ text }) => text);
-  const progress = isStamping(photo, trouble) ? STAMPING_TEXT : null;
+  const progress = progressText(photo, trouble);
+  const caption = photo.caption ?? (onRetake ? 'Add caption' : 'No caption');
   const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...warnings]
     .filter(Boolean)
     .join(', ');
@@ -37,20 +38,21 @@ export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTile
         </View>
         <View style={styles.words}>
           <Label size={13} color={photo.caption ? 'white' : 'muted'} numberOfLines={1}>
-            {photo.caption ?? 'No caption'}
+            {caption}
           </Label>
-          <Label size={12} color="detail">
-            {briefText(photo)}
-          </Label>
-          {warnings[0] && (
+          {warnings[0] ? (
             <Warning
               size={12}
               text={warnings[0] + (warnings.length > 1 ? `, +${warnings.length - 1} more` : '')}
             />
+          ) : (
+            <Label size={12} color="detail">
+              {briefText(photo)}
+            </Label>
           )}
         </View>
       </Tappable>
-      {trouble === 'lost' && onRetake && (
+      {isLost(trouble) && onRetake && (
         <Button label="Retake" kind="main" style={styles.retake} onPress={onRetake} />
       )}
     </View>

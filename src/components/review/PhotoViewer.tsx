@@ -2,17 +2,20 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
-import { IconButton } from '@/components/shared/Button';
+import { Pill } from '@/components/shared/Pill';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Warning } from '@/components/shared/Warning';
 import { useZoomBounds } from '@/hooks/review/useZoomBounds';
 import { useZoomPaging, type Paging } from '@/hooks/review/useZoomPaging';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
-import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
+import { cleanImageOf, largeImageOf, smallImageOf } from '@/rules/shared/paths';
+import { progressText } from '@/rules/stamp/photoStatus';
 import { palette } from '@/theme/colors';
+import { TOUCH_TARGET } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
-import type { Photo } from '@/types/photo.types';
+import type { Photo, StampTrouble } from '@/types/photo.types';
 import { containIn } from '@/utils/size';
+import { ViewerTools, type FullScreen } from './ViewerTools';
 
 const MAX_ZOOM = 5;
 const BUTTON_ZOOM = 3;
@@ -26,8 +29,8 @@ interface PhotoViewerProps {
   /** Lets a swipe move to the photos on either side. */
   paging?: Paging;
   testID?: string;
-  /** More buttons, to go above Zoom. */
-  children?: ReactNode;
+  fullScreen?: FullScreen;
+  trouble?: StampTrouble;
 }
 
 function MissingOriginal(): ReactNode {
@@ -40,7 +43,7 @@ function MissingOriginal(): ReactNode {
 
 /** `onDrawn` is given while the viewer's own thumbnail lies behind the pages. */
 function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): ReactNode {
-  const { photo, label, showsOriginal, paging, testID, children, area, onDrawn } = props;
+  const { photo, label, showsOriginal, paging, testID, fullScreen, area, onDrawn } = props;
   const stride = area.width + PAGE_GAP;
   const { isZoomed, turns, slide, handlers } = useZoomPaging(stride, paging);
   const fitted =
@@ -53,7 +56,8 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): 
     const top = (fitted.height - area.height) / 2;
     const isCurrent = offset === 0;
     const name = isCurrent && ({ testID, accessible: true, role: 'img', 'aria-label': label } as const);
-    const path = showsOriginal ? shown.originalPath : largeImageOf(shown);
+    const clean = isCurrent && isZoomed ? shown.originalPath : cleanImageOf(shown);
+    const path = showsOriginal ? clean : largeImageOf(shown);
     // Three originals at full size would take 150 MB.
     const zoomArea = isCurrent || !showsOriginal ? area : undefined;
     return (
@@ -76,15 +80,12 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): 
           {[page(paging?.previous, -1), page(photo, 0), page(paging?.next, 1)]}
         </Animated.View>
       </ResumableZoom>
-      <View style={styles.tools}>
-        {children}
-        <IconButton
-          label={isZoomed ? 'Zoom out' : 'Zoom in'}
-          icon={isZoomed ? 'zoom-out' : 'zoom-in'}
-          style={viewerToolStyle}
-          onPress={() => (isZoomed ? zoom.current?.reset() : zoom.current?.zoom(BUTTON_ZOOM))}
-        />
-      </View>
+      <ViewerTools
+        paging={paging}
+        fullScreen={fullScreen}
+        isZoomed={isZoomed}
+        onZoom={() => (isZoomed ? zoom.current?.reset() : zoom.current?.zoom(BUTTON_ZOOM))}
+      />
     </View>
   );
 }
@@ -95,6 +96,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
   // The photo that the viewer opened on, until it is drawn or left.
   const [awaitedId, setAwaitedId] = useState<string | null>(props.photo.id);
   if (awaitedId !== null && awaitedId !== props.photo.id) setAwaitedId(null);
+  const progress = progressText(props.photo, props.trouble);
   return (
     <View style={styles.viewer} onLayout={onLayout}>
       {/* The thumbnail needs no measuring and little decoding, so it shows first. */}
@@ -104,15 +106,18 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
         </View>
       )}
       {area && <Pages {...props} area={area} onDrawn={awaitedId ? () => setAwaitedId(null) : undefined} />}
+      {progress && (
+        <Pill tone="detail" style={styles.progress}>
+          {progress}
+        </Pill>
+      )}
     </View>
   );
 }
 
-export const viewerToolStyle = { backgroundColor: palette.band };
-
 const styles = StyleSheet.create({
   viewer: { flex: 1, minHeight: 64, overflow: 'hidden', backgroundColor: palette.black },
   failure: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 56 },
+  progress: { position: 'absolute', top: TOUCH_TARGET + 4, alignSelf: 'center', pointerEvents: 'none' },
   page: { position: 'absolute' },
-  tools: { position: 'absolute', top: 4, right: 4, gap: 4 },
 });

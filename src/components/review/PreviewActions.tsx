@@ -1,36 +1,28 @@
 import type { ReactNode } from 'react';
-import { Button, ButtonRow } from '@/components/shared/Button';
-import { Field } from '@/components/shared/Field';
-import { useCaption } from '@/hooks/review/useCaption';
-import type { Photo } from '@/types/photo.types';
+import { StyleSheet, View } from 'react-native';
+import { Button, SmallButton } from '@/components/shared/Button';
 
 interface PreviewActionsProps {
-  photo: Photo;
+  canMoveEarlier: boolean;
+  canMoveLater: boolean;
+  onMove: (places: number) => void;
   onDelete: () => void;
   onRetake: () => void;
 }
 
-export function PreviewActions({ photo, onDelete, onRetake }: PreviewActionsProps): ReactNode {
-  const caption = useCaption(photo);
+export function PreviewActions(props: PreviewActionsProps): ReactNode {
+  const { canMoveEarlier, canMoveLater, onMove, onDelete, onRetake } = props;
   return (
-    <>
-      {/* A new input for each photo, so that a word still being composed stays with its own. */}
-      <Field
-        key={photo.lineageId}
-        isCompact
-        label="Caption"
-        multiline
-        blurOnSubmit
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        value={caption.text}
-        problem={caption.problem}
-        onChangeText={caption.change}
-      />
-      <ButtonRow>
-        <Button label="Delete" kind="danger" icon="delete" onPress={onDelete} />
-        <Button label="Retake" kind="main" icon="replay" onPress={onRetake} />
-      </ButtonRow>
-    </>
+    <View style={styles.row}>
+      <SmallButton repeatable label="Move earlier" disabled={!canMoveEarlier} onPress={() => onMove(-1)} />
+      <SmallButton repeatable label="Move later" disabled={!canMoveLater} onPress={() => onMove(1)} />
+      <Button label="Delete" kind="danger" icon="delete" style={styles.wide} onPress={onDelete} />
+      <Button label="Retake" kind="main" icon="replay" style={styles.wide} onPress={onRetake} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  wide: { minWidth: 0, paddingHorizontal: 0, gap: 2 },
+});

@@ -2,62 +2,116 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
-import { Warning } from '@/components/shared/Warning';
 import type { PhotoFlag } from '@/rules/review/photoFlags';
-import { isStamping, STAMPING_TEXT, withTrouble } from '@/rules/stamp/photoStatus';
+import { withTrouble } from '@/rules/stamp/photoStatus';
 import { positionText, timeText } from '@/rules/stamp/stampText';
-import { cardStyle, GUTTER } from '@/theme/metrics';
+import { palette } from '@/theme/colors';
+import { GUTTER, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
+import { FlagLine, SummaryLine } from './DetailLines';
+import { FlagButton, hasButton } from './FlagButton';
 
-const HEIGHT_SHARE = 0.14;
+const TALL_SCREEN = 740;
 
 interface StampDetailsProps {
   photo: Photo;
   flags: PhotoFlag[];
   trouble?: StampTrouble;
-  children?: ReactNode;
+  /** Remarks on the photo's place and time that are no warnings. */
+  notes?: string[];
+  /** Offers the buttons that deal with a warning. */
+  isEditable?: boolean;
 }
 
-/** The stamp in words, after any warnings. Its height is steady, so that the photo above does not jump. */
-export function StampDetails({ photo, flags, trouble, children }: StampDetailsProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const height = useWindowDimensions().height * HEIGHT_SHARE;
+/**
+ * A strip of three lines at most, so that the photo above it never jumps: the worst warning with its remedy,
+ * or else the stamp in brief. All the rest opens beneath it.
+ */
+export function StampDetails({
+  photo,
+  flags,
+  trouble,
+  notes = [],
+  isEditable,
+}: StampDetailsProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const all = withTrouble(flags, trouble);
+  const [worst, ...others] = all;
+  const withButtons = isEditable ? all.filter(hasButton) : [];
+  // While the others are out of sight, the strip lends its place to one of theirs.
+  const offered = withButtons.find((flag) => flag === worst || !isOpen);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
 
   return (
-    <View style={[styles.card, isExpanded ? styles.expanded : { height }]}>
-      <ScrollView key={photo.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.lines}>
-        {isStamping(photo, trouble) && (
-          <Label size={13} color="detail">{`${STAMPING_TEXT} This is the original for now.`}</Label>
-        )}
-        {withTrouble(flags, trouble).map(({ text, advice }) => (
-          <Warning key={text} size={13} text={`${text}. ${advice}`} />
-        ))}
-        {children}
-        <Label size={13} color="detail">
-          {positionText(photo)}
-        </Label>
-        <Label size={13} color="detail">
-          {timeText(photo)}
-        </Label>
-        {photo.landmark && (
-          <Label bold size={13}>
-            {photo.landmark}
-          </Label>
-        )}
-        {photo.address && <Label size={13}>{photo.address}</Label>}
-      </ScrollView>
-      <IconButton
-        label={isExpanded ? 'Fewer details' : 'All details'}
-        icon={isExpanded ? 'unfold-less' : 'unfold-more'}
-        color="muted"
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+    <View style={[styles.panel, isOpen && styles.open]}>
+      <View style={[styles.strip, isTall && styles.roomy]} testID="preview-status">
+        <View style={styles.words}>
+          {worst ? (
+            <FlagLine
+              flag={worst}
+              moreCount={isOpen ? 0 : others.length}
+              note={isOpen || offered ? undefined : notes[0]}
+            />
+          ) : isOpen ? (
+            <Label bold size={14}>
+              Details
+            </Label>
+          ) : (
+            <>
+              <SummaryLine isLead text={notes[0] ?? photo.address} />
+              <SummaryLine text={positionText(photo)} />
+              <SummaryLine text={timeText(photo)} />
+            </>
+          )}
+        </View>
+        {offered && <FlagButton key={photo.id} flag={offered} photo={photo} />}
+        <IconButton
+          label={isOpen ? 'Fewer details' : 'All details'}
+          icon={isOpen ? 'expand-more' : 'info-outline'}
+          color="detail"
+          onPress={() => setIsOpen(!isOpen)}
+        />
+      </View>
+      {isOpen && (
+        <ScrollView key={photo.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.lines}>
+          {others.map((flag) => (
+            <View key={flag.kind} style={styles.other}>
+              <View style={styles.words}>
+                <FlagLine flag={flag} />
+              </View>
+              {withButtons.includes(flag) && <FlagButton flag={flag} photo={photo} />}
+            </View>
+          ))}
+          {photo.landmark && (
+            <Label bold size={14}>
+              {photo.landmark}
+            </Label>
+          )}
+          {photo.address && <Label size={14}>{photo.address}</Label>}
+          {[positionText(photo), timeText(photo), ...notes].map((line) => (
+            <Label key={line} size={14} color="detail">
+              {line}
+            </Label>
+          ))}
+          {photo.caption && <Label size={14}>{`“${photo.caption}”`}</Label>}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardStyle, flexDirection: 'row', flexShrink: 1, marginHorizontal: GUTTER },
-  expanded: { height: '55%' },
-  lines: { gap: 1, paddingLeft: GUTTER, paddingVertical: 6 },
+  panel: { backgroundColor: palette.card },
+  open: { flexShrink: 1, maxHeight: '42%' },
+  strip: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+  },
+  roomy: { minHeight: 68 },
+  words: { flex: 1 },
+  lines: { gap: 2, paddingHorizontal: GUTTER, paddingBottom: 8 },
+  other: { flexDirection: 'row', alignItems: 'center', paddingBottom: 6 },
 });

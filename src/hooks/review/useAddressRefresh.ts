@@ -1,32 +1,36 @@
 import { useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { refreshSummary, type RefreshResult } from '@/rules/review/refreshSummary';
 import type { AddressMiss } from '@/services/location/addressBook';
+import { describeFailure } from '@/services/shared/failures';
 import type { Photo } from '@/types/photo.types';
 
 const MISS_MESSAGES: Record<AddressMiss | 'error', string> = {
-  offline: 'You are offline. Refresh the address once you have a connection.',
+  offline: 'You are offline. The address can be added once you are online.',
   lookupOff: 'Online address lookup is off. Switch it on in Settings.',
   timeout: 'The address lookup timed out. Try again.',
   error: 'The address lookup failed. Try again.',
-  nothing: 'No address was found for this position.',
+  nothing: 'No address was found.',
 };
 
 export function useAddressRefresh(): { isRefreshing: boolean; refresh: (photos: Photo[]) => Promise<void> } {
   const { stamps } = useServices();
-  const { attempt, notify } = useNotices();
+  const { notify } = useNotices();
   const [isRefreshing, setIsRefreshing] = useState(false);
+
+  // Never rejects, so that one photo's failure does not hide how the others went.
+  const refreshOne = async (photo: Photo): Promise<RefreshResult> => ({
+    slot: photo.slot ?? 0,
+    miss: await stamps.refreshAddress(photo).then(
+      (outcome) => (outcome === 'found' ? null : MISS_MESSAGES[outcome]),
+      async (error) => `${await describeFailure('refresh the address', error)}.`,
+    ),
+  });
 
   const refresh = async (photos: Photo[]): Promise<void> => {
     setIsRefreshing(true);
-    await attempt('refresh the address', async () => {
-      const outcomes = await Promise.all(photos.map((photo) => stamps.refreshAddress(photo)));
-      const misses = outcomes.filter((outcome) => outcome !== 'found');
-      const found = outcomes.length - misses.length;
-      const added =
-        photos.length === 1 ? 'Address added.' : `Address added to ${found} of ${photos.length} photos.`;
-      notify([found > 0 && added, misses[0] && MISS_MESSAGES[misses[0]]].filter(Boolean).join(' '));
-    });
+    notify(refreshSummary(await Promise.all(photos.map(refreshOne))));
     setIsRefreshing(false);
   };
 

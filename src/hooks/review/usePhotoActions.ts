@@ -50,7 +50,7 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
     keepAsItIs: (photo) =>
       attempt('dismiss the warning', async () => {
         await dismissHint(visits, photo);
-        notify('Photo kept as it is', () =>
+        notify('Warning dismissed', () =>
           attempt('bring the warning back', () => dismissHint(visits, photo, false)),
         );
       }),

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/shared/Icon';
+import { Label } from '@/components/shared/Label';
+import type { PhotoFlag } from '@/rules/review/photoFlags';
+import { textSize } from '@/theme/metrics';
+
+// These lines share their screen with the photo, so they follow large text only part of the way.
+const MAX_SCALE = 1.5;
+const SMALL = { size: 12, maxFontSizeMultiplier: MAX_SCALE };
+
+export function SummaryLine({ text, isLead }: { text: string | null; isLead?: boolean }): ReactNode {
+  if (!text) return null;
+  return (
+    <Label
+      {...SMALL}
+      color={isLead ? 'white' : 'detail'}
+      numberOfLines={isLead ? 1 : undefined}
+      style={styles.line}
+    >
+      {text}
+    </Label>
+  );
+}
+
+interface FlagLineProps {
+  flag: PhotoFlag;
+  /** How many more warnings there are to see. */
+  moreCount?: number;
+  note?: string;
+}
+
+/** A warning, and beneath it what to do. */
+export function FlagLine({ flag, moreCount = 0, note }: FlagLineProps): ReactNode {
+  const advice = [note, flag.advice].filter(Boolean).join(' · ');
+  return (
+    <View style={styles.flag}>
+      <Icon name="warning" color="warning" size={16} />
+      <View style={styles.words}>
+        <Label {...SMALL} bold size={13} color="warning" style={styles.line}>
+          {flag.text + (moreCount > 0 ? `, +${moreCount} more` : '')}
+        </Label>
+        {advice !== '' && (
+          <Label {...SMALL} style={styles.line}>
+            {advice}
+          </Label>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { lineHeight: textSize(15, MAX_SCALE) },
+  flag: { flexDirection: 'row', gap: 6 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SmallButton } from '@/components/shared/Button';
+import { useAddressRefresh } from '@/hooks/review/useAddressRefresh';
+import { usePhotoActions } from '@/hooks/review/usePhotoActions';
+import type { FlagKind, PhotoFlag } from '@/rules/review/photoFlags';
+import type { Photo } from '@/types/photo.types';
+
+function DismissButton({ photo }: { photo: Photo }): ReactNode {
+  const { keepAsItIs } = usePhotoActions();
+  return (
+    <SmallButton
+      label="Dismiss warning"
+      color="detail"
+      style={styles.bare}
+      onPress={() => keepAsItIs(photo)}
+    />
+  );
+}
+
+function RefreshButton({ photo }: { photo: Photo }): ReactNode {
+  const { isRefreshing, refresh } = useAddressRefresh();
+  return (
+    <SmallButton
+      label={isRefreshing ? 'Looking up…' : 'Refresh address'}
+      color="detail"
+      disabled={isRefreshing}
+      style={styles.bare}
+      onPress={() => refresh([photo])}
+    />
+  );
+}
+
+const BUTTONS: Partial<Record<FlagKind, typeof DismissButton>> = {
+  dark: DismissButton,
+  blurred: DismissButton,
+  noAddress: RefreshButton,
+};
+
+export const hasButton = ({ kind }: PhotoFlag): boolean => kind in BUTTONS;
+
+/** What can be done about a warning other than Retake, which is always on the screen. */
+export function FlagButton({ flag, photo }: { flag: PhotoFlag; photo: Photo }): ReactNode {
+  const Remedy = BUTTONS[flag.kind];
+  return Remedy && <Remedy photo={photo} />;
+}
+
+const styles = StyleSheet.create({
+  bare: { borderWidth: 0 },
+});

@@ -1,0 +1,17 @@
+import differenceBy from 'lodash/differenceBy';
+import uniqBy from 'lodash/uniqBy';
+import type { Photo } from '@/types/photo.types';
+
+const OFFERED_COUNT = 18;
+
+const folded = (caption: string): string => caption.toLowerCase();
+
+/**
+ * `recent` is in the order of its visits' photos. What this visit has used goes last, so that someone who
+ * photographs the same things in the same order always finds the right caption first.
+ */
+export function captionsToOffer(recent: string[], photos: Photo[]): string[] {
+  const used = photos.flatMap(({ caption }) => caption ?? []);
+  const unused = uniqBy(differenceBy(recent, used, folded), folded).slice(0, OFFERED_COUNT);
+  return [...unused, ...uniqBy(used, folded)];
+}
