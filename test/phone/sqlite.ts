@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
 import initSqlJs, { type Database, type SqlJsStatic, type Statement } from 'sql.js';
 import { Platform } from 'react-native';
-import { phone, requireAlive, storageStep } from './state';
+import { lacksRoomFor, phone, requireAlive, storageStep } from './state';
 
 const JOURNAL_BYTES = 50;
 
@@ -25,6 +25,8 @@ export function databaseBytes() {
   statements.clear();
   return database.export();
 }
+
+export const runScript = (source: string) => void database.exec(source);
 
 export function rows(source: string, params: unknown[] = []): Record<string, any>[] {
   const statement = statements.get(source) ?? database.prepare(source);
@@ -57,7 +59,7 @@ export async function openDatabaseAsync(_name?: string, { useNewConnection = fal
       if (own !== connection) throw new Error('the connection is closed');
       if (isWrite && source !== 'ROLLBACK') storageStep(source.trim().split(/\s/, 1)[0]);
       // Any change needs room for the journal, a deletion too.
-      if (/^\s*(INSERT|REPLACE|UPDATE|DELETE|ALTER|CREATE)/.test(source) && phone.freeBytes < JOURNAL_BYTES) {
+      if (/^\s*(INSERT|REPLACE|UPDATE|DELETE|ALTER|CREATE)/.test(source) && lacksRoomFor(JOURNAL_BYTES)) {
         throw new Error('database or disk is full');
       }
       return run(source, params);

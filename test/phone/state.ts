@@ -20,6 +20,7 @@ const fresh = () => ({
   set freeBytes(bytes: number) {
     this.capacity = bytes >= 8e9 ? Infinity : bytes + bytesOnDisk();
   },
+  refusedWrites: 0,
   databaseOpenings: 0,
   sharedConnections: 0,
   bytesReadFromOriginals: 0,
@@ -110,5 +111,14 @@ export function intoCache(library: string, extension: string, bytes: Uint8Array)
 
 export const cachedFiles = () => [...phone.disk.keys()].filter((uri) => uri.startsWith(CACHE));
 export const storedPaths = () =>
-  [...phone.disk.keys()].filter((uri) => uri.startsWith(DOCUMENTS)).map((uri) => uri.slice(DOCUMENTS.length));
+  [...phone.disk.keys()]
+    .filter((uri) => uri.startsWith(`${DOCUMENTS}visits/`))
+    .map((uri) => uri.slice(DOCUMENTS.length));
 export const storedBytes = (path: string | null) => phone.disk.get(DOCUMENTS + path)!;
+
+/** Whether a write of this size must be refused. Refusals are counted. */
+export function lacksRoomFor(bytes: number) {
+  const lacks = bytes > phone.freeBytes;
+  phone.refusedWrites += Number(lacks);
+  return lacks;
+}

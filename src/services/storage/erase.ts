@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { markErasing } from '@/rules/review/slots';
 import { visitFolder } from '@/rules/shared/paths';
-import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import { dropPhoto } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
 import { bestEffort, logFailure } from '@/services/shared/errorLog';
@@ -19,24 +18,21 @@ import { patchVisit, requireDraft } from './visitStore';
 
 const FINISHED_LATER = 'The app tries again at its next start.';
 
-/** Deletes the copies that can be made again from a whole original. */
-async function dropStampedCopies(photos: Photo[]): Promise<void> {
-  for (const { originalPath, stampedPath, thumbPath } of photos) {
-    if (!(await wholeJpegSize(await files.open(originalPath)))) continue;
-    for (const path of [stampedPath, thumbPath]) if (path) await files.remove(path);
-  }
-}
-
-/** Even a deletion is a write. On a full disk, room for it is made from what is no evidence. */
-async function despiteFullDisk<T>(write: () => Promise<T>, leaving: Photo[] = []): Promise<T> {
+async function despiteFullDisk<T>(write: () => Promise<T>): Promise<T> {
   try {
     return await write();
   } catch (error) {
     if (error instanceof Refusal || !(await isDiskFull(error))) throw error;
     await releaseReserve();
-    await dropStampedCopies(leaving);
-    return await write().finally(() => bestEffort('set room aside', holdReserve()));
+    return write();
   }
+}
+
+function finishErasing({ fileLock }: Services, work: () => Promise<void>): Promise<void> {
+  return fileLock(async () => {
+    await despiteFullDisk(work);
+    await bestEffort('set room aside', holdReserve());
+  });
 }
 
 /** Once the mark is stored the thing is gone from the app, so a later failure must not read as "not deleted". */
@@ -48,7 +44,7 @@ async function finishOrSay(message: string, finishing: Promise<unknown>): Promis
 }
 
 export function finishErasingPhoto(services: Services, photo: Photo): Promise<void> {
-  return services.fileLock(() => despiteFullDisk(() => dropPhoto(services, photo)));
+  return finishErasing(services, () => dropPhoto(services, photo));
 }
 
 /** Marks those of `ids` that are still removed, if `isAllowed`. Resolves to the photos being erased. */
@@ -58,12 +54,10 @@ async function markPhotos(
   ids: string[],
   isAllowed: (record: VisitRecord) => boolean,
 ): Promise<Photo[]> {
-  const chosen = ({ photos }: VisitRecord, state: Photo['state']): Photo[] =>
-    photos.filter((photo) => ids.includes(photo.id) && photo.state === state);
   const mark = (record: VisitRecord): VisitRecord =>
     isAllowed(record) ? { ...record, photos: ids.reduce(markErasing, record.photos) } : record;
-  const leaving = chosen(await visits.require(visitId), 'removed');
-  return chosen(await despiteFullDisk(() => visits.edit(visitId, mark), leaving), 'erasing');
+  const { photos } = await despiteFullDisk(() => visits.edit(visitId, mark));
+  return photos.filter(({ id, state }) => ids.includes(id) && state === 'erasing');
 }
 
 export async function erasePhoto(services: Services, { id, visitId }: PhotoKey): Promise<void> {
@@ -97,18 +91,17 @@ export async function eraseRemovedPhotos(services: Services, keys: PhotoKey[]): 
   return erased;
 }
 
-export function finishErasingVisit({ fileLock, database }: Services, visitId: string): Promise<void> {
-  return fileLock(async () => {
+export function finishErasingVisit(services: Services, visitId: string): Promise<void> {
+  return finishErasing(services, async () => {
     await files.removeFolder(visitFolder(visitId));
-    await despiteFullDisk(() => dropVisitRows(database, visitId));
+    await dropVisitRows(services.database, visitId);
   });
 }
 
 export async function eraseVisit(services: Services, visitId: string): Promise<void> {
-  const { visits } = services;
-  const mark = (): Promise<unknown> =>
-    visits.edit(visitId, (record) => patchVisit(record, { status: 'erasing' }));
-  await despiteFullDisk(mark, (await visits.require(visitId)).photos);
+  await despiteFullDisk(() =>
+    services.visits.edit(visitId, (record) => patchVisit(record, { status: 'erasing' })),
+  );
   await finishOrSay(
     'Visit deleted, but not all of its data could be erased.',
     finishErasingVisit(services, visitId),

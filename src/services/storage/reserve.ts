@@ -1,4 +1,23 @@
-// A phone's database needs so little room for a deletion that a stamped copy frees enough.
+import { createQueue } from '@/utils/async';
+import { files } from './files';
 
-export async function holdReserve(): Promise<void> {}
-export async function releaseReserve(): Promise<void> {}
+// Even a deletion is a write, so some room is set aside for it. It is held in pieces, so that as much as
+// fits is held. Chromium gives the database room a mebibyte at a time.
+
+export const RESERVE_FOLDER = 'scratch/reserve';
+const PIECE_BYTES = 2 ** 20;
+const PIECES = ['1', '2', '3'].map((name) => `${RESERVE_FOLDER}/${name}`);
+
+const inOrder = createQueue();
+
+export function holdReserve(): Promise<void> {
+  return inOrder(async () => {
+    for (const path of PIECES) {
+      if ((await files.open(path))?.size === PIECE_BYTES) continue;
+      await files.remove(path);
+      await files.write(path, new Uint8Array(PIECE_BYTES));
+    }
+  });
+}
+
+export const releaseReserve = (): Promise<void> => inOrder(() => files.removeFolder(RESERVE_FOLDER));
