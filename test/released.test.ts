@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import exifr from 'exifr';
-import { livePhotos, removedPhotos } from '@/rules/review/slots';
+import { signatureHolds } from '@/rules/report/signedContent';
+import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/review/slots';
 import { readSignature, reopenVisit } from '@/services/report/signatures';
+import { startServices } from '@/services/start';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
-import { restart } from './field';
-import { resetDatabase } from './phone/sqlite';
+import { atEveryStep, restart } from './field';
+import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
 
 // What released versions stored, written by scripts/saveReleasedData.ts. Never edit those files, and
@@ -86,4 +88,51 @@ test('what 0.1.0 stored opens whole', async () => {
   await reopenVisit(app.visits, done.visit.id);
   await app.reports.finalize(done.visit.id);
   expect(phone.printed[0].html).toContain('1,50,000.50');
+});
+
+test('the migration from 0.1.0 gives the same data when it is killed or fails at any step', async () => {
+  const stored = () => [
+    ['visits', 'photos', 'geoCache', 'recentActivities'].map((table) => rows(`SELECT * FROM ${table}`)),
+    storedPaths(),
+  ];
+  await install('0.1.0');
+  await restart();
+  const whole = stored();
+  await atEveryStep(async (arm) => {
+    await install('0.1.0');
+    arm();
+    await startServices().catch(() => {});
+    await restart();
+    expect(stored()).toEqual(whole);
+  });
+});
+
+test("0.1.0's visits can be searched, and a deleted photo returns to its place", async () => {
+  await install('0.1.0');
+  const app = await restart();
+  const [{ id, activity }, ...others] = await listVisits(app.database, 9, 'STOCK 000 123 pune');
+  expect([activity, others]).toEqual(['Stock inspection', []]);
+  const { photos } = await app.visits.require(id);
+  const [deleted] = removedPhotos(photos);
+  expect(livePhotos(placePhoto(photos, deleted.id))[1].id).toBe(deleted.id);
+});
+
+test('a draft signed in 0.1.0 is still signed, for as long as its content is the same', async () => {
+  await install('0.1.0');
+  // As the finalized visit was just before Generate PDF.
+  rows("UPDATE visits SET status = 'draft', pdfPath = NULL, finalizedAt = NULL, finalizedOffset = NULL");
+  await resetDatabase(databaseBytes());
+  const app = await restart();
+  const [, { id }] = await listVisits(app.database, 9);
+  const record = await app.visits.require(id);
+  const [{ id: photoId }] = livePhotos(record.photos);
+  const changed = deletePhoto(record.photos, photoId);
+  expect(
+    [record.photos, changed, placePhoto(changed, photoId)].map((photos) =>
+      signatureHolds({ ...record, photos }),
+    ),
+  ).toEqual([true, false, true]);
+
+  await app.reports.finalize(id);
+  expect(phone.printed[0].html).toContain(await readSignature(record.visit));
 });

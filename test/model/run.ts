@@ -1,0 +1,351 @@
+import assert from 'node:assert/strict';
+import { livePhotos, removedPhotos } from '@/rules/review/slots';
+import { qualityOf } from '@/rules/stamp/quality';
+import { reopenVisit } from '@/services/report/signatures';
+import { removePhoto, restorePhoto, saveCaption, shiftPhoto } from '@/services/review/photoCommands';
+import type { Services } from '@/services/services.types';
+import { erasePhoto, eraseRemovedPhotos } from '@/services/storage/erase';
+import { listRemovedOfFinalized } from '@/services/storage/queries';
+import { saveFields } from '@/services/visit/drafts';
+import { FIX, newPhone, settle, shoot, shown, VISIT } from '../field';
+import { createStarter, newRuntime } from '../phone/runtime';
+import { collectUnusedWrappers, rows } from '../phone/sqlite';
+import { phone, storedPaths } from '../phone/state';
+import { FIELDS } from '../samples';
+import { storeAsFormat1 } from './format1';
+import { captioned, EMPTY, erased, lineageOf, moved, placed, setAside, viewOf, type Model } from './model';
+
+// The real services on real SQLite, beside the model.
+
+/** Each action, with about the number of storage steps that it takes. */
+export const STEPS = {
+  capture: 28,
+  retake: 29,
+  retakeAgain: 34,
+  delete: 4,
+  restore: 4,
+  move: 4,
+  caption: 3,
+  refresh: 12,
+  check: 3,
+  erase: 12,
+  eraseRemoved: 36,
+  migrate: 11,
+};
+
+export interface Turn {
+  kind: keyof typeof STEPS;
+  pick: number;
+  /** Stamps and checks wait, so that the next actions overtake them. */
+  holdsStamps?: boolean;
+  /** Android recreates the Activity just before. */
+  remounts?: boolean;
+  /** `at` is a storage step, counted from the action's first. */
+  fault?: { kind: 'kill' | 'fail' | 'full'; at: number };
+  /** The start after the fault is killed too, at this step. */
+  restartKilledAt?: number;
+}
+
+interface Plan {
+  work: () => Promise<unknown>;
+  /** Null if the app must refuse. */
+  after: Model | null;
+  /** A new photo, and the model just before it was shot. */
+  shot?: { name: string; before: Model };
+}
+
+export class PhotoLost extends Error {
+  constructor(readonly names: string[]) {
+    super(`Lost ${names}`);
+  }
+}
+
+export const newTally = () => ({
+  kill: 0,
+  fail: 0,
+  full: 0,
+  remounts: 0,
+  byAction: {} as Record<string, number>,
+});
+export type Tally = ReturnType<typeof newTally>;
+export const faultsIn = ({ kill, fail, full }: Tally) => kill + fail + full;
+
+const mount = createStarter();
+const storedOriginals = () =>
+  storedPaths()
+    .filter((path) => path.endsWith('original.jpg'))
+    .map((path) => shown(path).name);
+
+export class Run {
+  private app!: Services;
+  private model = EMPTY;
+  private shots = 0;
+  private releaseStamps = () => {};
+  private readonly latitudes: Record<string, number> = {};
+
+  private constructor(private readonly tally: Tally) {}
+
+  static async begin(tally = newTally()) {
+    await newPhone();
+    const run = new Run(tally);
+    await run.launch();
+    await saveFields(run.app.visits, VISIT, () => FIELDS);
+    return run;
+  }
+
+  private async launch() {
+    newRuntime();
+    const startup = await mount();
+    if ('failure' in startup) throw new Error(startup.failure);
+    this.app = startup.services;
+    await settle();
+  }
+
+  private async kill() {
+    phone.isKilled = true;
+    this.releaseStamps();
+    await settle();
+    jest.clearAllTimers();
+    Object.assign(phone, { isKilled: false, fault: null, freeBytes: 8e9 });
+  }
+
+  private shot(before: Model, lineage: string | undefined, pick: number, lineageId?: string): Plan {
+    this.shots += 1;
+    const name = `${lineage ?? `p${this.shots}`}-${this.shots}${['', '', ' blurred', ' dark'][pick % 4]}`;
+    const fix = { ...FIX, lat: (this.latitudes[name] = 18 + this.shots / 1e4) };
+    phone.isOnline = pick % 3 === 0;
+    return {
+      work: () => shoot(this.app, name, { fix, lineageId }),
+      after: placed(before, name),
+      shot: { name, before },
+    };
+  }
+
+  private async plan({ kind, pick }: Turn): Promise<Plan | undefined> {
+    const { app, model } = this;
+    const { photos } = await app.visits.require(VISIT);
+    const photoOf = (name: string) => photos.find(({ lat }) => lat === this.latitudes[name])!;
+    const pool =
+      kind === 'restore' || kind === 'erase' || kind === 'retakeAgain' ? model.removed : model.live;
+    const name = pool[pick % pool.length];
+    if (kind === 'capture') return this.shot(model, undefined, pick);
+    if (kind === 'migrate') return this.migration();
+    if (!name) return;
+    const photo = photoOf(name);
+
+    switch (kind) {
+      case 'retake':
+        return this.shot(model, lineageOf(name), pick, photo.lineageId);
+      case 'retakeAgain': {
+        const rejected = placed(model, name);
+        if (!rejected) return;
+        const again = this.shot(rejected, lineageOf(name), pick, photo.lineageId);
+        return { ...again, work: () => restorePhoto(app.visits, photo).then(again.work) };
+      }
+      case 'delete':
+        return { work: () => removePhoto(app.visits, photo), after: setAside(model, name) };
+      case 'restore':
+        return { work: () => restorePhoto(app.visits, photo), after: placed(model, name) };
+      case 'move': {
+        const places = [-2, -1, 1, 1, 3][pick % 5];
+        return { work: () => shiftPhoto(app.visits, photo, places), after: moved(model, name, places) };
+      }
+      case 'caption':
+        return {
+          work: () => saveCaption(app.visits, photo, () => ` caption ${pick} `),
+          after: captioned(model, name, `caption ${pick}`),
+        };
+      case 'refresh':
+        phone.isOnline = true;
+        return { work: async () => void app.stamps.refreshAddress(photo).catch(() => {}), after: model };
+      case 'check':
+        this.releaseStamps();
+        return { work: () => this.checkAll(), after: model };
+      case 'erase':
+        this.releaseStamps();
+        return { work: () => erasePhoto(app, photo), after: erased(model, [name]) };
+      case 'eraseRemoved':
+        this.releaseStamps();
+        return { work: () => this.eraseAllRemoved(), after: erased(model, model.removed) };
+    }
+  }
+
+  private async checkAll() {
+    const { photos } = await this.app.visits.require(VISIT);
+    for (const photo of livePhotos(photos)) await this.app.stamps.ensure(photo);
+  }
+
+  private async eraseAllRemoved() {
+    await this.app.reports.finalize(VISIT);
+    assert.equal((await this.app.visits.require(VISIT)).visit.status, 'finalized');
+    await eraseRemovedPhotos(this.app, await listRemovedOfFinalized(this.app.database));
+    await reopenVisit(this.app.visits, VISIT);
+  }
+
+  private async migration(): Promise<Plan> {
+    await this.finish();
+    await this.kill();
+    await storeAsFormat1();
+    // Format 1 keeps no order of removal, and only the slot that a removed photo last had.
+    const stored = rows('SELECT lat, slot, formerSlot FROM photos ORDER BY seq');
+    const takes = stored.map((row) => ({
+      ...row,
+      name: Object.keys(this.latitudes).find((name) => this.latitudes[name] === row.lat)!,
+    }));
+    const placeOf = (lineage: string) => {
+      const own = takes.filter(({ name }) => lineageOf(name) === lineage);
+      const former = own.flatMap(({ formerSlot }) => formerSlot ?? []);
+      return own.find(({ slot }) => slot)?.slot ?? (former.length > 0 ? Math.max(...former) - 0.5 : 7);
+    };
+    const order = [...new Set(takes.map(({ name }) => lineageOf(name)))].sort(
+      (a, b) => placeOf(a) - placeOf(b),
+    );
+    this.model = {
+      ...this.model,
+      order,
+      removed: takes
+        .filter(({ slot }) => !slot)
+        .map(({ name }) => name)
+        .reverse(),
+    };
+    return { work: () => this.launch(), after: this.model };
+  }
+
+  /** Resolves to whether the turn's fault really happened. */
+  async perform(turn: Turn): Promise<boolean> {
+    if (turn.remounts) {
+      this.app = (await mount()).services;
+      collectUnusedWrappers();
+      this.tally.remounts += 1;
+    }
+    if (turn.holdsStamps) {
+      this.releaseStamps();
+      phone.decodeGate = new Promise((resolve) => (this.releaseStamps = resolve));
+    }
+    await settle();
+    const plan = await this.plan(turn);
+    if (!plan) return false;
+
+    const { fault } = turn;
+    const wasHit = fault ? arm(fault) : () => false;
+    const failure = await plan.work().then(
+      () => null,
+      (error) => error,
+    );
+    await settle();
+    const [isHit, isKilled] = [wasHit(), phone.isKilled];
+    if (!isHit) {
+      Object.assign(phone, { fault: null, freeBytes: 8e9 });
+      if (failure && plan.after) throw failure;
+      assert.equal(failure !== null, plan.after === null, 'a seventh photo must be refused');
+      await this.match([plan.after ?? this.model]);
+      if (turn.kind === 'check') this.verifyChecks(true);
+      return false;
+    }
+
+    this.count(fault!.kind, turn.kind);
+    if (fault!.kind === 'full' && turn.kind === 'erase') assert.ifError(failure);
+    await this.recover(
+      failure ? this.interrupted(plan, isKilled && turn.kind === 'capture') : [plan.after!],
+      turn.restartKilledAt,
+    );
+    return true;
+  }
+
+  private interrupted({ after, shot }: Plan, mayJoin: boolean): Model[] {
+    if (!shot) return after ? [this.model, after] : [this.model];
+    if (!storedOriginals().includes(shot.name)) return [this.model, shot.before];
+    // A stored original must survive. Only a killed first take joins the visit unseen.
+    const aside = setAside(shot.before, shot.name);
+    return mayJoin ? [after!] : [aside];
+  }
+
+  private count(fault: 'kill' | 'fail' | 'full', action: string) {
+    this.tally[fault] += 1;
+    this.tally.byAction[action] = (this.tally.byAction[action] ?? 0) + 1;
+  }
+
+  private async match(allowed: Model[]) {
+    const originals = storedOriginals();
+    const isKeptBy =
+      (name: string) =>
+      ({ live, removed }: Model) =>
+        live.includes(name) || removed.includes(name);
+    const lost = Object.keys(this.latitudes).filter(
+      (name) => allowed.every(isKeptBy(name)) && !originals.includes(name),
+    );
+    if (lost.length > 0) throw new PhotoLost(lost);
+
+    const { photos } = await this.app.visits.require(VISIT);
+    const entry = ({ originalPath, caption }: (typeof photos)[0]) => [shown(originalPath).name, caption];
+    const actual = JSON.stringify([
+      livePhotos(photos).map((photo) => [photo.slot, ...entry(photo)]),
+      removedPhotos(photos).map(entry),
+    ]);
+    const matching = allowed.find((model) => viewOf(model) === actual);
+    assert.ok(matching, `The visit holds\n${actual}\nand not one of\n${allowed.map(viewOf).join('\n')}`);
+    this.model = matching;
+  }
+
+  private verifyChecks(mustBeDone: boolean) {
+    for (const row of rows('SELECT * FROM photos WHERE slot')) {
+      const expected = / (\w+)$/.exec(shown(row.originalPath).name)?.[1] ?? null;
+      if (row.brightness !== null || mustBeDone) assert.equal(qualityOf(row as any), expected);
+    }
+  }
+
+  /** Restarts, and checks the order, the captions, every stamp and every file. */
+  private async recover(allowed: Model[], killedAt?: number) {
+    await this.kill();
+    if (killedAt !== undefined) {
+      const wasHit = arm({ kind: 'kill', at: killedAt });
+      await this.launch().catch(settle);
+      if (wasHit()) this.count('kill', 'restart');
+      await this.kill();
+    }
+    await this.launch();
+    if (rows('SELECT status FROM visits')[0].status === 'finalized')
+      await reopenVisit(this.app.visits, VISIT);
+    await this.match(allowed);
+    this.verifyChecks(false);
+
+    const stored = rows('SELECT * FROM photos');
+    assert.equal(
+      storedPaths()
+        .filter((path) => path.endsWith('.jpg'))
+        .sort()
+        .join('\n'),
+      stored
+        .flatMap((row) => [row.originalPath, row.cleanPath ?? [], row.stampedPath, row.thumbPath].flat())
+        .sort()
+        .join('\n'),
+    );
+    for (const { originalPath, stampedPath, lat, address } of stored) {
+      const { name, bands } = shown(stampedPath);
+      assert.equal(
+        [name, lat, bands!.length].join(),
+        [shown(originalPath).name, this.latitudes[name], 1].join(),
+      );
+      assert.ok(bands![0].includes(`${lat.toFixed(6)}° N`));
+      assert.equal(
+        /\d Main Rd/.exec(bands![0])?.[0],
+        address ? `${lat.toFixed(4).slice(-1)} Main Rd` : undefined,
+      );
+    }
+  }
+
+  finish = () => this.recover([this.model]);
+}
+
+/** Returns the way to tell whether the fault has happened. */
+function arm({ kind, at }: NonNullable<Turn['fault']>) {
+  if (kind === 'full') {
+    const refused = phone.refusedWrites;
+    // From no room at all to room for about one stamp.
+    phone.freeBytes = at < 3 ? 0 : at * 60;
+    return () => phone.refusedWrites > refused;
+  }
+  const step = phone.steps.length + at;
+  phone.fault = { kind, at: step };
+  return () => phone.steps.length > step;
+}
