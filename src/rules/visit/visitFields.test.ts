@@ -36,3 +36,9 @@ test('a draft stores tidy values and keeps leading zeros', () => {
     remarks: 'a\nb',
   });
 });
+
+test('codes and account numbers lose what is invisible, and their digits cannot be reordered', () => {
+  expect(fieldProblem('pfNumber', '0012345\u200c')).toBeNull();
+  const accountOf = (loanAccountNo: string) => storedFields({ ...FIELDS, loanAccountNo }).loanAccountNo;
+  expect(['12\u202e345678\u202c90', '١٢ ٣٤', '\u200d'].map(accountOf)).toEqual(['1234567890', '12 34', null]);
+});

@@ -1,12 +1,13 @@
 import { lengthOf, lengthProblem, tidyCode, tidyLine, tidyLines } from '@/rules/shared/typedText';
 import type { Visit, VisitFields } from '@/types/visit.types';
-import { formatAmount, readAmount } from './amount';
+import { formatAmount, MAX_AMOUNT_LENGTH, readAmount } from './amount';
 
 export type FieldName = keyof VisitFields;
 
 interface FieldRule {
   label: string;
-  kind: 'line' | 'lines' | 'code' | 'amount';
+  /** A reference is a code that may hold spaces and symbols. */
+  kind: 'line' | 'lines' | 'code' | 'reference' | 'amount';
   min: number;
   max: number;
 }
@@ -18,8 +19,8 @@ export const VISIT_FIELDS: Record<FieldName, FieldRule> = {
   branchCode: { label: 'Branch code', kind: 'code', min: 1, max: 12 },
   activity: { label: 'Activity', kind: 'line', min: 1, max: 80 },
   borrower: { label: 'Borrower or site', kind: 'line', min: 0, max: 80 },
-  loanAccountNo: { label: 'Loan account number', kind: 'line', min: 0, max: 40 },
-  loanAmountText: { label: 'Loan amount', kind: 'amount', min: 0, max: 40 },
+  loanAccountNo: { label: 'Loan account number', kind: 'reference', min: 0, max: 40 },
+  loanAmountText: { label: 'Loan amount', kind: 'amount', min: 0, max: MAX_AMOUNT_LENGTH },
   loanType: { label: 'Loan type', kind: 'line', min: 0, max: 60 },
   remarks: { label: 'Remarks', kind: 'lines', min: 0, max: 1000 },
 };
@@ -34,6 +35,7 @@ export const BLANK_FIELDS: VisitFields = eachField(() => '');
 export function tidyField(name: FieldName, typed: string): string {
   switch (VISIT_FIELDS[name].kind) {
     case 'code':
+    case 'reference':
       return tidyCode(typed);
     case 'lines':
       return tidyLines(typed);
@@ -51,10 +53,18 @@ export function fieldProblem(name: FieldName, typed: string): string | null {
   const text = tidyField(name, typed);
   if (text === '') return min > 0 ? `${label} is required` : null;
   if (lengthOf(text) < min) return `${label} needs at least ${min} characters`;
+  const tooLong = lengthProblem(label, text, max);
+  if (tooLong) return tooLong;
   if (kind === 'code' && !/^[a-z\d]+$/i.test(text)) {
     return `${label} takes only letters A–Z and digits, with no spaces or symbols`;
   }
-  return (kind === 'amount' ? readAmount(text).problem : null) ?? lengthProblem(label, text, max);
+  return kind === 'amount' ? (readAmount(text).problem ?? null) : null;
+}
+
+/** Typing on cannot mend this problem, so it shows at once. */
+export function overflowProblem(name: FieldName, typed: string): string | null {
+  const { label, max } = VISIT_FIELDS[name];
+  return typed.length > max ? lengthProblem(label, tidyField(name, typed), max) : null;
 }
 
 export function firstInvalidField(fields: VisitFields): FieldName | undefined {
