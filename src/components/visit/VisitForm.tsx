@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Chips } from '@/components/shared/Chips';
 import type { FieldHandle } from '@/components/shared/Field';
@@ -8,38 +7,62 @@ import { Screen } from '@/components/shared/Screen';
 import { ScrollingBody } from '@/components/shared/ScrollingBody';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useVisitForm } from '@/hooks/visit/useVisitForm';
+import { livePhotos } from '@/rules/review/slots';
 import { FIELD_NAMES, type FieldName } from '@/rules/visit/visitFields';
-import type { Navigation } from '@/types/navigation.types';
-import type { Visit } from '@/types/visit.types';
+import { GUTTER } from '@/theme/metrics';
+import type { ScreenProps } from '@/types/navigation.types';
+import type { VisitRecord } from '@/types/visit.types';
 import { VisitField } from './VisitField';
 
-export function VisitForm({ visitId, stored }: { visitId: string; stored?: Visit }): ReactNode {
-  const navigation = useNavigation<Navigation>();
-  const { notify } = useNotices();
-  const form = useVisitForm(visitId, stored);
+/** `record` is absent until a new visit is stored. */
+type VisitFormProps = ScreenProps<'VisitForm'> & { record?: VisitRecord };
+
+export function VisitForm({ navigation, route, record }: VisitFormProps): ReactNode {
+  const { visitId, isNew, from } = route.params;
+  const { notifyAhead } = useNotices();
+  const form = useVisitForm(visitId, record?.visit, Boolean(isNew));
   const inputs = useRef<Partial<Record<FieldName, FieldHandle | null>>>({});
   const focus = (name: FieldName | undefined): void => name && inputs.current[name]?.focus();
 
-  const saveDraft = async (): Promise<void> => {
-    if (!(await form.save())) return;
-    notify('Draft saved');
-    navigation.popTo('Visits');
+  const returnToReview = (): void => navigation.popTo('Review', { visitId });
+  /** Resolves to whether the form may be left. */
+  const save = async (): Promise<boolean> => {
+    if (!(await form.save()) || !navigation.isFocused()) return false;
+    if (isNew) navigation.setParams({ isNew: undefined });
+    return true;
   };
-  const next = async (): Promise<void> => {
+  const saveDraft = async (): Promise<void> => {
+    if (!(await save())) return;
+    notifyAhead('Draft saved');
+    if (from) returnToReview();
+    else navigation.popTo('Visits');
+  };
+  const proceedTo = async (screen: 'Camera' | 'Review'): Promise<void> => {
     const invalid = form.check();
     if (invalid) return focus(invalid);
     Keyboard.dismiss();
-    if ((await form.save()) && navigation.isFocused()) navigation.navigate('Camera', { visitId });
+    if (!(await save())) return;
+    if (from) returnToReview();
+    else navigation.navigate(screen, { visitId });
   };
 
   return (
     <Screen
       title="Visit details"
-      onBack={navigation.goBack}
+      onBack={from ? returnToReview : navigation.goBack}
+      headerEnd={
+        record?.photos[0] && (
+          <Button
+            label={`Photos (${livePhotos(record.photos).length})`}
+            style={styles.photos}
+            onPress={() => proceedTo('Review')}
+          />
+        )
+      }
       footer={
         <ButtonRow>
           <Button label="Save Draft" onPress={saveDraft} />
-          <Button label="Next" kind="main" onPress={next} />
+          <Button label="Next" kind="main" onPress={() => proceedTo('Camera')} />
         </ButtonRow>
       }
     >
@@ -70,3 +93,7 @@ export function VisitForm({ visitId, stored }: { visitId: string; stored?: Visit
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  photos: { minWidth: 0, maxWidth: '50%', flexGrow: 0, marginRight: GUTTER - 4, paddingHorizontal: 12 },
+});

@@ -1,18 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { firstDefaults, holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
 import {
   BLANK_FIELDS,
   FIELD_NAMES,
   fieldProblem,
   fieldsOf,
   firstInvalidField,
+  overflowProblem,
   tidyField,
   type FieldName,
 } from '@/rules/visit/visitFields';
 import { bestEffort } from '@/services/shared/errorLog';
 import { listRecentActivities, rememberActivity } from '@/services/storage/queries';
-import { saveFields } from '@/services/visit/drafts';
+import { saveFields, type FormEntries } from '@/services/visit/drafts';
 import type { Visit, VisitFields } from '@/types/visit.types';
 
 export interface VisitForm {
@@ -24,18 +27,17 @@ export interface VisitForm {
   leave: (name: FieldName) => void;
   /** Shows every problem, and returns the first field that has one. */
   check: () => FieldName | undefined;
+  /** Saves on purpose, after which the draft stays even if it is emptied. */
   save: () => Promise<boolean>;
 }
 
-/** Every change is stored as it is typed. A new visit exists from its first change. */
-export function useVisitForm(visitId: string, stored: Visit | undefined): VisitForm {
-  const { visits, profile, database } = useServices();
+/** Every change is stored as it is typed. A new visit exists while it holds something typed. */
+export function useVisitForm(visitId: string, stored: Visit | undefined, isNew: boolean): VisitForm {
+  const services = useServices();
+  const { profile, database } = services;
   const { attempt, notify } = useNotices();
-  const [fields, setFields] = useState((): VisitFields => {
-    const { name: inspectorName, pfNumber, branchCode } = profile.get();
-    return stored ? fieldsOf(stored) : { ...BLANK_FIELDS, inspectorName, pfNumber, branchCode };
-  });
-  const latest = useRef(fields);
+  const [typed, setTyped] = useState<Partial<VisitFields>>({});
+  const entries = useRef<FormEntries>({ typed, isProvisional: isNew });
   const [judged, setJudged] = useState<FieldName[]>([]);
   const [recentActivities, setRecentActivities] = useState<string[]>([]);
 
@@ -43,39 +45,54 @@ export function useVisitForm(visitId: string, stored: Visit | undefined): VisitF
     bestEffort('read the recent activities', listRecentActivities(database).then(setRecentActivities));
   }, [database]);
 
+  // Review's "Edit details" opens a second form above this one, so on coming back the stored text counts.
+  useFocusEffect(
+    useCallback(() => {
+      entries.current.typed = {};
+      setTyped({});
+    }, []),
+  );
+
+  const base = stored ? fieldsOf(stored) : prefilledFields(profile.get());
+  const fields = { ...base, ...typed };
+  const latest = (): VisitFields => ({ ...base, ...entries.current.typed });
   const show = (name: FieldName, text: string): void => {
-    latest.current = { ...latest.current, [name]: text };
-    setFields(latest.current);
+    entries.current.typed = { ...entries.current.typed, [name]: text };
+    setTyped(entries.current.typed);
   };
-  const isBlank = (name: FieldName): boolean => tidyField(name, latest.current[name]) === '';
   const store = (): Promise<boolean> =>
-    attempt('save the draft', () => saveFields(visits, visitId, () => latest.current));
+    attempt('save the draft', () => saveFields(services, visitId, () => entries.current));
 
   return {
     fields,
     recentActivities,
-    problemOf: (name) => (judged.includes(name) ? fieldProblem(name, fields[name]) : null),
+    problemOf: (name) => (judged.includes(name) ? fieldProblem : overflowProblem)(name, fields[name]),
     change(name, text) {
       show(name, text);
-      if (stored || !FIELD_NAMES.every(isBlank)) store();
+      store();
     },
     leave(name) {
-      show(name, tidyField(name, latest.current[name]));
-      if (!isBlank(name)) setJudged((names) => [...names, name]);
+      const tidy = tidyField(name, latest()[name]);
+      show(name, tidy);
+      if (tidy !== '') setJudged((names) => [...names, name]);
     },
     check() {
       setJudged(FIELD_NAMES);
-      return firstInvalidField(latest.current);
+      return firstInvalidField(latest());
     },
     async save() {
-      if (!stored && FIELD_NAMES.every(isBlank)) {
+      if (isNew && holdsNothingTyped(latest(), BLANK_FIELDS)) {
         notify('Nothing to save yet');
         return false;
       }
-      const activity = tidyField('activity', latest.current.activity);
+      entries.current.isProvisional = false;
+      if (!(await store())) return false;
+      const activity = tidyField('activity', latest().activity);
       if (!fieldProblem('activity', activity))
         bestEffort('remember the activity', rememberActivity(database, activity));
-      return store();
+      const defaults = firstDefaults(profile.get(), latest());
+      if (defaults) bestEffort('save the first defaults', profile.change(defaults));
+      return true;
     },
   };
 }

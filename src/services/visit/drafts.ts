@@ -1,7 +1,10 @@
+import { holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
-import { FIELD_NAMES, storedFields } from '@/rules/visit/visitFields';
+import { FIELD_NAMES, fieldsOf, storedFields } from '@/rules/visit/visitFields';
 import { currentMoment } from '@/services/shared/clock';
-import { patchVisit, requireDraft, type VisitStore } from '@/services/storage/visitStore';
+import { dropVisitRows } from '@/services/storage/dropVisitRows';
+import type { StorageServices } from '@/services/storage/openStorage';
+import { patchVisit, requireDraft } from '@/services/storage/visitStore';
 import type { Visit, VisitFields } from '@/types/visit.types';
 
 function newVisit(id: string, fields: VisitFields): Visit {
@@ -10,20 +13,38 @@ function newVisit(id: string, fields: VisitFields): Visit {
   return { id, status: 'draft', ...storedFields(fields), ...UNSIGNED, ...UNREPORTED, ...times };
 }
 
-/** `latest` is read when the write's turn comes, so a burst of keystrokes costs few writes. */
+export interface FormEntries {
+  /** Only these are written, so that a form never undoes what another one changed. */
+  typed: Partial<VisitFields>;
+  /** Stored only because of typing, and never saved on purpose. */
+  isProvisional: boolean;
+}
+
+/**
+ * A provisional draft exists only while it holds something typed. `latest` is read when the write's turn
+ * comes, so a burst of keystrokes costs few writes.
+ */
 export async function saveFields(
-  visits: VisitStore,
+  { visits, profile, database }: StorageServices,
   visitId: string,
-  latest: () => VisitFields,
+  latest: () => FormEntries,
 ): Promise<void> {
-  await visits.edit(
+  const prefilled = prefilledFields(profile.get());
+  const { visit } = await visits.edit(
     visitId,
     (record) => {
       requireDraft(record);
-      const fields = storedFields(latest());
+      const { typed, isProvisional } = latest();
+      const entered = { ...fieldsOf(record.visit), ...typed };
+      if (isProvisional && record.photos.length === 0 && holdsNothingTyped(entered, prefilled)) {
+        return patchVisit(record, { status: 'erasing' });
+      }
+      const fields = storedFields(entered);
       const isSame = FIELD_NAMES.every((name) => fields[name] === record.visit[name]);
       return isSame ? record : patchVisit(record, { ...fields, updatedAt: new Date().toISOString() });
     },
-    () => newVisit(visitId, latest()),
+    () => newVisit(visitId, prefilled),
   );
+  // It has no files. Its folder is left alone, because the next keystroke brings the same visit back.
+  if (visit.status === 'erasing') await dropVisitRows(database, visitId);
 }
