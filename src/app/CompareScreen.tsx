@@ -11,7 +11,7 @@ import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { compareTakes, unchangedText } from '@/rules/review/compareTakes';
+import { compareTakes, nearbyText } from '@/rules/review/compareTakes';
 import { livePhotos, takesOf } from '@/rules/review/slots';
 import { isLost, progressText } from '@/rules/stamp/photoStatus';
 import { restorePhoto } from '@/services/review/photoCommands';
@@ -23,7 +23,7 @@ const PREVIOUS_KEPT = 'Previous photo kept. The new one is in Removed.';
 function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): ReactNode {
   const { visitId, lineageId, previousId } = route.params;
   const { visits } = useServices();
-  const { attempt, notifyAhead } = useNotices();
+  const { attempt, notify, notifyAhead } = useNotices();
   const zoom = useLinkedZoom();
   const [enlarged, setEnlarged] = useState<TakeName | null>(null);
   const takes = takesOf(record.photos, lineageId);
@@ -38,26 +38,31 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
     others: livePhotos(record.photos).filter((photo) => photo.lineageId !== lineageId),
     lostIds: [previous.id, next.id].filter((id) => isLost(troubles[id])),
   });
-  const isSettled = !progressText(next, troubles[next.id]);
+  const isAlike = differences.length === 0 && !progressText(next, troubles[next.id]);
+  const note = [isAlike && 'No clear difference found.', nearbyText(previous, next)]
+    .filter(Boolean)
+    .join(' ');
 
   // The new take is already in the visit, so Back and a kill keep it too.
-  const choose = (take: Photo, then: () => void): Promise<boolean> =>
-    attempt('keep the photo', async () => {
-      await restorePhoto(visits, take);
-      if (navigation.isFocused()) then();
-    });
-  const keep = (take: Photo, message: string): Promise<boolean> =>
-    choose(take, () => {
-      notifyAhead(message);
-      navigation.goBack();
-    });
-  const retakeAgain = (): Promise<boolean> =>
-    choose(previous, () => navigation.replace('Retake', { visitId, lineageId, isRepeat: 'yes' }));
+  const keep = (take: Photo, message: string): void => {
+    if (take.state === 'live') notifyAhead(message);
+    else attempt('keep the photo', () => restorePhoto(visits, take).then(() => notify(message)));
+    navigation.goBack();
+  };
+  const retakeAgain = async (): Promise<void> => {
+    const isRejected = await attempt('bring the previous photo back', () => restorePhoto(visits, previous));
+    if (isRejected && navigation.isFocused())
+      navigation.replace('Retake', { visitId, lineageId, isRepeat: 'yes' });
+  };
 
   return (
     <Screen
       title={`Retake of photo ${slot}`}
-      onBack={enlarged ? () => setEnlarged(null) : () => keep(next, NEW_KEPT)}
+      onBack={
+        enlarged
+          ? () => setEnlarged(null)
+          : () => (previous.slot ? keep(previous, PREVIOUS_KEPT) : keep(next, NEW_KEPT))
+      }
       headerEnd={
         <IconButton
           label={zoom.isZoomed ? 'Zoom out' : 'Zoom in'}
@@ -74,10 +79,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
             </ButtonRow>
             {/* Only words lie where the shutter was, under a finger that may press again. */}
             <View style={styles.bottom}>
-              <TakeDifferences
-                differences={differences}
-                note={isSettled && differences.length === 0 ? unchangedText(previous, next) : null}
-              />
+              <TakeDifferences differences={differences} note={note} />
               <Button label="Retake again" style={styles.again} onPress={retakeAgain} />
             </View>
           </>

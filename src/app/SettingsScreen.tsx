@@ -12,15 +12,11 @@ import { useServices } from '@/contexts/ServicesContext';
 import { usePermissionList } from '@/hooks/settings/usePermissionList';
 import { useObservable } from '@/hooks/shared/useObservable';
 import { formatCoordinates } from '@/rules/location/coordinates';
+import { DEFAULT_FIELDS } from '@/rules/visit/defaults';
 import { fieldProblem, tidyField } from '@/rules/visit/visitFields';
 import type { ScreenProps } from '@/types/navigation.types';
 import type { InspectorProfile } from '@/types/profile.types';
 
-const DEFAULTS = [
-  ['name', 'inspectorName'],
-  ['pfNumber', 'pfNumber'],
-  ['branchCode', 'branchCode'],
-] as const;
 const FORMATS = [
   ['decimal', 'Decimal'],
   ['dms', 'DMS'],
@@ -39,7 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     <Screen title="Settings" onBack={navigation.goBack}>
       <ScrollingBody>
         <Section title="Defaults for new visits">
-          {DEFAULTS.map(([key, name]) => (
+          {DEFAULT_FIELDS.map(([key, name]) => (
             <VisitField
               key={key}
               name={name}

@@ -1,3 +1,4 @@
+import { FAR_DISTANCE_M } from '@/constants/limits';
 import { distanceText, formatAccuracy, metresBetween, pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
 import { compareQuality, qualityOf } from '@/rules/stamp/quality';
@@ -89,10 +90,9 @@ export function compareTakes(takes: Takes): Difference[] {
   );
 }
 
-/** For takes between which `compareTakes` finds nothing. */
-export function unchangedText(previous: Photo, next: Photo): string {
+/** How near the takes are, unless they are too far apart for that to go without a verdict. */
+export function nearbyText(previous: Photo, next: Photo): string | null {
   const [from, to] = [pointOf(previous), pointOf(next)];
-  const distance =
-    from && to ? ` Taken ${distanceText(metresBetween(from, to))} from the previous photo.` : '';
-  return `No clear difference found.${distance}`;
+  const metres = from && to ? metresBetween(from, to) : Infinity;
+  return metres <= FAR_DISTANCE_M ? `Taken ${distanceText(metres)} from the previous photo.` : null;
 }

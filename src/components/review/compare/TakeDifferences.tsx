@@ -17,7 +17,7 @@ export function TakeDifferences({
   note,
 }: {
   differences: Difference[];
-  note: string | null;
+  note: string;
 }): ReactNode {
   return (
     <ScrollView
@@ -36,7 +36,7 @@ export function TakeDifferences({
           </Label>
         </View>
       ))}
-      {note && (
+      {note !== '' && (
         <Label size={13} color="detail">
           {note}
         </Label>
