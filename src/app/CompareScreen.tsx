@@ -80,7 +80,12 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
             {/* Only words lie where the shutter was, under a finger that may press again. */}
             <View style={styles.bottom}>
               <TakeDifferences differences={differences} note={note} />
-              <Button label="Retake again" style={styles.again} onPress={retakeAgain} />
+              <Button
+                aria-label="Retake again"
+                label={'Retake\nagain'}
+                style={styles.again}
+                onPress={retakeAgain}
+              />
             </View>
           </>
         )
@@ -100,6 +105,6 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
 export const CompareScreen = visitScreen(Compare, { needsDraft: true });
 
 const styles = StyleSheet.create({
-  bottom: { height: 84, flexDirection: 'row', gap: 8 },
-  again: { flexGrow: 0, minWidth: 0, width: '28%', padding: 0 },
+  bottom: { minHeight: 84, flexDirection: 'row', gap: 8 },
+  again: { flexGrow: 0, minWidth: 0, paddingHorizontal: 16 },
 });

@@ -11,7 +11,7 @@ const LOOKS = {
   still: { name: 'remove-circle-outline', color: 'warning' },
 } as const;
 
-/** What got better or worse, in words. */
+/** What got better or worse, in words. It takes the height that it is given, so no button moves. */
 export function TakeDifferences({
   differences,
   note,
@@ -20,28 +20,30 @@ export function TakeDifferences({
   note: string;
 }): ReactNode {
   return (
-    <ScrollView
-      tabIndex={0}
-      persistentScrollbar
-      aria-live="polite"
-      testID="take-differences"
-      style={styles.card}
-      contentContainerStyle={styles.lines}
-    >
-      {differences.map(({ verdict, text }) => (
-        <View key={text} style={styles.line}>
-          <Icon {...LOOKS[verdict]} size={17} />
-          <Label size={13} color={verdict === 'better' ? 'white' : 'warning'} style={styles.text}>
-            {text}
+    <View style={styles.card}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        aria-live="polite"
+        testID="take-differences"
+        style={StyleSheet.absoluteFill}
+        contentContainerStyle={styles.lines}
+      >
+        {differences.map(({ verdict, text }) => (
+          <View key={text} style={styles.line}>
+            <Icon {...LOOKS[verdict]} size={17} />
+            <Label size={13} color={verdict === 'better' ? 'white' : 'warning'} style={styles.text}>
+              {text}
+            </Label>
+          </View>
+        ))}
+        {note !== '' && (
+          <Label size={13} color="detail">
+            {note}
           </Label>
-        </View>
-      ))}
-      {note !== '' && (
-        <Label size={13} color="detail">
-          {note}
-        </Label>
-      )}
-    </ScrollView>
+        )}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -54,7 +54,7 @@ export function TakePane({
   };
 
   return (
-    <View style={[styles.pane, name === 'New' && styles.latest]} onLayout={onLayout}>
+    <View style={styles.pane} onLayout={onLayout}>
       {fitted && (
         <ResumableZoom
           ref={(pane) => zoom.attach(name, pane)}
@@ -106,7 +106,6 @@ export function TakePane({
 
 const styles = StyleSheet.create({
   pane: { flex: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: palette.black },
-  latest: { outlineWidth: 2, outlineOffset: -2, outlineStyle: 'solid', outlineColor: palette.tealEdge },
   labels: {
     position: 'absolute',
     top: 4,
