@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { UNDO_MS } from '../src/constants/notices';
 import { watchBlankFrames } from './support/blankFrames';
 import {
   expectColour,
@@ -43,7 +44,7 @@ test('all six tiles fit a small phone, and say in words what deserves a second l
   await shootColours(app, 'orange');
   await app.review();
   await expectGrid(app, 'red', 'green', 'blue', 'yellow', 'cyan', 'orange');
-  await expect(app.tile(1)).toHaveText(/^1No caption\d\d:\d\d · ±8 m$/);
+  await expect(app.tile(1)).toHaveText(/^1Add caption\d\d:\d\d · ±8 m$/);
   await expect(app.tile(4)).toContainText('Weak GPS ±72 m');
   await expect(app.tile(5)).toContainText('145 m from others, +1 more');
   await expect(app.tile(6)).toContainText('Taken another day');
@@ -287,7 +288,7 @@ test('Delete takes one photo on a double tap, shows its neighbour, and Undo puts
   await reviewOf(app, 'red', 'green', 'blue');
   await app.tile(2).click();
   await app.fill({ Caption: 'Name board' });
-  await holdTimers(page, 10_000);
+  await holdTimers(page, UNDO_MS);
   await app.doubleClick('Delete');
   await expectColour(preview(app), 'blue');
   await expect(app.text('Photo 2 of 2')).toBeVisible();

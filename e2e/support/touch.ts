@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { holdTimers } from './holdTimers';
 
 // The zoom library gives a tap up after this long.
@@ -7,8 +7,13 @@ const TAP_MS = 250;
 type Point = [x: number, y: number];
 type Finger = [from: Point, to: Point];
 
-/** Real touch input: all fingers land, move together in steps, and lift. */
-export async function drag(page: Page, fingers: Finger[], steps = 10): Promise<void> {
+/** Real touch input: all fingers land, move together in steps, and lift. They `rest` at both ends. */
+export async function drag(
+  page: Page,
+  fingers: Finger[],
+  steps = 10,
+  rest?: () => Promise<void>,
+): Promise<void> {
   const input = await page.context().newCDPSession(page);
   for (let step = 0; step <= steps; step += 1) {
     const share = step / (steps || 1);
@@ -21,9 +26,15 @@ export async function drag(page: Page, fingers: Finger[], steps = 10): Promise<v
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints,
     });
+    if (step === 0 || step === steps) await rest?.();
   }
   await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await input.detach();
+}
+
+export async function centreOf(target: Locator): Promise<Point> {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return [Math.round(x + width / 2), Math.round(y + height / 2)];
 }
 
 export async function doubleTap(page: Page, [x, y]: Point): Promise<void> {
