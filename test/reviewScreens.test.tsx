@@ -131,7 +131,7 @@ test('a blurred photo is named on its tile with every other warning, until the h
   expect(status().getByText(/Looks blurred/)).toBeOnTheScreen();
   await tap('Dismiss warning');
   await relaunch();
-  await tap(/Stock audit/, 'Photos (2)');
+  await tap(/Draft/, 'Photos (2)');
   expect([tileName(1), tileName(2)]).toEqual([
     expect.not.stringMatching('blurred'),
     expect.stringMatching('dark'),

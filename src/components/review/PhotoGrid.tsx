@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { DRAG_HOLD_MS } from '@/constants/review';
@@ -38,7 +37,6 @@ interface PhotoGridProps {
 
 /** All six slots share the screen's height, and scroll only when large text needs more. A held tile can be dragged. */
 export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
-  const scroller = useAnimatedRef<Animated.ScrollView>();
   const [area, onLayout] = useMeasuredSize();
   const window = useWindowDimensions();
   const height = area?.height ?? window.height - USUAL_CHROME;
@@ -74,7 +72,7 @@ export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoG
   );
 
   return (
-    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.grid} onLayout={onLayout}>
+    <ScrollView contentContainerStyle={styles.grid} onLayout={onLayout}>
       <Sortable.Grid
         key={failedMoves}
         customHandle
@@ -84,7 +82,6 @@ export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoG
         data={Array.from({ length: MAX_PHOTOS }, (_, index): Cell => photos[index] ?? index)}
         keyExtractor={keyOf}
         renderItem={renderCell}
-        scrollableRef={scroller}
         dragActivationDelay={DRAG_HOLD_MS}
         activeItemScale={1.04}
         itemEntering={null}
@@ -94,7 +91,7 @@ export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoG
         onDragEnd={drop}
         onActiveItemDropped={() => void (isDragging.current = false)}
       />
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }
 
