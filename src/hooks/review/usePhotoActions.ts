@@ -17,10 +17,16 @@ export interface PhotoActions {
 export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions {
   const services = useServices();
   const { visits } = services;
-  const { attempt, notify, notifyAhead } = useNotices();
+  const { attempt, dismiss, notify, notifyAhead } = useNotices();
+
+  // A change shows before it is stored and told. Meanwhile the last one's Undo would pass for its own.
+  const change: typeof attempt = (action, work) => {
+    dismiss();
+    return attempt(action, work);
+  };
 
   const restore = (photo: Photo): Promise<boolean> =>
-    attempt('restore the photo', async () => {
+    change('restore the photo', async () => {
       const { slot, replaced } = await restorePhoto(visits, photo);
       if (replaced) notify(`Photo ${slot} restored. The other take is in Removed.`, () => restore(replaced));
       else notifyAhead(`Photo ${slot} restored`);
@@ -29,7 +35,7 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
   return {
     restore,
     remove: (photo) =>
-      attempt('delete the photo', async () => {
+      change('delete the photo', async () => {
         const slot = await removePhoto(visits, photo);
         if (slot === null) return;
         notify(`Photo ${slot} deleted`, () => {
@@ -38,7 +44,7 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
         });
       }),
     erase: (photo) =>
-      attempt('delete the photo', async () => {
+      change('delete the photo', async () => {
         await erasePhoto(services, photo);
         notifyAhead('Photo deleted forever');
       }),
@@ -48,7 +54,7 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
         if (slot !== null) announce(`Moved to place ${slot}`);
       }),
     keepAsItIs: (photo) =>
-      attempt('dismiss the warning', async () => {
+      change('dismiss the warning', async () => {
         await dismissHint(visits, photo);
         notify('Warning dismissed', () =>
           attempt('bring the warning back', () => dismissHint(visits, photo, false)),

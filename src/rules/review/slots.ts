@@ -107,7 +107,7 @@ export function movePhoto(photos: Photo[], id: string, toSlot: number): Photo[] 
 
 /** A caption belongs to the whole lineage, so whichever take is restored carries the current one. */
 export function captionLineage(photos: Photo[], lineageId: string, typed: string): Photo[] {
-  const caption = Array.from(tidyLine(typed)).slice(0, MAX_CAPTION_LENGTH).join('') || null;
+  const caption = tidyLine(Array.from(tidyLine(typed)).slice(0, MAX_CAPTION_LENGTH).join('')) || null;
   return photos.map((photo) =>
     photo.lineageId === lineageId && photo.caption !== caption ? { ...photo, caption } : photo,
   );
