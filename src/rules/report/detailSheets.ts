@@ -2,6 +2,7 @@ import { formatMoment } from '@/rules/shared/time';
 import { FIELD_NAMES, fieldsOf, VISIT_FIELDS } from '@/rules/visit/visitFields';
 import type { ReportContent } from '@/types/report.types';
 import { BODY, INK, type Sheet } from './page';
+import { siteRows } from './siteRows';
 import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
 
 export const REPORT_TITLE = 'Field Visit Report';
@@ -21,8 +22,8 @@ function tableRows({ visit, photos }: ReportContent): [label: string, value: str
   const fields = fieldsOf(visit);
   return [
     ['Visit started', formatMoment({ at: visit.createdAt, tzOffset: visit.createdOffset })],
-    ['Photos', String(photos.length)],
     ...FIELD_NAMES.map((name): [string, string] => [VISIT_FIELDS[name].label, fields[name] || '–']),
+    ...siteRows(photos.map(({ photo }) => photo)),
   ];
 }
 

@@ -1,11 +1,14 @@
 import { SCRIPT_FONTS } from '@/theme/fonts';
 import type { Box, Size } from '@/types/geometry.types';
 
+/** Stored with each PDF. Raise it with any change to what is printed: the preview of older ones then says so. */
+export const REPORT_LAYOUT = 2;
+
 export const A4_POINTS: Size = { width: 595, height: 842 };
 /** A little short of A4: a sheet one millimetre too tall would spill onto a blank page. */
 export const SHEET: Size = { width: A4_POINTS.width, height: 826 };
 /** Where content goes, above the footer. */
-export const BODY: Box = { x: 40, y: 40, width: 515, height: 744 };
+export const BODY: Box = { x: 40, y: 30, width: 515, height: 756 };
 
 export const REPORT_FONTS = `Helvetica, Arial, ${SCRIPT_FONTS}, sans-serif`;
 

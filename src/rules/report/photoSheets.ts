@@ -1,79 +1,77 @@
 import chunk from 'lodash/chunk';
-import { positionFlags } from '@/rules/review/photoFlags';
-import { isRightToLeft } from '@/rules/shared/textFit';
-import { positionText, timeText } from '@/rules/stamp/stampText';
-import type { Box } from '@/types/geometry.types';
+import partition from 'lodash/partition';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 import type { Photo } from '@/types/photo.types';
 import type { ReportContent, ReportPhoto } from '@/types/report.types';
 import { containIn } from '@/utils/size';
-import { BODY, INK, type Mark, type Sheet, type TextLine } from './page';
-import { SIGNATURE_BOX } from './signature';
-import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
+import { BODY, type Mark, type Sheet, type TextLine } from './page';
+import { photoText } from './photoText';
+import { signatureBlock, signatureHeight } from './signatureBlock';
+import { fitLines, heightOf, setLines } from './textBlock';
 
-const GAP = 12;
-const SIDE_TEXT_WIDTH = 235;
-const SIGNATURE_HEIGHT = 92;
+const GAP = 8;
+const CAPTION_GAP = 3;
+const TEXT_BELOW = { width: BODY.width, height: 130 };
+/** Its height is the least that an upright photo gets. */
+const TEXT_BESIDE = { width: 225, height: 220 };
+const UPRIGHT_WIDTH = BODY.width - TEXT_BESIDE.width - GAP;
 
-function photoText(photo: Photo, size: number): TextLine[] {
-  const plain = (text: string | null): TextLine[] => (text ? [{ text, size, color: INK.text }] : []);
-  const flags = positionFlags(photo).map(({ text }) => text);
-  return [
-    {
-      text: [`Photo ${photo.slot}`, photo.caption]
-        .filter(Boolean)
-        .join(isRightToLeft(photo.caption ?? '') ? ':\n' : ': '),
-      size: size * 1.1,
-      bold: true,
-      color: INK.heading,
-    },
-    ...flags.map((text) => ({ text: `Flagged: ${text}`, size, bold: true, color: INK.flag })),
-    ...plain(positionText(photo)),
-    ...plain(photo.landmark),
-    ...plain(photo.address ?? 'Address not available'),
-    ...plain(timeText(photo)),
-  ];
+/** A photo with its text, which goes below a wide one and beside an upright one. */
+interface Block extends ReportPhoto {
+  isWide: boolean;
+  lines: TextLine[];
 }
 
-/** The text goes beside an upright photo and below a wide one, and shrinks if it is very long. */
-function photoBlock({ photo, source, ...shape }: ReportPhoto, frame: Box): Mark[] {
-  const isBeside = shape.height > shape.width;
-  const textWidth = isBeside ? SIDE_TEXT_WIDTH : frame.width;
-  for (let size = 10; ; size *= 0.92) {
-    const lines = photoText(photo, size).flatMap((paragraph) => wrapLines(paragraph, textWidth));
-    if (heightOf(lines) > (isBeside ? frame.height : frame.height * 0.45)) continue;
-    const room = isBeside
-      ? { width: frame.width - textWidth - GAP, height: frame.height }
-      : { width: frame.width, height: frame.height - heightOf(lines) - GAP / 2 };
-    const fitted = containIn(shape, room);
-    const text = isBeside
-      ? setLines(lines, frame.x + fitted.width + GAP, frame.y)
-      : setLines(lines, frame.x, frame.y + fitted.height + GAP / 2);
-    return [{ kind: 'photo', source, x: frame.x, y: frame.y, ...fitted }, ...text];
+function blockOf(shot: ReportPhoto, visitPhotos: Photo[]): Block {
+  const isWide = shot.width > shot.height;
+  const lines = fitLines(photoText(shot.photo, visitPhotos, isWide), isWide ? TEXT_BELOW : TEXT_BESIDE);
+  return { ...shot, isWide, lines };
+}
+
+const heightAt = ({ width, height }: Block, shownWidth: number): number => (shownWidth * height) / width;
+const textBelow = ({ lines }: Block): number => CAPTION_GAP + heightOf(lines);
+
+/** Wide photos take the page's width, or as much of it as `room` allows. Upright ones share what is left. */
+function heightsOf(blocks: Block[], room: number): number[] {
+  const [wide, upright] = partition(blocks, 'isWide');
+  const forPhotos = room - sumBy(wide, textBelow);
+  const wanted = sumBy(wide, (block) => heightAt(block, BODY.width));
+  const forWide = Math.min(wanted, forPhotos - upright.length * TEXT_BESIDE.height);
+  return blocks.map((block) => {
+    if (block.isWide) return (heightAt(block, BODY.width) * forWide) / wanted + textBelow(block);
+    const needed = Math.max(heightAt(block, UPRIGHT_WIDTH), heightOf(block.lines));
+    return Math.min(needed, (forPhotos - forWide) / upright.length);
+  });
+}
+
+function marksOf(block: Block, y: number, height: number): Mark[] {
+  const { source, lines } = block;
+  if (!block.isWide) {
+    const size = containIn(block, { width: UPRIGHT_WIDTH, height });
+    return [
+      { kind: 'photo', source, x: BODY.x, y, ...size },
+      ...setLines(lines, BODY.x + size.width + GAP, y),
+    ];
   }
-}
-
-function signatureBlock({ signature, visit }: ReportContent, top: number): Mark[] {
-  const caption = { text: signature ? 'Signed by' : 'Not signed', size: 10, color: INK.muted };
-  if (!signature) return [ruleAt(top), ...setLines([caption], BODY.x, top + GAP)];
-  const scale = (SIGNATURE_HEIGHT - GAP / 2) / SIGNATURE_BOX.height;
-  const textX = BODY.x + SIGNATURE_BOX.width * scale + GAP;
-  const name = { text: visit.signerName ?? '', size: 11, bold: true, color: INK.heading };
+  const size = containIn(block, { width: BODY.width, height: height - textBelow(block) });
   return [
-    ruleAt(top),
-    { kind: 'ink', path: signature, x: BODY.x, y: top + GAP / 2, scale },
-    ...setLines([caption, ...wrapLines(name, BODY.x + BODY.width - textX)], textX, top + GAP),
+    { kind: 'photo', source, x: BODY.x, y, ...size },
+    ...setLines(lines, BODY.x, y + size.height + CAPTION_GAP),
   ];
 }
 
 /** Two photos to a sheet. The signature shares the last one, so it never stands on a page alone. */
 export function photoSheets(content: ReportContent): Sheet[] {
-  return chunk(content.photos, 2).map((pair, index, pairs) => {
+  const visitPhotos = content.photos.map(({ photo }) => photo);
+  const blocks = content.photos.map((shot) => blockOf(shot, visitPhotos));
+  return chunk(blocks, 2).map((pair, index, pairs) => {
     const isLast = index === pairs.length - 1;
-    const reserved = isLast && pair.length === 2 ? (content.signature ? SIGNATURE_HEIGHT : 2 * GAP) + GAP : 0;
-    const height = (BODY.height - reserved - GAP) / 2;
-    const topOf = (position: number): number => BODY.y + position * (height + GAP);
+    const reserved = (pair.length - 1) * GAP + (isLast ? GAP + signatureHeight(content) : 0);
+    const heights = heightsOf(pair, BODY.height - reserved);
+    const topOf = (position: number): number => BODY.y + sum(heights.slice(0, position)) + position * GAP;
     return [
-      ...pair.flatMap((photo, position) => photoBlock(photo, { ...BODY, y: topOf(position), height })),
+      ...pair.flatMap((block, position) => marksOf(block, topOf(position), heights[position] ?? 0)),
       ...(isLast ? signatureBlock(content, topOf(pair.length)) : []),
     ];
   });

@@ -1,10 +1,10 @@
 import escape from 'lodash/escape';
 import type { ReportContent } from '@/types/report.types';
 import { detailSheets, REPORT_TITLE } from './detailSheets';
-import { BODY, INK, REPORT_FONTS, SHEET, type Mark, type Sheet } from './page';
+import { footer } from './footer';
+import { INK, REPORT_FONTS, SHEET, type Mark, type Sheet } from './page';
 import { photoSheets } from './photoSheets';
 import { SIGNATURE_STROKE_WIDTH } from './signature';
-import { setLines } from './textBlock';
 
 // Each page is an inline SVG that scales with the paper's width. Phones disagree on the size of a
 // millimetre, run no script while printing and lack page counters, so no flow is left to them.
@@ -49,10 +49,11 @@ function markup(mark: Mark): string {
 }
 
 export function reportSheets(content: ReportContent): Sheet[] {
-  return [...detailSheets(content), ...photoSheets(content)].map((sheet, index, { length }) => {
-    const number = { text: `${index + 1} of ${length}`, size: 9, color: INK.muted };
-    return [...sheet, ...setLines([number], SHEET.width / 2 - 13, BODY.y + BODY.height + 14)];
-  });
+  const sheets = [...detailSheets(content), ...photoSheets(content)];
+  return sheets.map((sheet, index) => [
+    ...sheet,
+    ...footer(content.visit, `${index + 1} of ${sheets.length}`),
+  ]);
 }
 
 export function reportHtml(content: ReportContent): string {
@@ -61,6 +62,6 @@ export function reportHtml(content: ReportContent): string {
     element('svg', { viewBox, ...SHEET }, sheet.map(markup).join('\n')),
   );
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">
 <title>${REPORT_TITLE}</title><style>${STYLE}</style></head><body>${pages.join('')}</body></html>`;
 }

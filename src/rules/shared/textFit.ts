@@ -14,7 +14,9 @@ const EM_WIDTHS: [RegExp, number][] = [
 const WIDEST_EM = 1.3;
 const CLUSTER = /\P{M}\p{M}*|\p{M}+/gu;
 
-const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
+const STARTS_RIGHT_TO_LEFT = new RegExp(`^\\P{L}*${RIGHT_TO_LEFT.source}`, 'u');
+const GROUPED_DIGITS = /\p{Nd}+(?:[ \p{Pd}/.,:]{1,3}\p{Nd}+)+/gu;
 
 export const isRightToLeft = (text: string): boolean => STARTS_RIGHT_TO_LEFT.test(text);
 
@@ -26,6 +28,13 @@ export function emWidth(text: string): number {
     width += known?.[1] ?? WIDEST_EM;
   }
   return width;
+}
+
+/** Each line is drawn alone, so it must carry the paragraph's direction. That would reverse groups of digits. */
+function directed(line: string, paragraph: string): string {
+  if (!RIGHT_TO_LEFT.test(paragraph)) return line;
+  const inOrder = line.replace(GROUPED_DIGITS, '\u202d$&\u202c');
+  return isRightToLeft(paragraph) ? `\u202b${inOrder}\u202c` : inOrder;
 }
 
 /** Breaks at spaces, and inside a word only when it is wider than a line. Marks stay on their letter. */
@@ -47,6 +56,5 @@ export function wrapText(text: string, maxEm: number): string[] {
     pieces.forEach((piece, index) => append(piece, index === 0 ? ' ' : ''));
   }
   if (line !== '') lines.push(line);
-  // Each line is drawn alone, so each must carry the paragraph's direction.
-  return isRightToLeft(text) ? lines.map((part) => `\u202b${part}\u202c`) : lines;
+  return lines.map((part) => directed(part, text));
 }
