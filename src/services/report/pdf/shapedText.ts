@@ -1,46 +1,68 @@
 import { REPORT_FONTS, type TextLine } from '@/rules/report/page';
 import { createPen } from '@/utils/canvas';
 
-// Any script, with no font to ship: the browser shapes the line, and the PDF gets it as a stencil
-// under invisible text that can be searched and copied.
+// Any script, with no font to ship: the browser shapes the line, and the PDF gets it as a stencil, or with
+// emoji as a picture, under invisible text that can be searched and copied.
 
 const DOTS_PER_POINT = 6;
 const ASCENT_EM = 1.15;
 const HEIGHT_EM = 1.65;
 const PAD_EM = 0.2;
+const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Presentation}\ufe0f]/u;
 
 type Pdf = PDFKit.PDFDocument;
+type Reference = PDFKit.PDFKitReference;
 
-function addObject(pdf: Pdf, dictionary: object, stream?: Uint8Array | string): PDFKit.PDFKitReference {
+function addObject(pdf: Pdf, dictionary: object, stream?: Uint8Array | string): Reference {
   const reference = pdf.ref(dictionary);
   reference.end(stream);
   return reference;
 }
 
-/** One bit a dot, set where there is ink. */
-function stencilOf({ text, size, bold }: TextLine): { bits: Uint8Array; columns: number; rows: number } {
+function paint({ text, size, bold, color }: TextLine): ImageData {
   const em = size * DOTS_PER_POINT;
   const pen = createPen(1, 1);
   const font = (pen.font = `${bold ? 'bold ' : ''}${em}px ${REPORT_FONTS}`);
-  const columns = Math.ceil((pen.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
-  const rows = Math.ceil(HEIGHT_EM * em);
-  Object.assign(pen.canvas, { width: columns, height: rows });
-  pen.font = font;
+  const width = Math.ceil((pen.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
+  const height = Math.ceil(HEIGHT_EM * em);
+  Object.assign(pen.canvas, { width, height });
+  Object.assign(pen, { font, fillStyle: color });
   pen.fillText(text, PAD_EM * em, ASCENT_EM * em);
-  const { data } = pen.getImageData(0, 0, columns, rows);
-  const isInk = (dot: number): boolean => (data[dot * 4 + 3] ?? 0) > 127 && (data[dot * 4 + 1] ?? 0) < 180;
-  const bits = new Uint8Array((columns * rows) / 8).map((_, index) => {
+  return pen.getImageData(0, 0, width, height);
+}
+
+function addImage(pdf: Pdf, { width, height }: ImageData, kind: object, dots: Uint8Array): Reference {
+  return addObject(pdf, { Type: 'XObject', Subtype: 'Image', Width: width, Height: height, ...kind }, dots);
+}
+
+/** One bit a dot, set where there is ink. It prints in the current fill colour. */
+function addStencil(pdf: Pdf, picture: ImageData): Reference {
+  const { data } = picture;
+  const bits = new Uint8Array(data.length / 32).map((_, index) => {
     let byte = 0;
-    for (let bit = 0; bit < 8; bit += 1) byte = byte * 2 + Number(isInk(index * 8 + bit));
+    for (let bit = 0; bit < 8; bit += 1)
+      byte = byte * 2 + Number((data[index * 32 + bit * 4 + 3] ?? 0) > 127);
     return byte;
   });
-  return { bits, columns, rows };
+  return addImage(pdf, picture, { ImageMask: true, Decode: [1, 0] }, bits);
+}
+
+function addColourPicture(pdf: Pdf, picture: ImageData): Reference {
+  const { data } = picture;
+  const alpha = new Uint8Array(data.length / 4);
+  const colour = new Uint8Array(alpha.length * 3);
+  for (let dot = 0; dot < alpha.length; dot += 1) {
+    for (let part = 0; part < 3; part += 1) colour[dot * 3 + part] = data[dot * 4 + part] ?? 0;
+    alpha[dot] = data[dot * 4 + 3] ?? 0;
+  }
+  const SMask = addImage(pdf, picture, { ColorSpace: 'DeviceGray', BitsPerComponent: 8 }, alpha);
+  return addImage(pdf, picture, { ColorSpace: 'DeviceRGB', BitsPerComponent: 8, SMask }, colour);
 }
 
 const hex = (value: number, digits: number): string => value.toString(16).padStart(digits, '0');
 
 /** A font of empty glyphs, each of which reads as one of `pieces`, from code 1. */
-function invisibleFont(pdf: Pdf, pieces: string[]): PDFKit.PDFKitReference {
+function invisibleFont(pdf: Pdf, pieces: string[]): Reference {
   const utf16 = (piece: string): string =>
     piece
       .split('')
@@ -65,24 +87,16 @@ endcmap CMapName currentdict /CMap defineresource pop end end`;
 }
 
 export function drawShapedText(pdf: Pdf, line: TextLine, x: number, baseline: number): void {
-  const { bits, columns, rows } = stencilOf(line);
-  const mask = {
-    Type: 'XObject',
-    Subtype: 'Image',
-    ImageMask: true,
-    Width: columns,
-    Height: rows,
-    Decode: [1, 0],
-  };
-  const stencil = addObject(pdf, mask, bits);
-  const name = `Line${stencil.id}`;
-  pdf.page.xobjects[name] = stencil;
+  const picture = paint(line);
+  const image = (EMOJI.test(line.text) ? addColourPicture : addStencil)(pdf, picture);
+  const name = `Line${image.id}`;
+  pdf.page.xobjects[name] = image;
   // Readers drop a glyph that stands for too long a text.
-  const pieces = line.text.replace(/[\u202b\u202c]/g, '').match(/.{1,24}/gu) ?? [' '];
+  const pieces = line.text.replace(/[\u202b-\u202d]/g, '').match(/.{1,24}/gu) ?? [' '];
   const codes = pieces.map((_, index) => hex(index + 1, 2)).join('');
   pdf.page.fonts[name] = invisibleFont(pdf, pieces);
 
-  const [width, height] = [columns / DOTS_PER_POINT, rows / DOTS_PER_POINT];
+  const [width, height] = [picture.width / DOTS_PER_POINT, picture.height / DOTS_PER_POINT];
   const pad = PAD_EM * line.size;
   const bottom = baseline - ASCENT_EM * line.size + height;
   pdf
