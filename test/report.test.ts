@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 import { signatureHolds } from '@/rules/report/signedContent';
 import { captionLineage, deletePhoto, patchPhoto } from '@/rules/review/slots';
-import { reopenVisit, saveSignature } from '@/services/report/signatures';
+import { earlierPdfs } from '@/services/report/pdfFiles';
+import { reopenVisit } from '@/services/report/signatures';
 import { saveFields } from '@/services/visit/drafts';
 import { eraseVisit } from '@/services/storage/erase';
 import type { Services } from '@/services/services.types';
+import { files } from '@/services/storage/files';
 import { listVisits } from '@/services/storage/queries';
 import { atEveryStep, live, pass, restart, settle, shoot, shootAll, startWithVisit, VISIT } from './field';
 import { pictureIn } from './phone/picture';
@@ -15,6 +17,7 @@ import { FIELDS } from './samples';
 const INK = 'M10 10l0.1 0L200 90';
 const visitOf = async (app: Services) => (await app.visits.require(VISIT)).visit;
 const publicPdfs = () => [...phone.disk.keys()].filter((uri) => uri.startsWith(PICKED_FOLDER));
+const signatureFiles = () => storedPaths().filter((path) => path.endsWith('.svg'));
 const galleryScenes = () => phone.gallery.map((bytes) => pictureIn(bytes).name);
 const printedScenes = (html: string) =>
   [...html.matchAll(/base64,([^"]+)/g)].map(([, data]) => pictureIn(Buffer.from(data, 'base64')).name);
@@ -22,7 +25,8 @@ const printedScenes = (html: string) =>
 async function signedDraft() {
   const app = await startWithVisit();
   await shootAll(app, 'a', 'b');
-  await saveSignature(app.visits, VISIT, INK, ' Test Signer ');
+  await app.signatures.save(VISIT, INK, ' Test Signer ');
+  await settle();
   return app;
 }
 
@@ -32,7 +36,7 @@ test('finalizing waits for stamps, prints A4 without removed photos, and makes t
   await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, first.id));
   phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
   await shoot(app, 'c');
-  await saveSignature(app.visits, VISIT, INK, ' Test Signer ');
+  await app.signatures.save(VISIT, INK, ' Test Signer ');
   await Promise.all([app.reports.finalize(VISIT), app.reports.finalize(VISIT), pass(3_000)]);
 
   expect(phone.printed).toEqual([
@@ -55,7 +59,7 @@ test('after reopening, the signature is gone, no PDF is overwritten and only cha
   const app = await startWithVisit();
   phone.isOnline = false;
   const [, second] = await shootAll(app, 'a', 'b');
-  await saveSignature(app.visits, VISIT, INK, 'Test Signer');
+  await app.signatures.save(VISIT, INK, 'Test Signer');
   await app.reports.finalize(VISIT);
   await reopenVisit(app.visits, VISIT);
   expect(await visitOf(app)).toMatchObject({ status: 'draft', pdfPath: null, signaturePath: null });
@@ -84,10 +88,42 @@ test.each([
   expect([await app.visits.require(VISIT), storedPaths()]).toEqual(before);
 });
 
-test('a stray dot is no signature', async () => {
+test('a signature that no longer holds is neither printed nor kept by the finalized visit', async () => {
   const app = await signedDraft();
-  await saveSignature(app.visits, VISIT, 'M10 10l0.1 0', 'Test Signer');
-  expect((await visitOf(app)).signaturePath).toBeNull();
+  await shootAll(app, 'c');
+  await app.reports.finalize(VISIT);
+  expect([phone.printed[0].html.includes(INK), signatureFiles()]).toEqual([false, []]);
+  expect(await visitOf(app)).toMatchObject({ status: 'finalized', signaturePath: null, signedContent: null });
+});
+
+test('the time of signing is that of the ink, not of a later save of the same pad', async () => {
+  const app = await signedDraft();
+  await pass(120_000);
+  await app.signatures.save(VISIT, INK, 'Other Signer');
+  await app.reports.finalize(VISIT);
+  expect(phone.printed[0].html).toMatch(
+    /Other Signer.*Inspector.*PF number 007A12.*Signed on 06 Jan 2027 10:42:00/s,
+  );
+});
+
+test('saves and sweeps that overlap leave the last signature, and only its file', async () => {
+  const app = await signedDraft();
+  const inks = [100, 200, 300].map((x) => `M0 0l0.1 0L${x} 50`);
+  await Promise.all(inks.flatMap((ink) => [app.signatures.save(VISIT, ink), app.signatures.sweep(VISIT)]));
+  await settle();
+  expect([await app.signatures.read(VISIT), signatureFiles().length]).toEqual([inks[2], 1]);
+});
+
+test('of what 0.1.0 left in a visit, the sweep keeps the whole PDFs', async () => {
+  const app = await signedDraft();
+  const kept = storedPaths();
+  const whole = `visits/${VISIT}/report_a/Visit_01234_20270105_0900.pdf`;
+  await files.write(whole, `%PDF-1.4${' '.repeat(40)}%%EOF`);
+  await files.write(`visits/${VISIT}/report_b/Visit_01234_20270105_0901.pdf`, `%PDF-1.4${' '.repeat(40)}`);
+  await files.write(`visits/${VISIT}/signature_orphan.svg`, '<svg');
+  expect(await earlierPdfs(await visitOf(app))).toEqual([{ path: whole, bytes: 53 }]);
+  await app.sweeper.sweepOnce(VISIT);
+  expect(storedPaths()).toEqual([...kept, whole]);
 });
 
 test('a photo that cannot be stamped is named', async () => {
@@ -110,7 +146,7 @@ test('a change while printing, or an invalid form, leaves a draft', async () => 
   await app.visits.changeDraftPhotos(VISIT, (photos) => captionLineage(photos, photo.lineageId, 'Late'));
   await Promise.all([finalizing, pass(1_000)]);
   expect(app.reports.progress.get()[VISIT]).toMatchObject({ message: expect.stringContaining('changed') });
-  await saveFields(app.visits, VISIT, () => ({ ...FIELDS, branchCode: '../x' }));
+  await saveFields(app, VISIT, () => ({ ...FIELDS, branchCode: '../x' }));
   await app.reports.finalize(VISIT);
   expect(app.reports.progress.get()[VISIT]).toMatchObject({
     message: expect.stringContaining('Branch code'),
@@ -124,7 +160,7 @@ test('a change while stamps finish leaves a draft, and no signature outlives a c
   phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
   await shoot(app, 'c');
   expect(signatureHolds(await app.visits.require(VISIT))).toBe(false);
-  await saveSignature(app.visits, VISIT, INK, 'Test Signer');
+  await app.signatures.save(VISIT, INK, 'Test Signer');
   const finalizing = app.reports.finalize(VISIT);
   await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
   await Promise.all([finalizing, pass(3_000)]);
@@ -139,7 +175,7 @@ test('a finalized visit refuses changes, in the services and in SQLite itself', 
   for (const change of [
     () => shoot(app, 'c'),
     () => app.stamps.refreshAddress(photo),
-    () => saveFields(app.visits, VISIT, () => FIELDS),
+    () => saveFields(app, VISIT, () => FIELDS),
     () => app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id)),
     () => app.visits.updatePhotoRows(VISIT, (photos) => deletePhoto(photos, photo.id)),
     () => app.visits.updatePhotoRows(VISIT, (photos) => patchPhoto(photos, photo.id, { caption: 'x' })),
@@ -166,11 +202,41 @@ describe('a kill or a failed write at every step of', () => {
       await app.reports.finalize(VISIT);
       app = await restart();
       const visit = await visitOf(app);
-      if (visit.status === 'draft') return expect(await app.visits.require(VISIT)).toEqual(before);
+      expect(await earlierPdfs(visit)).toEqual([]);
+      await app.sweeper.sweepOnce(VISIT);
+      if (visit.status === 'draft') {
+        expect([...phone.folders].filter((uri) => uri.includes('report_'))).toEqual([]);
+        return expect(await app.visits.require(VISIT)).toEqual(before);
+      }
       expect(printedScenes(Buffer.from(storedBytes(visit.pdfPath)).toString())).toEqual(['a', 'b']);
       expect(visit.copiesDue).toBe(false);
-      if (kind === 'fail') expect(await app.copies.copy(VISIT, 'request')).toBe(true);
+      if (kind === 'fail') expect(await app.copies.copy(VISIT, 'request')).not.toMatch(/not save/);
       expect(new Set(galleryScenes())).toEqual(new Set(['a', 'b']));
+    }));
+
+  test('signing again leaves one whole signature, and no other file once the visit is opened', () =>
+    atEveryStep(async (arm) => {
+      const first = await signedDraft();
+      arm();
+      await first.signatures.save(VISIT, `${INK}L9 9`).catch(() => {});
+      await settle();
+      const app = await restart();
+      await app.sweeper.sweepOnce(VISIT);
+      expect([INK, `${INK}L9 9`]).toContain(await app.signatures.read(VISIT));
+      expect(signatureFiles()).toHaveLength(1);
+    }));
+
+  test('finalizing again never turns an uncommitted PDF into an earlier report, nor loses a real one', () =>
+    atEveryStep(async (arm) => {
+      const first = await signedDraft();
+      await first.reports.finalize(VISIT);
+      const { pdfPath } = await visitOf(first);
+      await reopenVisit(first.visits, VISIT);
+      arm();
+      await first.reports.finalize(VISIT);
+      const app = await restart();
+      await app.reports.finalize(VISIT);
+      expect(await earlierPdfs(await visitOf(app))).toMatchObject([{ path: pdfPath }]);
     }));
 
   test('reopening leaves the visit finalized and signed, or a draft and unsigned', () =>

@@ -13,7 +13,12 @@ export interface ReportContent {
   visit: Visit;
   /** Live photos only, in slot order. */
   photos: ReportPhoto[];
-  /** SVG path data within `SIGNATURE_BOX`, or null when the signature was skipped. */
+  /** SVG path data within `SIGNATURE_BOX`, or null for an unsigned report. */
   signature: string | null;
   generated: Moment;
+}
+
+export interface StoredPdf {
+  path: string;
+  bytes: number;
 }

@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
-import { CACHE, DOCUMENTS, phone, PICKED_FOLDER, requireAlive, storageStep } from './state';
+import { picker } from './folderPicker';
+import { CACHE, DOCUMENTS, lacksRoomFor, phone, requireAlive, storageStep } from './state';
 
 export const FileMode = { ReadOnly: 'r' };
 
@@ -8,10 +10,10 @@ class Entry {
   constructor(...parts: (string | Entry)[]) {
     requireAlive();
     this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, '')).join('/');
-    if (!this.uri.startsWith('file://')) throw new Error(`URI is not absolute: ${this.uri}`);
+    if (!/^(file|content):\/\//.test(this.uri)) throw new Error(`URI is not absolute: ${this.uri}`);
   }
   get name() {
-    return this.uri.replace(/\/$/, '').split('/').pop()!;
+    return decodeURIComponent(this.uri).replace(/\/$/, '').split('/').pop()!;
   }
   get parentDirectory(): Directory {
     return new Directory(this.uri.replace(/[^/]+\/?$/, ''));
@@ -23,10 +25,14 @@ export class Directory extends Entry {
     super(...parts);
     this.uri += '/';
   }
-  static async pickDirectoryAsync() {
+  static async pickDirectoryAsync(initialUri?: string) {
     phone.folderPicks += 1;
+    picker().events.push(`picker at ${initialUri}`);
     await phone.pickerGate;
-    if (phone.picksFolder) return new Directory(PICKED_FOLDER);
+    if (phone.picksFolder) {
+      phone.folders.add(picker().folder);
+      return new Directory(picker().folder);
+    }
     throw new Error(
       `${Platform.OS === 'ios' ? 'File picking' : 'The file picker'} was cancelled by the user`,
     );
@@ -77,6 +83,9 @@ export class File extends Entry {
   get size() {
     return phone.disk.get(this.uri)?.length ?? 0;
   }
+  get md5() {
+    return this.exists ? createHash('md5').update(this.read()).digest('hex') : null;
+  }
   private read(offset = 0, length = Infinity) {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     const bytes = phone.disk.get(this.uri)!.slice(offset, offset + length);
@@ -104,7 +113,7 @@ export class File extends Entry {
     if (!this.parentDirectory.exists) throw new Error('No such folder');
     if (this.size > 0) throw new Error(`The app must never overwrite ${this.uri}`);
     const bytes = new Uint8Array(Buffer.from(content));
-    if (bytes.length > phone.freeBytes) throw new Error('Unable to write to a file');
+    if (lacksRoomFor(bytes.length)) throw new Error('Unable to write to a file');
     storageStep('write file', () => phone.disk.set(this.uri, bytes.slice(0, bytes.length / 2)));
     phone.disk.set(this.uri, bytes);
   }

@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
-import { intoCache, permissionResponse, phone, storageStep } from './state';
+import { intoCache, permissionResponse, lacksRoomFor, phone, storageStep } from './state';
 
 // expo-print, expo-sharing and expo-media-library.
 
 export async function printToFileAsync({ html, width = 612, height = 792, textZoom }: any) {
   if (phone.printMishap === 'hang') return new Promise(() => {});
   if (phone.printMishap === 'noFile') return {};
-  if (html.length > phone.freeBytes) throw new Error('An error occured while writing the PDF data');
+  if (lacksRoomFor(html.length)) throw new Error('An error occured while writing the PDF data');
   phone.printed.push({ html, width, height, textZoom });
   const pdf = `%PDF-1.4\n${html}${phone.printMishap === 'cutOff' ? '' : '\n%%EOF\n'}`;
   return { uri: intoCache('Print', 'pdf', new Uint8Array(Buffer.from(pdf))), numberOfPages: 1 };

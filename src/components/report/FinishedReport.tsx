@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
@@ -9,27 +8,32 @@ import { Screen } from '@/components/shared/Screen';
 import { Warning } from '@/components/shared/Warning';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { PDF_MISSING, STORAGE_REFUSED, useFinishedReport } from '@/hooks/report/useFinishedReport';
+import { PDF_MISSING, useFinishedReport } from '@/hooks/report/useFinishedReport';
+import { useSystemSheet } from '@/hooks/report/useSystemSheet';
 import { useObservable } from '@/hooks/shared/useObservable';
-import { nameOf } from '@/rules/shared/paths';
 import { reopenVisit } from '@/services/report/signatures';
 import { GUTTER } from '@/theme/metrics';
 import type { Navigation } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';
+import { EarlierPdfs } from './EarlierPdfs';
 import { HtmlPages } from './HtmlPages';
+import { PdfName } from './PdfName';
+import { ReopenDialog } from './ReopenDialog';
+import { SavedCopies } from './SavedCopies';
 
-const sizeText = (bytes: number): string =>
-  bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} KB` : `${(bytes / 1e6).toFixed(1)} MB`;
+const MAX_ZOOM = 3;
 
 export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPath: string }): ReactNode {
   const navigation = useNavigation<Navigation>();
   const { copies, visits } = useServices();
   const { attempt } = useNotices();
-  const report = useFinishedReport(record, pdfPath);
+  const visitId = record.visit.id;
+  const openSheet = useSystemSheet();
+  const { pdf, preview, ...report } = useFinishedReport(visitId, pdfPath, openSheet);
+  const [zoom, setZoom] = useState(1);
   const [isAsking, setIsAsking] = useState(false);
   // iOS cannot show a sheet or a dialog while a prompt comes up, and the loser never settles.
   const isCopying = useObservable(copies.mayPrompt);
-  const visitId = record.visit.id;
 
   const answerReopen = async (isConfirmed: boolean): Promise<void> => {
     setIsAsking(false);
@@ -63,30 +67,45 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
       }
     >
       <View style={styles.body}>
-        <Label size={13} color="detail">
-          {[nameOf(pdfPath), report.bytes && sizeText(report.bytes)].filter(Boolean).join(' · ')}
-        </Label>
-        {isCopying && (
-          <Label size={13} color="detail">
-            Copying the photos and the PDF to storage…
-          </Label>
-        )}
-        {report.bytes === null && <Warning text={PDF_MISSING} />}
-        {report.isOnlyPrivate && <Warning text={STORAGE_REFUSED} />}
-        {report.html && <HtmlPages html={report.html} />}
+        <ScrollView style={styles.facts} contentContainerStyle={styles.factList}>
+          <View style={styles.row}>
+            <PdfName path={pdfPath} bytes={pdf?.bytes} />
+            <IconButton
+              label="Zoom out"
+              icon="zoom-out"
+              repeatable
+              disabled={zoom === 1}
+              onPress={() => setZoom(zoom - 1)}
+            />
+            <IconButton
+              label="Zoom in"
+              icon="zoom-in"
+              repeatable
+              disabled={zoom === MAX_ZOOM}
+              onPress={() => setZoom(zoom + 1)}
+            />
+          </View>
+          {pdf === null && <Warning size={13} text={PDF_MISSING} />}
+          {pdf && preview?.caveats.map((text) => <Warning key={text} size={13} text={text} />)}
+          {isCopying ? (
+            <Label size={13} color="detail">
+              Copying the photos and the PDF to storage…
+            </Label>
+          ) : (
+            <SavedCopies record={record} onChangeFolder={report.changeFolder} />
+          )}
+          <EarlierPdfs visit={record.visit} openSheet={openSheet} disabled={isCopying} />
+        </ScrollView>
+        {preview?.html && <HtmlPages html={preview.html} zoom={zoom} />}
       </View>
-      {isAsking && (
-        <ConfirmDialog
-          title="Reopen this visit?"
-          text="The PDF will be replaced when you generate it again; the old file stays in storage. The signature will be cleared, so that it does not sign changed content."
-          confirmLabel="Reopen as draft"
-          onAnswer={answerReopen}
-        />
-      )}
+      {isAsking && <ReopenDialog visit={record.visit} hasPdf={pdf !== null} onAnswer={answerReopen} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 8, paddingHorizontal: GUTTER },
+  facts: { flexGrow: 0, maxHeight: '55%' },
+  factList: { gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -4,14 +4,18 @@ import { ActivityIndicator } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Explanation } from '@/components/shared/Explanation';
 import { Screen } from '@/components/shared/Screen';
+import { Warning } from '@/components/shared/Warning';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSystemSheet } from '@/hooks/report/useSystemSheet';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useObservable } from '@/hooks/shared/useObservable';
+import { lapseText } from '@/rules/report/signedContent';
 import { livePhotos } from '@/rules/review/slots';
 import { fieldsOf, firstInvalidField } from '@/rules/visit/visitFields';
 import { palette } from '@/theme/colors';
 import type { Navigation } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';
+import { EarlierPdfs } from './EarlierPdfs';
 
 const STEPS = { stamping: 'Step 1 of 2: finishing the stamps', printing: 'Step 2 of 2: writing the PDF' };
 
@@ -20,6 +24,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
   const navigation = useNavigation<Navigation>();
   const { reports } = useServices();
   const { remove } = usePhotoActions();
+  const openSheet = useSystemSheet();
   const visitId = record.visit.id;
   const progress = useObservable(reports.progress)[visitId];
 
@@ -33,6 +38,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
     );
   }
   const culprit = livePhotos(record.photos).find(({ id }) => id === progress?.photoId);
+  const lapse = lapseText(record);
   const toReview = (): void => navigation.popTo('Review', { visitId });
   return (
     <Screen
@@ -45,6 +51,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
         title={progress?.message ?? 'There is no report yet'}
         text="The visit is still a draft, with everything in it."
       >
+        {lapse && <Warning text={lapse} />}
         {firstInvalidField(fieldsOf(record.visit)) && (
           <Button label="Edit details" onPress={() => navigation.popTo('VisitForm', { visitId })} />
         )}
@@ -60,6 +67,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
             />
           </ButtonRow>
         )}
+        <EarlierPdfs visit={record.visit} openSheet={openSheet} />
       </Explanation>
     </Screen>
   );

@@ -3,74 +3,83 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { isSigned } from '@/rules/report/signature';
-import { lengthProblem, tidyLine } from '@/rules/shared/typedText';
-import { VISIT_FIELDS } from '@/rules/visit/visitFields';
-import { readSignature, saveSignature } from '@/services/report/signatures';
-import { bestEffort } from '@/services/shared/errorLog';
-import type { Visit } from '@/types/visit.types';
-import { createQueue } from '@/utils/async';
+import { lapseText, signatureHolds } from '@/rules/report/signedContent';
+import { signerOf, signerProblem } from '@/rules/report/signer';
+import { logFailure } from '@/services/shared/errorLog';
+import type { VisitRecord } from '@/types/visit.types';
+
+const UNREADABLE = 'The saved signature could not be read. Sign again.';
 
 export interface SignatureDraft {
   ink: string;
+  /** Also while the stored ink is still on its way to the pad. */
+  hasInk: boolean;
+  /** Why the pad did not come with the signature that was saved. */
+  whyEmpty: string | null;
   signer: string;
   signerProblem: string | null;
   draw: (change: (ink: string) => string) => void;
   changeSigner: (name: string) => void;
-  /** Stores what the pad shows. False, with the reason on screen, if it could not. */
+  /** These two store what the pad shows. False, with the reason on screen, if they could not. */
   save: () => Promise<boolean>;
   clear: () => Promise<boolean>;
 }
 
-export function useSignature(visit: Visit): SignatureDraft {
-  const { visits } = useServices();
+export function useSignature(record: VisitRecord): SignatureDraft {
+  const { signatures } = useServices();
   const { attempt } = useNotices();
-  const [ink, setInk] = useState('');
-  const [signer, setSigner] = useState(visit.signerName ?? visit.inspectorName);
-  const [inOrder] = useState(createQueue);
-  const latestInk = useRef('');
-  const storedInk = useRef('');
   const navigation = useNavigation();
+  const visitId = record.visit.id;
+  const [ink, setInk] = useState('');
+  const [typedSigner, setTypedSigner] = useState<string>();
+  const [unreadablePath, setUnreadablePath] = useState<string | null>();
+  const latestInk = useRef('');
+  // Counted, so that leaving stores only what is new, and never signs content that changed meanwhile.
+  const latestEdit = useRef(0);
+  const storedEdit = useRef(0);
+  const loading = useRef<Promise<void>>(undefined);
 
-  const draw: SignatureDraft['draw'] = (change) => {
+  const show: SignatureDraft['draw'] = (change) => {
     latestInk.current = change(latestInk.current);
     setInk(latestInk.current);
   };
-  const load = useEffectEvent(() =>
-    inOrder(async () => {
-      const saved = await readSignature(visit);
-      storedInk.current = saved ?? '';
-      draw((drawn) => storedInk.current + drawn);
-    }),
-  );
-  useEffect(() => void bestEffort('read the signature', load()), []);
-
-  const name = tidyLine(signer);
-  const signerProblem =
-    name === ''
-      ? 'Signer name is required'
-      : lengthProblem('Signer name', name, VISIT_FIELDS.inspectorName.max);
-  const store = (): Promise<boolean> =>
-    attempt('save the signature', () =>
-      inOrder(() => saveSignature(visits, visit.id, (storedInk.current = latestInk.current), name)),
-    );
-
-  const save = async (): Promise<boolean> => (!isSigned(latestInk.current) || !signerProblem) && store();
-  const keepUnsaved = useEffectEvent(() => {
-    const isUnsaved = latestInk.current !== storedInk.current || (isSigned(ink) && name !== visit.signerName);
-    if (isUnsaved && visit.status === 'draft') save();
+  const load = useEffectEvent(async () => {
+    const stored = await signatures.read(visitId).catch((error) => logFailure('read the signature', error));
+    if (typeof stored === 'string') show((drawn) => stored + drawn);
+    else setUnreadablePath(record.visit.signaturePath);
   });
-  useEffect(() => navigation.addListener('beforeRemove', () => keepUnsaved()), [navigation]);
+  useEffect(() => void (loading.current = load()), []);
 
+  // Until the stored ink is on the pad, an empty pad must not be taken for a cleared one.
+  const store = (change: (ink: string) => string = (drawn) => drawn): Promise<boolean> =>
+    attempt('save the signature', async () => {
+      await loading.current;
+      show(change);
+      const edit = latestEdit.current;
+      await signatures.save(visitId, latestInk.current, typedSigner);
+      storedEdit.current = edit;
+    });
+  const keepChanges = useEffectEvent(() => void (latestEdit.current !== storedEdit.current && store()));
+  useEffect(() => navigation.addListener('beforeRemove', () => keepChanges()), [navigation]);
+
+  const isUnreadable = unreadablePath !== null && unreadablePath === record.visit.signaturePath;
+  const hasInk = isSigned(ink) || (signatureHolds(record) && !isUnreadable);
+  const signer = typedSigner ?? signerOf(record.visit);
   return {
     ink,
+    hasInk,
+    whyEmpty: isUnreadable ? UNREADABLE : lapseText(record),
     signer,
-    signerProblem: isSigned(ink) ? signerProblem : null,
-    draw,
-    changeSigner: setSigner,
-    save,
-    clear() {
-      draw(() => '');
-      return store();
+    signerProblem: hasInk ? signerProblem(signer) : null,
+    draw(change) {
+      latestEdit.current += 1;
+      show(change);
     },
+    changeSigner(name) {
+      latestEdit.current += 1;
+      setTypedSigner(name);
+    },
+    save: () => store(),
+    clear: () => store(() => ''),
   };
 }

@@ -1,8 +1,12 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
 import type { Size } from '@/types/geometry.types';
 
 /** Strokes are kept in this box, whatever the size of the pad. */
 export const SIGNATURE_BOX: Size = { width: 600, height: 360 };
 export const SIGNATURE_STROKE_WIDTH = 4;
+/** About 8 px on a phone: more than a finger wobbles, less than the smallest initial. */
+const MIN_STROKE_EXTENT = 15;
 
 /** Extends SVG path data by a point of the pad. A stroke starts as a dot, so that a tap leaves ink. */
 export function addInk(
@@ -18,8 +22,20 @@ export function addInk(
   return startsStroke || path === '' ? `${path}M${x} ${y}l0.1 0` : `${path}L${x} ${y}`;
 }
 
-/** A stray touch leaves a dot, which is no signature. */
-export const isSigned = (path: string): boolean => path.includes('L');
+/** The longer side of the box around one stroke. */
+function extentOf(stroke: string): number {
+  const points = stroke.split('L').map((point) => point.split(/[ l]/).map(Number));
+  const along = (axis: number): number => {
+    const values = points.map((point) => point[axis] ?? 0);
+    return (max(values) ?? 0) - (min(values) ?? 0);
+  };
+  return Math.max(along(0), along(1));
+}
+
+/** Stray touches leave specks, which are no signature however many and far apart they are. */
+export function isSigned(path: string): boolean {
+  return path.split('M').some((stroke) => extentOf(stroke) >= MIN_STROKE_EXTENT);
+}
 
 export function signatureSvg(path: string): string {
   const { width, height } = SIGNATURE_BOX;

@@ -1,10 +1,14 @@
+import { folderText, pdfStatus, photosStatus } from '@/rules/report/savedCopies';
 import { livePhotos, patchPhoto } from '@/rules/review/slots';
 import { bestEffort } from '@/services/shared/errorLog';
+import { describeFailure } from '@/services/shared/failures';
 import { patchVisit, type VisitStore } from '@/services/storage/visitStore';
-import type { Photo } from '@/types/photo.types';
+import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createQueue } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
+import { Refusal } from '@/utils/refusal';
 import { publicStorage } from './publicStorage';
+import type { FolderPrompt } from './publicStorage.types';
 
 /** Puts a finalized visit's photos and PDF where other apps can reach them. */
 export class PublicCopier {
@@ -22,39 +26,60 @@ export class PublicCopier {
   }
 
   /**
-   * Copies to the gallery what is not there yet, and the PDF to the inspector's folder. A resumed run
-   * asks nothing. Resolves to whether storage took everything.
+   * Copies what storage does not have yet. A resumed run asks nothing. Resolves to what became of the PDF
+   * and of the photos, in words; trouble with one does not cost the other its copy.
    */
-  copy(visitId: string, occasion: 'finalize' | 'resume' | 'request'): Promise<boolean> {
+  copy(visitId: string, occasion: 'finalize' | 'resume' | 'request'): Promise<string> {
     return this.oneAtATime(async () => {
-      const { visit, photos } = await this.visits.require(visitId);
-      const { pdfPath } = visit;
-      if (!pdfPath) return false;
+      const record = await this.visits.require(visitId);
+      if (!record.visit.pdfPath) throw new Refusal('This visit has no report');
       const mayAsk = occasion !== 'resume';
-      let { pdfCopied } = visit;
-      try {
-        // A failure with the gallery must not cost the PDF its copy.
-        const gallery = this.copyPhotos(livePhotos(photos), mayAsk);
-        await bestEffort('copy photos to the gallery', gallery);
-        const isSaved =
-          (pdfCopied && occasion !== 'request') || (await publicStorage.savePdf(pdfPath, mayAsk));
-        pdfCopied ||= isSaved;
-        return (await gallery) && isSaved;
-      } finally {
-        await this.visits.edit(visitId, (record) =>
-          record.visit.pdfPath === pdfPath ? patchVisit(record, { pdfCopied, copiesDue: false }) : record,
-        );
-      }
+      const photos = await this.copyPhotos(record, mayAsk).catch((error) =>
+        describeFailure('save the photos', error),
+      );
+      const pdf = await this.copyPdf(record, mayAsk ? 'ifNeeded' : 'never').catch((error) =>
+        describeFailure('save the PDF', error),
+      );
+      if (record.visit.copiesDue) await this.note(record, { copiesDue: false });
+      return `${pdf}. ${photos}.`;
     });
   }
 
-  private async copyPhotos(photos: Photo[], mayAsk: boolean): Promise<boolean> {
-    const due = photos.filter(({ galleryAssetId }) => galleryAssetId === null);
-    if (due.length > 0 && (await publicStorage.galleryAccess(mayAsk)) !== 'granted') return false;
+  /** Asks for another folder for reports, and puts this visit's PDF there. */
+  changeFolder(visitId: string): Promise<string> {
+    return this.oneAtATime(async () => this.copyPdf(await this.visits.require(visitId), 'always'));
+  }
+
+  private async copyPdf(record: VisitRecord, prompt: FolderPrompt): Promise<string> {
+    const { pdfPath, pdfCopied } = record.visit;
+    const copy = pdfPath && (await publicStorage.savePdf(pdfPath, prompt, pdfCopied));
+    if (!copy) return pdfCopied ? 'No folder was picked' : 'PDF not saved: no folder was picked';
+    const copied = await this.note(record, { pdfCopied: true, pdfCopiedTo: copy.folderName });
+    if (copy.wasThere) return `The PDF is already in ${folderText(copy.folderName)}`;
+    return pdfStatus(copied, publicStorage.route).text;
+  }
+
+  private async copyPhotos(record: VisitRecord, mayAsk: boolean): Promise<string> {
+    const { route } = publicStorage;
+    const due = livePhotos(record.photos).filter(
+      (photo) => route === 'download' || photo.galleryAssetId === null,
+    );
+    if (due.length === 0) return 'The photos were added to the gallery earlier';
+    if ((await publicStorage.galleryAccess(mayAsk)) !== 'granted') {
+      return 'Photos not saved: allow the gallery in the system settings';
+    }
+    let copied = record;
     for (const { id, visitId, stampedPath } of due) {
       const galleryAssetId = stampedPath && (await publicStorage.savePhoto(stampedPath));
-      await this.visits.updatePhotoRows(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
+      copied = await this.visits.updatePhotoRows(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
     }
-    return true;
+    return photosStatus(copied, route).text;
+  }
+
+  /** Unless the visit was reopened meanwhile. */
+  private note({ visit }: VisitRecord, changes: Partial<Visit>): Promise<VisitRecord> {
+    return this.visits.edit(visit.id, (record) =>
+      record.visit.pdfPath === visit.pdfPath ? patchVisit(record, changes) : record,
+    );
   }
 }

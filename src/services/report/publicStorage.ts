@@ -1,27 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, File } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { accessOf } from '@/services/shared/permissions';
 import { files } from '@/services/storage/files';
 import type { PublicStorage } from './publicStorage.types';
+import { folderNameOf, forgetReportFolder, REMEMBERS_FOLDER, reportFolder } from './reportFolder';
 
-const FOLDER_KEY = 'reportFolder';
 const PDF = 'application/pdf';
 
-/** Android keeps the grant to a picked folder; iOS asks each time. */
-async function reportFolder(mayAsk: boolean): Promise<Directory | null> {
-  const remembered = await AsyncStorage.getItem(FOLDER_KEY);
-  if (remembered && new Directory(remembered).exists) return new Directory(remembered);
-  if (!mayAsk) return null;
-  try {
-    const picked = await Directory.pickDirectoryAsync();
-    if (Platform.OS === 'android') await AsyncStorage.setItem(FOLDER_KEY, picked.uri);
-    return picked;
-  } catch (error) {
-    if (/cancelled/i.test(String(error))) return null;
-    throw error;
-  }
+/** By content, since two reports can share a name and a copy can have another. */
+function holdsCopy(folder: Directory, { size, md5 }: File): boolean {
+  const isCopy = (entry: Directory | File): boolean =>
+    entry instanceof File && entry.size === size && entry.md5 === md5;
+  return md5 !== null && folder.list().some(isCopy);
 }
 
 /** Android's document providers add the suffix themselves. */
@@ -32,27 +23,34 @@ function freeName(folder: Directory, name: string): string {
   return free;
 }
 
+async function copyInto(folder: Directory, pdf: File): Promise<void> {
+  const bytes = await pdf.bytes();
+  let copy;
+  try {
+    copy = folder.createFile(freeName(folder, pdf.name), PDF);
+    copy.write(bytes);
+  } catch (error) {
+    // The next try offers another folder.
+    await forgetReportFolder();
+    copy?.delete();
+    throw error;
+  }
+}
+
 export const publicStorage: PublicStorage = {
+  route: 'copy',
   isAutomatic: true,
+  remembersFolder: REMEMBERS_FOLDER,
   // Write-only: the app never reads the gallery.
   galleryAccess: async (ask) =>
     accessOf(await (ask ? requestPermissionsAsync : getPermissionsAsync)(true, [])),
   savePhoto: async (path) => (await Asset.create(await files.uri(path))).id,
-  async savePdf(path, mayAsk) {
-    const folder = await reportFolder(mayAsk);
-    if (!folder) return false;
+  async savePdf(path, prompt, mayBeThere) {
+    const folder = await reportFolder(prompt);
+    if (!folder) return null;
     const pdf = new File(await files.uri(path));
-    const bytes = await pdf.bytes();
-    let copy;
-    try {
-      copy = folder.createFile(freeName(folder, pdf.name), PDF);
-      copy.write(bytes);
-    } catch (error) {
-      // The next try offers another folder.
-      await AsyncStorage.removeItem(FOLDER_KEY);
-      copy?.delete();
-      throw error;
-    }
-    return true;
+    const wasThere = mayBeThere && holdsCopy(folder, pdf);
+    if (!wasThere) await copyInto(folder, pdf);
+    return { folderName: folderNameOf(folder), wasThere };
   },
 };

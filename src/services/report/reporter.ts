@@ -1,6 +1,9 @@
-import { signedContent } from '@/rules/report/signedContent';
+import { REPORT_LAYOUT } from '@/rules/report/page';
+import { lapseText, signatureHolds, signedContent } from '@/rules/report/signedContent';
+import { signerOf, signerProblem } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
-import { folderOf, reportPathOf } from '@/rules/shared/paths';
+import { reportPathOf } from '@/rules/shared/paths';
+import { UNSIGNED } from '@/rules/visit/draftState';
 import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visit/visitFields';
 import { currentMoment } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
@@ -11,13 +14,16 @@ import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Photo } from '@/types/photo.types';
-import type { VisitRecord } from '@/types/visit.types';
+import type { Moment } from '@/types/place.types';
+import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
+import { removeUnfinishedPdfs, wholePdf } from './pdfFiles';
 import { printPdf } from './printer';
 import type { PublicCopier } from './publicCopier';
 import { publicStorage } from './publicStorage';
 import { composeReport } from './reportContent';
+import { heldInk, type SignatureStore } from './signatures';
 
 export type ReportProgress =
   | { step: 'stamping' | 'printing' }
@@ -46,12 +52,23 @@ function requireReportable(record: VisitRecord): void {
   const invalid = firstInvalidField(fields);
   if (invalid) throw new Refusal(`Check the visit's details: ${fieldProblem(invalid, fields[invalid])}`);
   if (livePhotos(record.photos).length === 0) throw new Refusal('A report needs at least one photo');
+  const problem = signatureHolds(record) && signerProblem(signerOf(record.visit));
+  if (problem) throw new Refusal(problem);
 }
 
-async function isWholePdf(path: string): Promise<boolean> {
-  const file = await files.open(path);
-  const tail = await file?.read(Math.max(0, file.size - 32), 32);
-  return String.fromCharCode(...(tail ?? [])).includes('%%EOF');
+/** A signature that no longer holds is not in the PDF, and no change can be taken back any more. */
+function finalizing(record: VisitRecord, pdfPath: string, generated: Moment): Partial<Visit> {
+  return {
+    ...(signatureHolds(record) ? {} : UNSIGNED),
+    status: 'finalized',
+    pdfPath,
+    pendingPdfPath: null,
+    reportLayout: REPORT_LAYOUT,
+    copiesDue: publicStorage.isAutomatic,
+    updatedAt: generated.at,
+    finalizedAt: generated.at,
+    finalizedOffset: generated.tzOffset,
+  };
 }
 
 /** Turns a draft into a finalized visit with its PDF. */
@@ -65,6 +82,7 @@ export class Reporter {
     private readonly fileLock: FileLock,
     private readonly stamps: Stamper,
     private readonly copies: PublicCopier,
+    private readonly signatures: SignatureStore,
   ) {}
 
   /** Never rejects: the outcome is in the visit's status, or in `progress`. */
@@ -115,36 +133,35 @@ export class Reporter {
   private async printAndCommit(visitId: string, isStillDue: (record: VisitRecord) => boolean): Promise<void> {
     const printed = await this.visits.require(visitId);
     if (!isStillDue(printed)) throw new Refusal(CHANGED);
+    const signature = await heldInk(printed);
+    if (signature === null) throw new Refusal('The saved signature is damaged. Please sign again.');
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
-    const pdfUri = await printPdf(await composeReport(printed, generated));
+    const pdfUri = await printPdf(await composeReport(printed, signature || null, generated));
 
     await this.fileLock(async () => {
       try {
-        // The visit may have been deleted meanwhile, and its folder must not come back.
-        await this.visits.require(visitId);
-        await files.adopt(pdfUri, pdfPath);
-        if (!(await isWholePdf(pdfPath))) throw new Error('the PDF was cut off');
+        await this.moveIn(visitId, pdfUri, pdfPath);
         await this.visits.edit(visitId, (record) => {
           if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
-          const times = {
-            updatedAt: generated.at,
-            finalizedAt: generated.at,
-            finalizedOffset: generated.tzOffset,
-          };
-          return patchVisit(record, {
-            status: 'finalized',
-            pdfPath,
-            copiesDue: publicStorage.isAutomatic,
-            ...times,
-          });
+          return patchVisit(record, finalizing(record, pdfPath, generated));
         });
       } catch (error) {
         await bestEffort('discard a printed PDF', files.discard(pdfUri));
-        await bestEffort('remove an unfinished report', files.removeFolder(folderOf(pdfPath)));
+        await bestEffort('remove an unfinished report', removeUnfinishedPdfs(this.visits, visitId));
         throw error;
       }
     });
+    if (lapseText(printed)) await this.signatures.sweep(visitId);
+  }
+
+  /** The row names the file first, so that after a kill it cannot pass for an earlier report. */
+  private async moveIn(visitId: string, pdfUri: string, pdfPath: string): Promise<void> {
+    const { visit } = await this.visits.require(visitId);
+    if (visit.pendingPdfPath) await removeUnfinishedPdfs(this.visits, visitId);
+    await this.visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: pdfPath }));
+    await files.adopt(pdfUri, pdfPath);
+    if (!(await wholePdf(pdfPath))) throw new Error('the PDF was cut off');
   }
 
   private report(visitId: string, progress: ReportProgress | undefined): void {

@@ -1,0 +1,47 @@
+import orderBy from 'lodash/orderBy';
+import { folderOf, nameOf, visitFolder } from '@/rules/shared/paths';
+import { files } from '@/services/storage/files';
+import { patchVisit, type VisitStore } from '@/services/storage/visitStore';
+import type { StoredPdf } from '@/types/report.types';
+import type { Visit } from '@/types/visit.types';
+
+const TAIL_BYTES = 32;
+
+/** Null if the file is missing or cut off. */
+export async function wholePdf(path: string): Promise<StoredPdf | null> {
+  const file = await files.open(path);
+  if (!file || file.size < TAIL_BYTES) return null;
+  const tail = await file.read(file.size - TAIL_BYTES, TAIL_BYTES);
+  return String.fromCharCode(...tail).includes('%%EOF') ? { path, bytes: file.size } : null;
+}
+
+/** The visit's report folders but the current one. `pdf` is null for one that holds no report. */
+async function otherFolders(visit: Visit): Promise<{ folder: string; pdf: StoredPdf | null }[]> {
+  const home = visitFolder(visit.id);
+  const folders = (await files.list(home))
+    .filter((name) => name.startsWith('report_'))
+    .map((name) => `${home}/${name}`)
+    .filter((folder) => folder !== folderOf(visit.pdfPath ?? ''));
+  return Promise.all(
+    folders.map(async (folder) => {
+      const name = (await files.list(folder)).find((entry) => entry.endsWith('.pdf'));
+      const path = `${folder}/${name}`;
+      return { folder, pdf: name && path !== visit.pendingPdfPath ? await wholePdf(path) : null };
+    }),
+  );
+}
+
+/** The reports from before the visit was reopened, latest first. */
+export async function earlierPdfs(visit: Visit): Promise<StoredPdf[]> {
+  const pdfs = (await otherFolders(visit)).flatMap(({ pdf }) => pdf ?? []);
+  return orderBy(pdfs, ({ path }) => nameOf(path).split('_').slice(-2).join(), 'desc');
+}
+
+/** Deletes what an interrupted finalizing left. The caller holds the file lock. */
+export async function removeUnfinishedPdfs(visits: VisitStore, visitId: string): Promise<void> {
+  const visit = (await visits.read(visitId))?.visit;
+  if (!visit) return;
+  for (const { folder, pdf } of await otherFolders(visit)) if (!pdf) await files.removeFolder(folder);
+  if (visit.pendingPdfPath)
+    await visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: null }));
+}

@@ -1,0 +1,39 @@
+import compact from 'lodash/compact';
+import { REPORT_LAYOUT } from '@/rules/report/page';
+import { livePhotos } from '@/rules/review/slots';
+import type { Services } from '@/services/services.types';
+import { bestEffort, logFailure } from '@/services/shared/errorLog';
+import { composeReport } from './reportContent';
+import { readSignature } from './signatures';
+
+const OLD_LAYOUT =
+  'An earlier version made this PDF. It is unchanged, so it looks different from this preview.';
+const SIGNATURE_LOST = 'The signature’s file is missing, so the preview lacks it. The PDF itself is signed.';
+const NO_PREVIEW =
+  'The preview cannot be shown: a file that it needs could not be read. The PDF does not need it.';
+
+export interface ReportPreview {
+  html: string | null;
+  /** How it differs from the PDF. */
+  caveats: string[];
+}
+
+/** A finalized visit's report, composed again from its parts, since Android's WebView cannot show a PDF. */
+export async function previewOf({ visits, stamps }: Services, visitId: string): Promise<ReportPreview> {
+  try {
+    const { visit, photos } = await visits.require(visitId);
+    await Promise.all(livePhotos(photos).map((photo) => bestEffort('stamp a photo', stamps.ensure(photo))));
+    const generated = {
+      at: visit.finalizedAt ?? visit.updatedAt,
+      tzOffset: visit.finalizedOffset ?? visit.createdOffset,
+    };
+    const ink = visit.signaturePath === null ? null : ((await readSignature(visit)) ?? '');
+    return {
+      html: await composeReport(await visits.require(visitId), ink, generated),
+      caveats: compact([visit.reportLayout !== REPORT_LAYOUT && OLD_LAYOUT, ink === '' && SIGNATURE_LOST]),
+    };
+  } catch (error) {
+    logFailure('show the preview', error);
+    return { html: null, caveats: [NO_PREVIEW] };
+  }
+}
