@@ -28,6 +28,7 @@ export const STEPS = {
   caption: 3,
   refresh: 12,
   check: 3,
+  sign: 6,
   erase: 12,
   eraseRemoved: 36,
   migrate: 11,
@@ -161,6 +162,12 @@ export class Run {
       case 'check':
         this.releaseStamps();
         return { work: () => this.checkAll(), after: model };
+      case 'sign':
+        this.releaseStamps();
+        return {
+          work: () => app.signatures.save(VISIT, `M10 10l0.1 0L200 ${90 + pick}`, 'Test Signer'),
+          after: model,
+        };
       case 'erase':
         this.releaseStamps();
         return { work: () => erasePhoto(app, photo), after: erased(model, [name]) };
@@ -308,6 +315,15 @@ export class Run {
       await reopenVisit(this.app.visits, VISIT);
     await this.match(allowed);
     this.verifyChecks(false);
+
+    await this.app.sweeper.sweepOnce(VISIT);
+    const [{ signaturePath }] = rows('SELECT signaturePath FROM visits');
+    assert.equal(
+      storedPaths()
+        .filter((path) => path.endsWith('.svg'))
+        .join(),
+      signaturePath ?? '',
+    );
 
     const stored = rows('SELECT * FROM photos');
     assert.equal(
