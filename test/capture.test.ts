@@ -121,7 +121,7 @@ describe('addresses', () => {
     for (const [geocoder, outcome] of [
       ['hang', 'timeout'],
       ['nothing', 'nothing'],
-      ['fail', 'nothing'],
+      ['fail', 'error'],
     ] as const) {
       phone.geocoder = geocoder;
       expect([await refresh(), await live(app)]).toEqual([outcome, [photo]]);

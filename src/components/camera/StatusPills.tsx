@@ -19,6 +19,7 @@ const ADDRESS_STATUS: Record<LiveAddress['outcome'], Status> = {
   offline: ['Offline – coordinates only', 'warning'],
   lookupOff: ['Lookup off – coordinates only', 'warning'],
   timeout: ['Lookup timed out – coordinates only', 'warning'],
+  error: ['Lookup failed – coordinates only', 'warning'],
   nothing: ['No address – coordinates only', 'warning'],
 };
 

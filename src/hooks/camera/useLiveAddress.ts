@@ -43,7 +43,7 @@ export function useLiveAddress(point: LatLon | null): LiveAddress {
       bestEffort('look up the live address', asked);
     };
     const timer = setTimeout(lookUp, isOnline ? nextLookupAt.current - performance.now() : 0);
-    addresses.cached(point).then((place) => place && show({ outcome: 'found', place, source: 'cache' }));
+    addresses.cached(point).then((known) => known && show(known));
     return () => {
       isCurrent = false;
       clearTimeout(timer);

@@ -1,6 +1,7 @@
 import { ADDRESS_TIMEOUT_MS } from '@/constants/limits';
 import { placeKey } from '@/rules/location/coordinates';
-import { bestEffort } from '@/services/shared/errorLog';
+import { isVague } from '@/rules/location/photoAddress';
+import { bestEffort, logFailure } from '@/services/shared/errorLog';
 import type { Database } from '@/services/storage/database';
 import type { ProfileStore } from '@/services/storage/profileStore';
 import type { LatLon, Place } from '@/types/place.types';
@@ -8,9 +9,9 @@ import { isOnline } from './connection';
 import { cachePlace, findCachedPlace } from './placeCache';
 import { reverseGeocode } from './reverseGeocode';
 
-export type AddressMiss = 'lookupOff' | 'offline' | 'timeout' | 'nothing';
-export type AddressAnswer =
-  { outcome: 'found'; place: Place; source: 'online' | 'cache' } | { outcome: AddressMiss };
+export type AddressMiss = 'lookupOff' | 'offline' | 'timeout' | 'error' | 'nothing';
+export type FoundAddress = { outcome: 'found'; place: Place; source: 'online' | 'cache' };
+export type AddressAnswer = FoundAddress | { outcome: AddressMiss };
 
 export class AddressBook {
   private readonly underway = new Map<string, Promise<AddressAnswer>>();
@@ -26,8 +27,13 @@ export class AddressBook {
     this.foundByThisCamera.clear();
   }
 
-  cached(point: LatLon): Promise<Place | null> {
-    return findCachedPlace(this.database, placeKey(point)).catch(() => null);
+  async cached(point: LatLon): Promise<FoundAddress | null> {
+    const key = placeKey(point);
+    const place = await findCachedPlace(this.database, key).catch((error) =>
+      logFailure('read the address cache', error),
+    );
+    if (!place || isVague(place)) return null;
+    return { outcome: 'found', place, source: this.foundByThisCamera.has(key) ? 'online' : 'cache' };
   }
 
   /** The cache, then the geocoder. The overlay and a photo at the same spot share one lookup. */
@@ -40,15 +46,14 @@ export class AddressBook {
 
   private async lookUp(point: LatLon, key: string): Promise<AddressAnswer> {
     const known = await this.cached(point);
-    if (known)
-      return { outcome: 'found', place: known, source: this.foundByThisCamera.has(key) ? 'online' : 'cache' };
+    if (known) return known;
     if (!this.profile.get().onlineLookup) return { outcome: 'lookupOff' };
     if (!(await isOnline())) return { outcome: 'offline' };
 
     let miss: AddressMiss = 'nothing';
-    const onTimeout = (): void => void (miss = 'timeout');
-    const place = await reverseGeocode(point.lat, point.lon, { timeoutMs: ADDRESS_TIMEOUT_MS, onTimeout });
-    if (!place) return { outcome: miss };
+    const onFailure = (failure: AddressMiss): void => void (miss = failure);
+    const place = await reverseGeocode(point.lat, point.lon, { timeoutMs: ADDRESS_TIMEOUT_MS, onFailure });
+    if (!place || isVague(place)) return { outcome: miss };
     this.foundByThisCamera.add(key);
     await bestEffort('cache an address', cachePlace(this.database, key, place));
     return { outcome: 'found', place, source: 'online' };

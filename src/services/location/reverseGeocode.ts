@@ -1,12 +1,18 @@
+import { logFailure } from '@/services/shared/errorLog';
 import type { Place } from '@/types/place.types';
 import { withDeadline } from '@/utils/async';
 import { askGeocoder } from './geocoder';
+
+interface LookupOptions {
+  timeoutMs: number;
+  onFailure?: (failure: 'timeout' | 'error') => void;
+}
 
 /** Null on a timeout, an error or no result. The device's geocoder has no timeout of its own. */
 export async function reverseGeocode(
   lat: number,
   lon: number,
-  { timeoutMs, onTimeout }: { timeoutMs: number; onTimeout?: () => void },
+  { timeoutMs, onFailure }: LookupOptions,
 ): Promise<Place | null> {
   const timeout = new Error('the address lookup timed out');
   const giveUp = new AbortController();
@@ -14,7 +20,8 @@ export async function reverseGeocode(
     return await withDeadline(askGeocoder(lat, lon, giveUp.signal), timeoutMs, timeout);
   } catch (error) {
     giveUp.abort();
-    if (error === timeout) onTimeout?.();
+    logFailure('look up an address', error);
+    onFailure?.(error === timeout ? 'timeout' : 'error');
     return null;
   }
 }
