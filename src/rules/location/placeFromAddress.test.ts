@@ -15,6 +15,18 @@ test.each([
   '12/4-B',
   '221b',
   'Plot No. 7',
+  'D.No. 4-7-210',
+  'Gat No. 214',
+  '1st Floor',
+  '१२',
+  'Ground Floor',
+  'S.No.12/3A',
+  'H.No: 8-2-293/82',
+  'Holding No. 12/B',
+  'Flat 302, B Wing',
+  '#45',
+  '౧౨',
+  'गट नं. २१४',
   '7JCM+2X',
   'Main Rd',
   '1 Main Rd',
@@ -28,7 +40,14 @@ test.each([
   }),
 );
 
-test.each(['City Hall', 'शनिवार वाडा', '7 Hills Hospital'])('%s is a landmark', (name) => {
+test.each([
+  'City Hall',
+  'शनिवार वाडा',
+  '7 Hills Hospital',
+  'Bank House',
+  'Primary School No. 4',
+  '東京タワー',
+])('%s is a landmark', (name) => {
   expect(placeFromAddress({ ...PARTS, name })?.landmark).toBe(name);
 });
 
@@ -38,3 +57,10 @@ test("Android's own line is used without its plus code, and an empty answer is n
   );
   expect(placeFromAddress({ name: 'Arabian Sea' })).toBeNull();
 });
+
+test.each([
+  { country: 'India' },
+  { name: 'Bayern', region: 'Bayern', country: 'Deutschland' },
+  { formattedAddress: '7JCM+2X, महाराष्ट्र, भारत', region: 'महाराष्ट्र', country: 'भारत' },
+  { street: 'Unnamed Road', region: 'Goa', country: 'India' },
+])('%j is too wide to be an address', (found) => expect(placeFromAddress(found)).toBeNull());
