@@ -1,4 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { StoredImage } from '@/components/shared/StoredImage';
+import { bandOf } from './bands';
+import { sensor } from './phone/camera';
+import { wakeLocks } from './phone/keepAwake';
 import { Platform } from 'react-native';
 import { setOnline } from './phone/network';
 import { pictureIn } from './phone/picture';
@@ -16,8 +22,15 @@ import {
   wait,
 } from './screens';
 
-const bandOf = (slot: number) => pictureIn(storedBytes(livePhotoRows()[slot - 1].stampedPath)).bands!.join();
 const HIDDEN_TOO = { includeHiddenElements: true };
+const lens = () => screen.getByTestId('camera-view', HIDDEN_TOO).props;
+
+function pinch(scale: number) {
+  const moves = [{ state: State.BEGAN }, { state: State.ACTIVE, scale: 1 }, { scale }];
+  act(() => fireGestureHandler(getByGestureTestId('camera-pinch'), moves));
+}
+
+afterEach(() => (sensor.isBusy = false));
 
 test('4. Online stamp', async () => {
   await openCamera();
@@ -122,12 +135,14 @@ test('location switched off, then on and approximate', async () => {
   Object.assign(phone, {
     isLocationOn: true,
     isApproximate: true,
-    position: { latitude: 0, longitude: 0, accuracy: 2000 },
+    position: { latitude: 0, longitude: 32, accuracy: 2000 },
   });
   await wait(2_500);
   expect([sees(/Only approximate location/), sees('Weak GPS ±2000 m')]).toEqual([true, true]);
   await take('gate');
-  expect(bandOf(1)).toContain('0.000000° N, 0.000000° E ±2000 m');
+  expect(bandOf(1)).toContain('0.000000° N, 32.000000° E ±2000 m');
+  await tap('Dismiss', 'Open last photo', 'Retake');
+  expect([sees('Retaking photo 1'), sees(/Only approximate location/)]).toEqual([true, false]);
 });
 
 test("each platform's own marks on a fix are honoured", async () => {
@@ -183,23 +198,168 @@ test('while a photo is on its way, taps and Back wait for it', async () => {
   expect([count(), sees('Review photos')]).toEqual(['1/6', false]);
 });
 
-test('the torch and the lens switch reach the camera', async () => {
+test('a camera that gives no frames is reported after 8 s, also on return from another app', async () => {
   await openCamera();
-  await tap('Turn torch on');
-  expect(screen.getByTestId('camera-view', HIDDEN_TOO).props).toMatchObject({
-    enableTorch: true,
-    facing: 'back',
-    ratio: '4:3',
+  await setAppState('background');
+  sensor.isBusy = true;
+  await setAppState('active');
+  await wait(7_000);
+  expect(sees('The camera did not start')).toBe(false);
+  await wait(1_500);
+  expect(sees('The camera did not start')).toBe(true);
+  sensor.isBusy = false;
+  await tap('Try again');
+  await take('gate');
+  await wait(10_000);
+  expect([count(), sees('The camera did not start')]).toEqual(['1/6', false]);
+});
+
+test('a photo that is on its way when the app leaves the screen is kept', async () => {
+  await openCamera();
+  fireEvent.press(button('Take photo'));
+  await setAppState('background');
+  await wait(1_000);
+  expect([livePhotoRows().length, screen.queryAllByTestId('camera-view', HIDDEN_TOO).length]).toEqual([1, 0]);
+});
+
+test('the other lens takes pictures once it is ready, and so does the first again', async () => {
+  await openCamera();
+  for (const side of ['front', 'rear']) {
+    fireEvent.press(button(`Switch to ${side} camera`));
+    expect(button('Take photo')).toBeDisabled();
+    await wait();
+    await take(side);
+  }
+  expect(livePhotoRows()).toMatchObject([{ isFront: 1 }, { isFront: 0 }]);
+  expect(lens().ratio).toBe('4:3');
+});
+
+test('one control steps through the flash and the torch, and the front camera has the screen', async () => {
+  await openCamera();
+  const states = [];
+  for (const text of ['Flash off', 'Flash auto', 'Flash on']) {
+    await tap(text);
+    states.push([lens().flash, lens().enableTorch]);
+  }
+  expect(states).toEqual([
+    ['auto', false],
+    ['on', false],
+    ['off', true],
+  ]);
+  expect(sees('Torch on')).toBe(true);
+  await tap('Switch to front camera', 'Flash off');
+  expect([sees('Screen flash'), lens().flash, lens().enableTorch]).toEqual([true, 'screen', false]);
+  await tap('Switch to rear camera');
+  expect(lens().flash).toBe('off');
+});
+
+test('zoom follows the buttons and a pinch, shows no factor, and resets with the lens', async () => {
+  await openCamera();
+  expect(button('Zoom out')).toBeDisabled();
+  await tap('Zoom in');
+  const first = lens().zoom;
+  // Even a 4× Android camera, whose first quarter does nothing, must move.
+  expect(first).toBeGreaterThan(Platform.OS === 'android' ? 0.25 : 0);
+  pinch(1.2);
+  expect(lens().zoom).toBeGreaterThan(first);
+  await tap('Zoom out');
+  expect(lens().zoom).toBe(first);
+  pinch(100);
+  expect(button('Zoom in')).toBeDisabled();
+  expect(sees(/×/)).toBe(false);
+  await tap('Switch to front camera');
+  expect(lens().zoom).toBe(0);
+});
+
+test("a retake starts with the old photo's lens and zoom, under a ghost that is not the original", async () => {
+  await openCamera();
+  await tap('Switch to front camera', 'Zoom in', 'Zoom in');
+  const { zoom } = lens();
+  await take('meter');
+  await tap('Open last photo', 'Retake');
+  expect(lens()).toMatchObject({ zoom, facing: 'front' });
+  const ghost = within(screen.getByTestId('camera-frame')).UNSAFE_getByType(StoredImage.type);
+  expect(ghost.props.path).toBe(livePhotoRows()[0].cleanPath);
+});
+
+test('the screen stays awake only while the camera is open', async () => {
+  await openCamera();
+  expect(wakeLocks.size).toBe(1);
+  await tap('Review');
+  expect(wakeLocks.size).toBe(0);
+});
+
+test('the camera warns when space is low', async () => {
+  phone.freeBytes = 30e6;
+  await openCamera();
+  expect(sees(/Storage is almost full/)).toBe(true);
+});
+
+describe('a blurred or dark shot', () => {
+  test('is pointed out, and one tap retakes it', async () => {
+    await openCamera();
+    await take('gate', 'blurred meter');
+    expect([sees('Looks blurred'), sees('Photo 2')]).toEqual([true, true]);
+    expect(button('Take photo')).toBeEnabled();
+    await tap('Retake');
+    await take('meter');
+    await tap('Keep new');
+    expect([count(), sees('Looks blurred')]).toEqual(['2/6', false]);
+    expect(pictureIn(storedBytes(livePhotoRows()[1].stampedPath)).name).toBe('meter');
   });
-  fireEvent.press(button('Switch to front camera'));
-  expect(button('Take photo')).toBeDisabled();
-  await wait();
-  await take('self');
-  expect(screen.getByTestId('camera-view', HIDDEN_TOO).props).toMatchObject({
-    enableTorch: false,
-    facing: 'front',
+
+  test('stays pointed out after a cancelled retake, until it is dismissed for good', async () => {
+    await openCamera();
+    await take('dark shed');
+    await tap('Retake', 'Cancel retake');
+    expect(sees('Too dark')).toBe(true);
+    await tap('Dismiss warning');
+    expect([sees('Too dark'), livePhotoRows()[0].isHintDismissed]).toEqual([false, 1]);
   });
-  expect(count()).toBe('1/6');
+
+  test('gives way to the next shot, unless its warning had not come yet', async () => {
+    await openCamera();
+    await take('dark shed', 'gate');
+    expect(sees('Too dark')).toBe(false);
+    let release = () => {};
+    phone.decodeGate = new Promise((resolve) => (release = resolve));
+    await take('blurred meter', 'yard');
+    release();
+    await wait(1_000);
+    expect([sees('Looks blurred'), sees('Photo 3')]).toEqual([true, true]);
+  });
+});
+
+test('the address on the band is stamped when the next cell gets no answer, and is dropped after 15 m', async () => {
+  phone.position = { latitude: 18.52044, longitude: 73.8567, accuracy: 8 };
+  await openCamera();
+  phone.geocoder = 'hang';
+  phone.position = { ...phone.position, latitude: 18.52046 };
+  await wait(1_500);
+  await take('gate');
+  await wait(20_000);
+  expect(bandOf(1)).toMatch(/^City Hall\|4 Main Rd, Pune, 411001\|18.520460° N/);
+  phone.position = { ...phone.position, latitude: 18.5206 };
+  await wait(1_500);
+  expect(sees('Address found')).toBe(false);
+  await take('yard');
+  await wait(20_000);
+  expect(livePhotoRows().map(({ addressSource }) => addressSource)).toEqual(['online', 'none']);
+});
+
+test('a geocoder error is told from an empty answer, and only the error is tried again', async () => {
+  phone.geocoder = 'fail';
+  await openCamera();
+  expect(sees('Lookup failed – coordinates only')).toBe(true);
+  phone.geocoder = 'nothing';
+  await wait(45_000);
+  expect([sees('No address – coordinates only'), phone.geocoderCalls.length]).toEqual([true, 2]);
+});
+
+test('offline with no fix, nothing promises coordinates', async () => {
+  Object.assign(phone, { isOnline: false, position: null });
+  await openCamera();
+  expect([sees('No GPS fix'), sees(/coordinates only/)]).toEqual([true, false]);
 });
 
 test('a lookup that timed out is tried again after a pause', async () => {

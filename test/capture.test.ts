@@ -4,7 +4,9 @@ import { describeFailure } from '@/services/shared/failures';
 import { erasePhoto, eraseVisit } from '@/services/storage/erase';
 import { FIX, live, pass, restart, settle, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
 import { sensorFile } from './phone/camera';
-import { resetDatabase } from './phone/sqlite';
+import { gazetteer } from './phone/location';
+import { lacksAddress } from '@/rules/location/photoAddress';
+import { resetDatabase, rows } from './phone/sqlite';
 import { cachedFiles, phone, storedPaths } from './phone/state';
 
 describe('a failed capture', () => {
@@ -22,7 +24,7 @@ describe('a failed capture', () => {
     await pass(12_000);
     expect(await outcome).toBe(message);
     expect((await app.visits.require(VISIT)).photos).toEqual(before);
-    expect(storedPaths()).toHaveLength(3);
+    expect(storedPaths()).toHaveLength(4);
   });
 
   test('refuses a photo past the pixel limit without decoding it', async () => {
@@ -61,10 +63,13 @@ describe('a failed capture', () => {
     const { photos } = await app.visits.require(VISIT);
     expect(photos.map(({ slot }) => slot)).toEqual([1, 2, 3, 4, 5, 6, null]);
     await expect(shoot(app, 'h')).rejects.toThrow('Limit of 6 photos reached');
+    await settle();
   });
 });
 
 describe('addresses', () => {
+  afterEach(() => (gazetteer.answer = null));
+
   test('each photo gets that of its own position, from the cache when it was known before', async () => {
     const app = await startWithVisit();
     await shoot(app, 'a');
@@ -82,6 +87,50 @@ describe('addresses', () => {
       [null, 'none'],
     ]);
     expect([phone.geocoderCalls.length, phone.networkRequests]).toEqual([2, []]);
+  });
+
+  test('the address shown at the shutter survives a kill before the stamp', async () => {
+    const app = await startWithVisit();
+    phone.geocoder = 'hang';
+    const place = { landmark: 'Godown', address: '9 Mill Rd, Pune' };
+    await shoot(app, 'a', { shownAddress: { outcome: 'found', place, source: 'online' } });
+    phone.isOnline = false;
+    const restarted = await restart();
+    await pass(12_000);
+    const [photo] = await live(restarted);
+    expect(photo).toMatchObject({ ...place, addressSource: 'online' });
+    expect(shown(photo.stampedPath).bands).toEqual([expect.stringContaining('Godown|9 Mill Rd, Pune')]);
+  });
+
+  test("the address of the photo's own position beats the one that was shown", async () => {
+    const app = await startWithVisit();
+    const place = { landmark: 'Godown', address: '9 Mill Rd, Pune' };
+    await shoot(app, 'a', { shownAddress: { outcome: 'found', place, source: 'cache' } });
+    await settle();
+    expect(await live(app)).toMatchObject([
+      { landmark: 'City Hall', address: '4 Main Rd, Pune, 411001', addressSource: 'online' },
+    ]);
+  });
+
+  test('a country or a state is no address, and is not cached', async () => {
+    const app = await startWithVisit();
+    gazetteer.answer = { name: 'Maharashtra', region: 'Maharashtra', country: 'India' };
+    expect(await shootAll(app, 'a')).toMatchObject([{ address: null, addressSource: 'none' }]);
+    expect(rows('SELECT * FROM geoCache')).toEqual([]);
+  });
+
+  test('one that is already in the cache and on a photo can be refreshed', async () => {
+    const app = await startWithVisit();
+    await shootAll(app, 'a');
+    for (const table of ['geoCache', 'photos'])
+      await app.database((sql) =>
+        sql.runAsync(`UPDATE ${table} SET landmark = NULL, address = 'Goa, India'`, []),
+      );
+    const [photo] = await live(app);
+    expect(lacksAddress(photo)).toBe(true);
+    expect(await app.stamps.refreshAddress(photo)).toBe('found');
+    expect(shown((await live(app))[0].stampedPath).bands).toEqual([expect.stringContaining('4 Main Rd')]);
+    expect(rows('SELECT address FROM geoCache')).toEqual([{ address: '4 Main Rd, Pune, 411001' }]);
   });
 
   test('a hanging geocoder never holds the shutter, and its late answer is not used', async () => {
@@ -131,7 +180,7 @@ describe('addresses', () => {
     expect(shown((await live(app))[0].stampedPath).bands).toEqual([
       expect.stringMatching(/City Hall\|4 Main Rd.*10:42:00/),
     ]);
-    expect(storedPaths()).toHaveLength(3);
+    expect(storedPaths()).toHaveLength(4);
   });
 });
 

@@ -17,6 +17,7 @@ function Camera({ navigation, record }: VisitScreenProps<'Camera'>): ReactNode {
       exits={{
         onReview: () => navigation.navigate('Review', { visitId }, { pop: true }),
         onOpenPhoto: ({ lineageId }) => navigation.navigate('Preview', { visitId, lineageId }),
+        onRetake: ({ lineageId }) => navigation.navigate('Retake', { visitId, lineageId }),
       }}
       onStored={() =>
         nextSlot === MAX_PHOTOS ? notify(PHOTO_LIMIT_MESSAGE) : announce(`Photo ${nextSlot} taken`)

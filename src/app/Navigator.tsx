@@ -1,9 +1,10 @@
-import { DarkTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { useNotices } from '@/contexts/NoticeContext';
+import { usePositionFollowing } from '@/hooks/location/usePositionFollowing';
 import { palette } from '@/theme/colors';
 import type { Routes } from '@/types/navigation.types';
 import { browserLinks } from './browserLinks';
@@ -31,14 +32,20 @@ export function Navigator(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   const { leaveScreen } = useNotices();
   const shownKey = useRef<string>(undefined);
-  const onStateChange = (state?: NavigationState): void => {
-    const shown = state?.routes.at(-1);
-    if (shown && shown.key !== shownKey.current) leaveScreen(UNDO_SCREENS.includes(shown.name));
-    shownKey.current = shown?.key;
+  const followPositionOn = usePositionFollowing();
+  const container = useNavigationContainerRef<Routes>();
+  const onShown = (): void => {
+    const shown = container.getCurrentRoute();
+    if (!shown) return;
+    if (shown.key !== shownKey.current) leaveScreen(UNDO_SCREENS.includes(shown.name));
+    shownKey.current = shown.key;
+    followPositionOn(shown.name, shown.params?.visitId);
   };
   return (
     <NavigationContainer
-      onStateChange={onStateChange}
+      ref={container}
+      onReady={onShown}
+      onStateChange={onShown}
       theme={THEME}
       linking={browserLinks}
       documentTitle={{ enabled: false }}

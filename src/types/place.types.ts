@@ -21,3 +21,14 @@ export interface Moment {
   at: string;
   tzOffset: string;
 }
+
+/** With `clockErrorMs` set, the phone's clock was that far ahead and `at` is GPS time. */
+export interface CheckedMoment extends Moment {
+  clockErrorMs: number | null;
+}
+
+/** The phone's two clocks, read together. The monotonic one cannot be set, but stops while the phone sleeps. */
+export interface Clocks {
+  wall: number;
+  monotonic: number;
+}

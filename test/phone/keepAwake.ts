@@ -1,10 +1,4 @@
-import { useEffect } from 'react';
+export const wakeLocks = new Set<string>();
 
-export const wakeLocks = { held: 0 };
-
-export function useKeepAwake() {
-  useEffect(() => {
-    wakeLocks.held += 1;
-    return () => void (wakeLocks.held -= 1);
-  }, []);
-}
+export const activateKeepAwakeAsync = async (tag: string) => void wakeLocks.add(tag);
+export const deactivateKeepAwake = async (tag: string) => void wakeLocks.delete(tag);

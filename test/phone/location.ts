@@ -3,6 +3,13 @@ import { permissionResponse, phone } from './state';
 
 export const Accuracy = { Balanced: 3, Highest: 5 };
 
+const watchers = new Set<(value: object) => void>();
+/** `answer` takes the place of the geocoder's usual one. */
+export const gazetteer = { answer: null as object | null };
+
+/** Hands a location of the test's own making to every watch. */
+export const deliver = (location: object) => watchers.forEach((watcher) => watcher(location));
+
 function permission(ask: boolean) {
   const details =
     Platform.OS === 'ios'
@@ -47,10 +54,12 @@ export async function watchPositionAsync(
     last = phone.position;
     onLocation(location());
   }, 1000);
+  watchers.add(onLocation);
   phone.watches += 1;
   return {
     remove() {
       clearInterval(timer);
+      watchers.delete(onLocation);
       phone.watches -= 1;
     },
   };
@@ -72,6 +81,7 @@ export async function reverseGeocodeAsync({ latitude, longitude }: { latitude: n
   }
   if (phone.geocoder === 'fail' || !phone.isOnline) throw new Error('Service not available');
   if (phone.geocoder === 'nothing') return [];
+  if (gazetteer.answer) return [gazetteer.answer];
   const streetNumber = latitude.toFixed(4).slice(-1);
   const formattedAddress = Platform.OS === 'android' ? `${streetNumber} Main Rd, Pune, 411001` : null;
   return [

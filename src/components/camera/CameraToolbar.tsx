@@ -2,33 +2,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
+import type { Camera } from '@/hooks/camera/useCamera';
 import { palette } from '@/theme/colors';
 import type { Visit } from '@/types/visit.types';
-
-export interface CameraSwitches {
-  isFront: boolean;
-  isTorchOn: boolean;
-  isGhostOn: boolean;
-}
+import { FlashButton } from './FlashButton';
 
 interface CameraToolbarProps {
   visit: Visit;
   retakenSlot?: number | null;
-  switches: CameraSwitches;
+  camera: Camera;
+  isGhostOn: boolean;
   isBusy: boolean;
-  onSwitch: (changes: Partial<CameraSwitches>) => void;
+  onGhost: (isOn: boolean) => void;
   onClose: () => void;
 }
 
 export function CameraToolbar({
   visit,
   retakenSlot,
-  switches,
+  camera,
+  isGhostOn,
   isBusy,
-  onSwitch,
+  onGhost,
   onClose,
 }: CameraToolbarProps): ReactNode {
-  const { isFront, isTorchOn, isGhostOn } = switches;
   const tool = { color: 'navy', disabled: isBusy } as const;
   return (
     <>
@@ -42,7 +39,7 @@ export function CameraToolbar({
           icon={retakenSlot ? 'close' : 'arrow-back'}
           onPress={onClose}
         />
-        <Label bold size={17} color="navy" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Label bold size={16} color="navy" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
           {retakenSlot ? `Retaking photo ${retakenSlot}` : 'Camera'}
         </Label>
         {retakenSlot && (
@@ -51,22 +48,20 @@ export function CameraToolbar({
             repeatable
             label={isGhostOn ? 'Hide ghost' : 'Show ghost'}
             icon={isGhostOn ? 'layers' : 'layers-clear'}
-            onPress={() => onSwitch({ isGhostOn: !isGhostOn })}
+            onPress={() => onGhost(!isGhostOn)}
           />
         )}
-        <IconButton
-          {...tool}
-          repeatable
-          disabled={isBusy || isFront}
-          label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-          icon={isTorchOn ? 'flashlight-on' : 'flashlight-off'}
-          onPress={() => onSwitch({ isTorchOn: !isTorchOn })}
+        <FlashButton
+          flash={camera.settings.flash}
+          choices={camera.feed?.flashes}
+          disabled={isBusy}
+          onChange={(flash) => camera.adjust({ flash })}
         />
         <IconButton
           {...tool}
-          label={isFront ? 'Switch to rear camera' : 'Switch to front camera'}
+          label={camera.settings.isFront ? 'Switch to rear camera' : 'Switch to front camera'}
           icon="cameraswitch"
-          onPress={() => onSwitch({ isFront: !isFront, isTorchOn: false })}
+          onPress={camera.switchLens}
         />
       </View>
     </>

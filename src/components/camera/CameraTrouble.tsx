@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Explanation } from '@/components/shared/Explanation';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
+import type { CameraTroubleKind } from '@/types/camera.types';
 
-export const CAMERA_TROUBLES = {
+export const CAMERA_TROUBLES: Record<CameraTroubleKind, { title: string; text: string }> = {
   refused: {
     title: 'Camera access is denied',
     text: 'The app needs the camera to photograph the site. Allow it in system settings.',
@@ -11,7 +12,7 @@ export const CAMERA_TROUBLES = {
   missing: { title: 'No camera found', text: 'This device has no camera that the app can use.' },
   failed: {
     title: 'The camera did not start',
-    text: 'Another app may be using it. Close that app, then try again.',
+    text: 'Another app may be using it, or it may be switched off in system settings.',
   },
 };
 
@@ -19,7 +20,7 @@ export function CameraTrouble({
   trouble,
   onRetry,
 }: {
-  trouble: keyof typeof CAMERA_TROUBLES;
+  trouble: CameraTroubleKind;
   onRetry: () => void;
 }): ReactNode {
   return (

@@ -1,40 +1,45 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
+import { LowSpaceWarning } from '@/components/shared/LowSpaceWarning';
 import { NoticeBar } from '@/components/shared/NoticeBar';
-import { MAX_PHOTOS, PHONE_FRAME, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
-import { useCameraAccess } from '@/hooks/camera/useCameraAccess';
-import { useLiveAddress } from '@/hooks/camera/useLiveAddress';
-import { useLiveFix } from '@/hooks/camera/useLiveFix';
-import { useShutter, WAITING_FOR_GPS } from '@/hooks/camera/useShutter';
+import { MAX_PHOTOS, PHONE_FRAME } from '@/constants/limits';
+import { useCamera } from '@/hooks/camera/useCamera';
+import { useLivePlace } from '@/hooks/camera/useLivePlace';
+import { useShutter } from '@/hooks/camera/useShutter';
 import { useBack } from '@/hooks/shared/useBack';
-import { useIsForeground } from '@/hooks/shared/useIsForeground';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
+import { metresFromSite } from '@/rules/review/farRule';
 import { livePhotos } from '@/rules/review/slots';
+import { BAND_SHARE } from '@/rules/stamp/stampBand';
 import { NO_LOCATION_TEXT } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
-import type { Size } from '@/types/geometry.types';
+import type { ViewfinderHandle } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { containIn } from '@/utils/size';
-import { CameraToolbar, type CameraSwitches } from './CameraToolbar';
-import { CAMERA_TROUBLES, CameraTrouble } from './CameraTrouble';
+import { CameraToolbar } from './CameraToolbar';
+import { CameraTrouble } from './CameraTrouble';
 import { Ghost } from './Ghost';
 import { LiveStamp } from './LiveStamp';
 import { LocationCard, WITHOUT_LOCATION } from './LocationCard';
+import { PlaceWarnings } from './PlaceWarnings';
+import { QualityHint } from './QualityHint';
 import { ShutterRow, type ShutterExits } from './ShutterRow';
 import { StatusPills } from './StatusPills';
-import { Viewfinder, type ViewfinderHandle } from './Viewfinder';
+import { Viewfinder } from './Viewfinder';
+import { PinchArea, ZoomButtons } from './Zoom';
 
 // The strip, the toolbar and a footer with labelled pills.
 const FULL_CHROME_HEIGHT = 210;
+const NO_PAGE_ZOOM = Platform.OS === 'web' && ({ touchAction: 'pan-y' } as ViewStyle);
 
 interface CameraWorkspaceProps {
   record: VisitRecord;
   /** The photo to replace, in replace mode. */
   retaken?: Photo;
-  exits?: ShutterExits;
+  exits?: ShutterExits & { onRetake: (photo: Photo) => void };
   onStored: () => void;
   onClose: () => void;
 }
@@ -47,51 +52,51 @@ export function CameraWorkspace({
   onStored,
   onClose,
 }: CameraWorkspaceProps): ReactNode {
-  const isForeground = useIsForeground();
-  const access = useCameraAccess(isForeground);
+  const photos = livePhotos(record.photos);
+  const camera = useCamera(retaken);
+  const { trouble, feed, settings } = camera;
   // Android takes one permission request at a time.
-  const location = useLiveFix(isForeground && access !== 'unasked');
-  const address = useLiveAddress(location.fix);
-  const [switches, setSwitches] = useState<CameraSwitches>({
-    isFront: false,
-    isTorchOn: false,
-    isGhostOn: true,
-  });
-  const [frameSize, setFrameSize] = useState<Size | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const { position, address } = useLivePlace(camera.access !== 'unasked');
+  const [isGhostOn, setIsGhostOn] = useState(true);
   const viewfinder = useRef<ViewfinderHandle>(null);
   const shutter = useShutter({
-    visitId: record.visit.id,
-    lineageId: retaken?.lineageId,
-    location,
-    takePicture: async () =>
-      viewfinder.current?.takePicture() ?? Promise.reject(new Error('the camera is closed')),
+    isFull: !retaken && photos.length >= MAX_PHOTOS,
+    camera: trouble ? 'unusable' : feed ? 'running' : 'starting',
+    shot: {
+      visitId: record.visit.id,
+      lineageId: retaken?.lineageId,
+      lens: { isFront: settings.isFront, zoom: feed?.canZoom ? settings.zoom : 0 },
+      takePicture: async () =>
+        viewfinder.current?.takePicture() ?? Promise.reject(new Error('the camera is closed')),
+    },
     onStored,
   });
-  // On Android a capture never arrives once its view is gone, so Back waits for it.
-  useBack(() => void (shutter.isBusy || onClose()));
+  const { isBusy } = shutter;
+  // On Android a capture never arrives once its view is gone, so Back and the background wait for it.
+  useBack(() => void (isBusy || onClose()));
+  const hasViewfinder = camera.isWanted || isBusy;
 
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [area, onLayout] = useMeasuredSize();
-  const shape = frameSize ?? PHONE_FRAME;
+  const shape = feed?.shape ?? PHONE_FRAME;
   const frame = area && containIn(shape, area);
   const spareHeight =
     window.height - insets.top - insets.bottom - (window.width * shape.height) / shape.width;
   const arePillsBelow = spareHeight >= FULL_CHROME_HEIGHT;
+  const bandTop = frame ? (area.height - frame.height) / 2 + frame.height * BAND_SHARE : 0;
 
-  const photos = livePhotos(record.photos);
-  const trouble = access === 'refused' || access === 'missing' ? access : hasFailed ? 'failed' : null;
-  const obstacleNow = (): string | null => {
-    if (!retaken && photos.length >= MAX_PHOTOS) return PHOTO_LIMIT_MESSAGE;
-    if (trouble) return CAMERA_TROUBLES[trouble].title;
-    if (!location.fix && !location.hasGivenUp && !shutter.mayGoWithout) return WAITING_FOR_GPS;
-    return frameSize ? null : 'The camera is starting';
+  const others = photos.filter((photo) => photo !== retaken);
+  const metresAway = position.fix && metresFromSite(position.fix, others);
+  const zooming = {
+    zoom: settings.zoom,
+    disabled: isBusy || !feed?.canZoom,
+    onZoom: (zoom: number) => camera.adjust({ zoom }),
   };
-  const obstacle = obstacleNow();
   const pills = (
     <StatusPills
-      fix={location.fix}
+      fix={position.fix}
+      isFar={metresAway !== null}
       address={address.outcome}
       count={photos.length}
       isLabelled={arePillsBelow}
@@ -99,54 +104,65 @@ export function CameraWorkspace({
   );
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]} role="main">
+    <View style={[styles.screen, NO_PAGE_ZOOM, { paddingTop: insets.top }]} role="main">
       <CameraToolbar
         visit={record.visit}
         retakenSlot={retaken?.slot}
-        switches={switches}
-        isBusy={shutter.isBusy}
-        onSwitch={(changes) => {
-          setSwitches({ ...switches, ...changes });
-          setHasFailed(false);
-        }}
+        camera={camera}
+        isGhostOn={isGhostOn}
+        isBusy={isBusy}
+        onGhost={setIsGhostOn}
         onClose={onClose}
       />
       <View style={styles.area} onLayout={onLayout}>
-        {trouble && <CameraTrouble trouble={trouble} onRetry={() => setHasFailed(false)} />}
+        {trouble && <CameraTrouble trouble={trouble} onRetry={camera.retry} />}
         {!trouble && frame && (
           <View style={[styles.frame, frame]} testID="camera-frame">
-            {access === 'granted' && (
+            {hasViewfinder && (
               <Viewfinder
-                key={String(switches.isFront)}
                 ref={viewfinder}
-                isFront={switches.isFront}
-                isTorchOn={switches.isTorchOn}
-                onFrameSize={setFrameSize}
-                onFailure={() => setHasFailed(true)}
+                {...settings}
+                onFeed={camera.onFeed}
+                onFailure={camera.onFailure}
               />
             )}
-            {retaken && switches.isGhostOn && (
-              <Ghost photo={retaken} frame={frame} isMirrored={switches.isFront} />
-            )}
-            <LiveStamp fix={location.fix} place={address.place} frame={frame} />
+            {retaken && isGhostOn && <Ghost photo={retaken} frame={frame} isMirrored={settings.isFront} />}
+            <LiveStamp
+              fix={position.fix}
+              place={address.outcome === 'found' ? address.place : null}
+              {...frame}
+            />
+            <PinchArea {...zooming} />
           </View>
         )}
-        <View style={styles.overlay}>
+        <View style={[styles.overlay, { bottom: bandTop }]}>
+          <LowSpaceWarning />
           {!arePillsBelow && pills}
-          <NoticeBar />
-          {obstacle === null && !shutter.isAsking && !(shutter.mayGoWithout && !location.fix) && (
-            <ScrollView style={styles.card}>
-              <LocationCard location={location} onGoWithout={shutter.ask} />
-            </ScrollView>
-          )}
+          <ScrollView style={styles.cards}>
+            {exits && <QualityHint photos={record.photos} isBusy={isBusy} onRetake={exits.onRetake} />}
+            <NoticeBar />
+            {!trouble && shutter.state !== 'full' && (
+              <>
+                <PlaceWarnings metresAway={metresAway} clockErrorMs={position.clockErrorMs} />
+                {!shutter.isAsking && (
+                  <LocationCard
+                    position={position}
+                    needsConsent={shutter.state === 'needsConsent'}
+                    onGoWithout={shutter.press}
+                  />
+                )}
+              </>
+            )}
+          </ScrollView>
+          <View style={styles.zoom}>{feed?.canZoom && <ZoomButtons {...zooming} />}</View>
         </View>
       </View>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         {arePillsBelow && pills}
         <ShutterRow
-          obstacle={obstacle}
-          isBusy={shutter.isBusy}
-          onShoot={shutter.press}
+          shutter={shutter}
+          trouble={trouble}
+          secondsToWait={position.secondsToWait}
           lastPhoto={photos.at(-1)}
           exits={exits}
         />
@@ -167,7 +183,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.navy },
   area: { flex: 1, justifyContent: 'center', backgroundColor: palette.black },
   frame: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  card: { flexGrow: 0 },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  cards: { flexGrow: 0 },
+  zoom: { marginTop: 'auto', pointerEvents: 'box-none' },
   footer: { backgroundColor: palette.paper, borderTopWidth: 2, borderColor: palette.navy },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '@/components/shared/StoredImage';
+import { cleanImageOf } from '@/rules/shared/paths';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
 
@@ -21,7 +22,7 @@ export function Ghost({
   return (
     <View style={styles.layer}>
       <View style={[size, { transform }]}>
-        <StoredImage path={photo.originalPath} />
+        <StoredImage path={cleanImageOf(photo)} />
       </View>
     </View>
   );

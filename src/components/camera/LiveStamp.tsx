@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StampBand } from '@/components/stamp/StampBand';
 import { useServices } from '@/contexts/ServicesContext';
 import { layoutBand } from '@/rules/stamp/stampBand';
@@ -7,16 +7,13 @@ import { currentMoment } from '@/services/shared/clock';
 import type { Size } from '@/types/geometry.types';
 import type { Fix, Place } from '@/types/place.types';
 
-/** The band as it would be burned in if the shutter were pressed now. */
-export function LiveStamp({
-  fix,
-  place,
-  frame,
-}: {
+interface LiveStampProps extends Size {
   fix: Fix | null;
   place: Place | null;
-  frame: Size;
-}): ReactNode {
+}
+
+/** The band as it would be burned in if the shutter were pressed now. */
+export const LiveStamp = memo(function LiveStamp({ fix, place, width, height }: LiveStampProps): ReactNode {
   const { profile } = useServices();
   const [now, setNow] = useState(currentMoment);
   useEffect(() => {
@@ -24,5 +21,5 @@ export function LiveStamp({
     return () => clearTimeout(timer);
   }, [now]);
   const facts = { ...shutterFacts(fix, now, profile.get()), landmark: null, address: null, ...place };
-  return <StampBand band={layoutBand(facts, frame)} />;
-}
+  return <StampBand band={layoutBand(facts, { width, height })} />;
+});

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/shared/Button';
+import { Button, IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
-import type { LiveFix } from '@/hooks/camera/useLiveFix';
+import { useServices } from '@/contexts/ServicesContext';
+import type { LivePosition } from '@/services/location/locator';
 import { palette } from '@/theme/colors';
-import { GUTTER } from '@/theme/metrics';
+import { GUTTER, RADIUS } from '@/theme/metrics';
 import type { LocationAccess } from '@/types/access.types';
 
 export const WITHOUT_LOCATION = 'Capture without location';
@@ -16,25 +17,42 @@ const CAUSES: Partial<Record<LocationAccess, string>> = {
   approximate: 'Only approximate location is allowed. Allow precise location for an exact stamp.',
 };
 
-/** Says why there is no good fix, and offers the ways on. */
-export function LocationCard({
-  location,
-  onGoWithout,
-}: {
-  location: LiveFix;
+interface LocationCardProps {
+  position: LivePosition;
+  needsConsent: boolean;
   onGoWithout: () => void;
-}): ReactNode {
-  const cause = CAUSES[location.access];
-  if (!cause && !location.hasGivenUp) return null;
+}
+
+/** Says why there is no good fix, and offers the ways on. */
+export function LocationCard({ position, needsConsent, onGoWithout }: LocationCardProps): ReactNode {
+  const { locator } = useServices();
+  const cause = CAUSES[position.access];
+  if (!needsConsent && (position.access !== 'approximate' || position.isApproximateKnown)) return null;
   return (
     <View style={styles.card}>
-      <Label aria-live="polite">{cause ?? 'GPS has no fix yet. Open sky helps.'}</Label>
+      <View style={styles.top}>
+        <Label aria-live="polite" style={styles.words}>
+          {cause ?? 'GPS has no fix yet. Open sky helps.'}
+        </Label>
+        {!needsConsent && (
+          <IconButton label="Dismiss" icon="close" onPress={() => locator.acknowledgeApproximate()} />
+        )}
+      </View>
       {cause && <SystemSettingsButton />}
-      {location.hasGivenUp && <Button label={WITHOUT_LOCATION} kind="main" onPress={onGoWithout} />}
+      {needsConsent && <Button label={WITHOUT_LOCATION} kind="main" onPress={onGoWithout} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { margin: GUTTER, padding: GUTTER, gap: 8, borderRadius: 10, backgroundColor: palette.navy },
+  card: {
+    marginHorizontal: GUTTER - 4,
+    marginTop: 6,
+    padding: GUTTER,
+    gap: 8,
+    borderRadius: RADIUS,
+    backgroundColor: palette.navy,
+  },
+  top: { flexDirection: 'row' },
+  words: { flex: 1 },
 });

@@ -4,12 +4,16 @@ import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
+import { PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
-import { WAITING_FOR_GPS } from '@/hooks/camera/useShutter';
+import type { Shutter } from '@/hooks/camera/useShutter';
+import { takesPress, type ShutterState } from '@/rules/camera/shutter';
 import { smallImageOf } from '@/rules/shared/paths';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import type { CameraTroubleKind } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
+import { CAMERA_TROUBLES } from './CameraTrouble';
 
 export interface ShutterExits {
   onReview: () => void;
@@ -17,17 +21,37 @@ export interface ShutterExits {
 }
 
 interface ShutterRowProps {
-  /** Why no photo can be taken now, if none can. */
-  obstacle: string | null;
-  isBusy: boolean;
-  onShoot: () => void;
+  shutter: Shutter;
+  trouble: CameraTroubleKind | null;
+  secondsToWait: number;
   lastPhoto?: Photo;
   /** Absent during a retake. */
   exits?: ShutterExits;
 }
 
-export function ShutterRow({ obstacle, isBusy, onShoot, lastPhoto, exits }: ShutterRowProps): ReactNode {
+const OBSTACLES = {
+  full: PHOTO_LIMIT_MESSAGE,
+  waiting: 'Waiting for GPS',
+  starting: 'The camera is starting',
+};
+
+/** Why no photo can be taken now, if none can. */
+function obstacleOf(state: ShutterState, trouble: CameraTroubleKind | null): string | null {
+  if (takesPress(state)) return null;
+  return state === 'noCamera' ? CAMERA_TROUBLES[trouble ?? 'failed'].title : OBSTACLES[state];
+}
+
+export function ShutterRow({
+  shutter,
+  trouble,
+  secondsToWait,
+  lastPhoto,
+  exits,
+}: ShutterRowProps): ReactNode {
   const { notify } = useNotices();
+  const { state, isBusy } = shutter;
+  const obstacle = obstacleOf(state, trouble);
+  const isWaiting = state === 'waiting';
   return (
     <View style={styles.row}>
       <View style={styles.side}>
@@ -48,10 +72,10 @@ export function ShutterRow({ obstacle, isBusy, onShoot, lastPhoto, exits }: Shut
           accessibilityHint={obstacle ?? undefined}
           repeatable={exits !== undefined}
           disabled={obstacle !== null || isBusy}
-          onPress={onShoot}
-          style={[styles.shutter, obstacle === WAITING_FOR_GPS && styles.waiting]}
+          onPress={shutter.press}
+          style={[styles.shutter, isWaiting && styles.waiting]}
         >
-          {obstacle !== WAITING_FOR_GPS && <Icon name="photo-camera" size={32} />}
+          {!isWaiting && <Icon name="photo-camera" size={32} />}
         </Tappable>
         {obstacle && (
           // A disabled button hears no taps, and a tap deserves the reason.
@@ -62,20 +86,26 @@ export function ShutterRow({ obstacle, isBusy, onShoot, lastPhoto, exits }: Shut
             style={styles.cover}
             onPress={() => notify(obstacle)}
           >
-            {obstacle === WAITING_FOR_GPS && (
-              <Label bold size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
-                {WAITING_FOR_GPS}
-              </Label>
+            {isWaiting && (
+              <>
+                <Label bold size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
+                  {obstacle}
+                </Label>
+                <Label size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
+                  {`${secondsToWait} s`}
+                </Label>
+              </>
             )}
           </Pressable>
         )}
       </View>
       <View style={[styles.side, styles.end]}>
         {exits && (
-          <Tappable disabled={isBusy} style={styles.review} onPress={exits.onReview}>
-            <Label bold size={17} color="navy" maxFontSizeMultiplier={1.5}>
+          <Tappable aria-label="Review" disabled={isBusy} style={styles.review} onPress={exits.onReview}>
+            <Label bold size={16} maxFontSizeMultiplier={1.2}>
               Review
             </Label>
+            <Icon name="arrow-forward" size={20} />
           </Tappable>
         )}
       </View>
@@ -106,6 +136,14 @@ const styles = StyleSheet.create({
   },
   waiting: { backgroundColor: palette.paper },
   cover: { position: 'absolute', inset: 0, justifyContent: 'center' },
-  waitingText: { textAlign: 'center', paddingHorizontal: 10 },
-  review: { minHeight: TOUCH_TARGET + 8, paddingHorizontal: 8, justifyContent: 'center' },
+  waitingText: { textAlign: 'center', paddingHorizontal: 10, lineHeight: 15 },
+  review: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS,
+    backgroundColor: palette.navy,
+  },
 });

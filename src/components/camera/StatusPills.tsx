@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Pill, type Tone } from '@/components/shared/Pill';
 import { MAX_PHOTOS } from '@/constants/limits';
-import type { LiveAddress } from '@/hooks/camera/useLiveAddress';
 import { formatAccuracy } from '@/rules/location/coordinates';
-import { isWeak } from '@/rules/review/photoFlags';
+import { isWeak, UNKNOWN_ACCURACY_TEXT } from '@/rules/review/photoFlags';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
+import type { ShownAddress } from '@/services/location/liveAddress';
 import { GUTTER } from '@/theme/metrics';
 import type { Fix } from '@/types/place.types';
 
 type Status = [text: string, tone: Tone];
 
-const ADDRESS_STATUS: Record<LiveAddress['outcome'], Status> = {
+const ADDRESS_STATUS: Record<ShownAddress['outcome'], Status> = {
   found: ['Address found', 'good'],
   searching: ['Finding address', 'detail'],
   noFix: ['No address yet', 'detail'],
@@ -23,23 +23,26 @@ const ADDRESS_STATUS: Record<LiveAddress['outcome'], Status> = {
   nothing: ['No address – coordinates only', 'warning'],
 };
 
-function gpsStatus(fix: Fix | null): Status {
+function gpsStatus(fix: Fix | null, isFar: boolean): Status {
   if (!fix) return ['No GPS fix', 'error'];
   if (fix.mocked) return [MOCKED_TEXT, 'error'];
+  if (fix.accuracyM === null) return [UNKNOWN_ACCURACY_TEXT, 'warning'];
   const accuracy = formatAccuracy(fix.accuracyM);
   if (isWeak(fix.accuracyM)) return [`Weak GPS ${accuracy}`, 'warning'];
-  return [accuracy, fix.accuracyM === null ? 'warning' : 'good'];
+  return [accuracy, isFar ? 'warning' : 'good'];
 }
 
 interface StatusPillsProps {
   fix: Fix | null;
-  address: LiveAddress['outcome'];
+  /** From the visit's photos. */
+  isFar: boolean;
+  address: ShownAddress['outcome'];
   count: number;
   /** Labels go with the footer. On a short phone the pills lie over the preview without them. */
   isLabelled: boolean;
 }
 
-export function StatusPills({ fix, address, count, isLabelled }: StatusPillsProps): ReactNode {
+export function StatusPills({ fix, isFar, address, count, isLabelled }: StatusPillsProps): ReactNode {
   const pill = (label: string, [text, tone]: Status, extra?: object): ReactNode => (
     <View style={styles.column}>
       {isLabelled && (
@@ -54,7 +57,7 @@ export function StatusPills({ fix, address, count, isLabelled }: StatusPillsProp
   );
   return (
     <View style={styles.row}>
-      {pill('GPS', gpsStatus(fix))}
+      {pill('GPS', gpsStatus(fix, isFar))}
       {pill('Address', ADDRESS_STATUS[address])}
       {pill('Photos', [`${count}/${MAX_PHOTOS}`, 'detail'], { testID: 'photo-count', 'aria-live': 'polite' })}
     </View>

@@ -1,36 +1,25 @@
 import { CameraView } from 'expo-camera';
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { followFrames } from '@/services/camera/cameraFrame';
-import type { Size } from '@/types/geometry.types';
-
-export interface ViewfinderHandle {
-  takePicture: () => Promise<string>;
-}
-
-interface ViewfinderProps {
-  ref: Ref<ViewfinderHandle>;
-  isFront: boolean;
-  isTorchOn: boolean;
-  /** The shape of the frames while a picture can be taken, and null when it no longer can. */
-  onFrameSize: (frame: Size | null) => void;
-  onFailure: () => void;
-}
+import { PICTURE_QUALITY, PICTURE_SIZE } from '@/constants/camera';
+import { PHONE_FRAME } from '@/constants/limits';
+import type { CameraFeed, ViewfinderProps } from '@/types/camera.types';
 
 const isAndroid = Platform.OS === 'android';
+const REAR: CameraFeed = { shape: PHONE_FRAME, canZoom: true, flashes: ['off', 'auto', 'on', 'torch'] };
+const FRONT: CameraFeed = { ...REAR, flashes: ['off', 'screen'] };
 
-/** The camera itself. Give it a new `key` to change lens, so that readiness starts over. */
-export function Viewfinder({ ref, isFront, isTorchOn, onFrameSize, onFailure }: ViewfinderProps): ReactNode {
-  const container = useRef<View>(null);
+/** The camera itself. */
+export function Viewfinder({ ref, isFront, flash, zoom, onFeed, onFailure }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
+  const facing = isFront ? 'front' : 'back';
 
-  useEffect(() => () => onFrameSize(null), [onFrameSize]);
+  useEffect(() => () => onFeed(null), [onFeed, facing]);
   useImperativeHandle(ref, () => ({
     async takePicture() {
       // skipProcessing saves Android's JPEG as it is, sparing a full-size decode and encode.
       const picture = await camera.current?.takePictureAsync({
-        imageType: 'jpg',
-        quality: 0.92,
+        quality: PICTURE_QUALITY,
         skipProcessing: isAndroid,
       });
       // iOS resolves without a file when it could not write one.
@@ -40,17 +29,20 @@ export function Viewfinder({ ref, isFront, isTorchOn, onFrameSize, onFailure }: 
   }));
 
   return (
-    <View ref={container} style={StyleSheet.absoluteFill} aria-hidden>
+    <View style={StyleSheet.absoluteFill} aria-hidden>
       <CameraView
+        // iOS reports ready once for each view. On Android, removing a view unbinds its successor's camera too.
+        key={isAndroid ? 'both' : facing}
         ref={camera}
         style={StyleSheet.absoluteFill}
-        facing={isFront ? 'front' : 'back'}
-        enableTorch={isTorchOn}
+        facing={facing}
+        flash={flash === 'torch' ? 'off' : flash}
+        enableTorch={flash === 'torch'}
+        zoom={zoom}
         ratio="4:3"
-        // Android would pick the largest size, up to 200 MP.
-        pictureSize={isAndroid ? '4096x3072' : undefined}
+        pictureSize={isAndroid ? `${PICTURE_SIZE.width}x${PICTURE_SIZE.height}` : undefined}
         responsiveOrientationWhenOrientationLocked
-        onCameraReady={() => container.current && followFrames(container.current, isFront, onFrameSize)}
+        onCameraReady={() => onFeed(isFront ? FRONT : REAR)}
         onMountError={onFailure}
       />
     </View>

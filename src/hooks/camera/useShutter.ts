@@ -1,35 +1,31 @@
 import { useEffect, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { capturePhoto } from '@/services/camera/capture';
+import { useObservable } from '@/hooks/shared/useObservable';
+import { shutterState, type CameraSituation, type ShutterState } from '@/rules/camera/shutter';
+import { capturePhoto, type Shot } from '@/services/camera/capture';
 import { hapticTick } from '@/services/shared/system';
-import type { LiveFix } from './useLiveFix';
 
-export const WAITING_FOR_GPS = 'Waiting for GPS';
-
-interface ShutterOptions {
-  visitId: string;
-  lineageId?: string;
-  location: LiveFix;
-  takePicture: () => Promise<string>;
+interface ShutterOptions extends CameraSituation {
+  shot: Pick<Shot, 'visitId' | 'lineageId' | 'lens' | 'takePicture'>;
   onStored: () => void;
 }
 
 export interface Shutter {
+  state: ShutterState;
   isBusy: boolean;
-  /** Whether the inspector has agreed, since this camera opened, to photos without location. */
-  mayGoWithout: boolean;
+  /** Whether the question about going without location is open. */
   isAsking: boolean;
   press: () => void;
-  ask: () => void;
   answer: (isAgreed: boolean) => void;
 }
 
-export function useShutter({ visitId, lineageId, location, takePicture, onStored }: ShutterOptions): Shutter {
+export function useShutter({ shot, onStored, ...situation }: ShutterOptions): Shutter {
   const services = useServices();
-  const { attempt, notify } = useNotices();
+  const { locator, liveAddress } = services;
+  const { attempt } = useNotices();
+  const state = shutterState(situation, useObservable(locator.position));
   const [isBusy, setIsBusy] = useState(false);
-  const [mayGoWithout, setMayGoWithout] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   const lock = useRef(false);
   const isGone = useRef(false);
@@ -39,31 +35,36 @@ export function useShutter({ visitId, lineageId, location, takePicture, onStored
     return () => void (isGone.current = true);
   }, []);
 
-  const shoot = async (isAgreed: boolean): Promise<void> => {
+  const press = async (): Promise<void> => {
     if (lock.current) return;
-    const fix = location.fixNow();
-    if (!fix && !isAgreed) return location.hasGivenUp ? setIsAsking(true) : notify(WAITING_FOR_GPS);
+    const position = locator.refresh();
+    const stateNow = shutterState(situation, position);
+    if (stateNow === 'needsConsent') setIsAsking(true);
+    if (stateNow !== 'ready') return;
+
     lock.current = true;
     setIsBusy(true);
     hapticTick();
-    const isAbandoned = (): boolean => lineageId !== undefined && isGone.current;
-    const shot = { visitId, lineageId, fix, takePicture, isAbandoned };
-    const isStored = await attempt('save the photo', () => capturePhoto(services, shot));
+    const { fix } = position;
+    const isAbandoned = (): boolean => shot.lineageId !== undefined && isGone.current;
+    const isStored = await attempt('save the photo', () =>
+      capturePhoto(services, { ...shot, fix, shownAddress: liveAddress.at(fix), isAbandoned }),
+    );
     lock.current = false;
     setIsBusy(false);
     if (isStored && !isGone.current) onStored();
   };
 
   return {
+    state,
     isBusy,
-    mayGoWithout,
     isAsking,
-    press: () => void shoot(mayGoWithout),
-    ask: () => setIsAsking(true),
+    press,
     answer(isAgreed) {
       setIsAsking(false);
-      setMayGoWithout(isAgreed);
-      if (isAgreed) shoot(true);
+      if (!isAgreed) return;
+      locator.agreeToGoWithout();
+      press();
     },
   };
 }

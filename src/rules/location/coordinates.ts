@@ -34,7 +34,7 @@ export function formatCoordinates(point: LatLon, format: CoordFormat): string {
 
 /** Rounded up: a stamp never claims more precision than the phone did. */
 export function formatAccuracy(accuracyM: number | null): string {
-  return accuracyM === null ? '±? m' : `±${Math.ceil(accuracyM)} m`;
+  return accuracyM === null ? 'accuracy unknown' : `±${Math.ceil(accuracyM)} m`;
 }
 
 export function distanceText(metres: number): string {

@@ -6,7 +6,7 @@ const HOUR = 3600;
 /** Each report is [seconds of arrival, seconds of its timestamp]. Gives the index of the fix in force. */
 function inForce(reports: number[][], atSecond: number) {
   const history = reports.reduce((earlier, [arrival, stamp], lat) => {
-    const fix = { lat, lon: 0, accuracyM: 5, altitudeM: null, mocked: false };
+    const fix = { lat, lon: 1, accuracyM: 5, altitudeM: null, mocked: false };
     return acceptFix(
       earlier,
       { fix, timestamp: WALL + stamp * 1000 },

@@ -2,7 +2,7 @@ import { hemispheres, pointOf, splitAngle } from '@/rules/location/coordinates';
 import { captureMoment, wallClock } from '@/rules/shared/time';
 import type { Size } from '@/types/geometry.types';
 import type { ShutterFacts } from '@/types/photo.types';
-import { MOCKED_TEXT } from './stampText';
+import { GPS_TIME_TEXT, MOCKED_TEXT } from './stampText';
 
 // The maintained EXIF libraries only read, and the old writers loop over the whole image in JavaScript.
 
@@ -80,8 +80,9 @@ function exifSegment(facts: ShutterFacts, size: Size): number[] {
     0xa003: long(size.height),
   };
   const gps = gpsDirectory(facts);
+  const marks = [facts.mocked && MOCKED_TEXT, facts.clockErrorMs !== null && GPS_TIME_TEXT].filter(Boolean);
   const root = (photoAt: number, gpsAt: number): Directory => ({
-    ...(facts.mocked && { 0x010e: ascii(MOCKED_TEXT) }), // ImageDescription
+    ...(marks.length > 0 && { 0x010e: ascii(marks.join(', ')) }), // ImageDescription
     0x0112: short(1), // Orientation
     0x011a: rational([72, 1]), // XResolution
     0x011b: rational([72, 1]), // YResolution

@@ -1,31 +1,33 @@
 import { formatAccuracy, formatCoordinates, pointOf } from '@/rules/location/coordinates';
 import { captureMoment, formatMinute, formatMoment } from '@/rules/shared/time';
 import type { ShutterFacts } from '@/types/photo.types';
-import type { Fix, Moment } from '@/types/place.types';
+import type { CheckedMoment, Fix } from '@/types/place.types';
 import type { InspectorProfile } from '@/types/profile.types';
 
 export const NO_LOCATION_TEXT = 'Location unavailable';
 export const MOCKED_TEXT = 'Mocked location';
+export const GPS_TIME_TEXT = 'GPS time';
 const NO_FIX = { lat: null, lon: null, accuracyM: null, altitudeM: null, mocked: false };
 
 export function shutterFacts(
   fix: Fix | null,
-  { at: capturedAt, tzOffset }: Moment,
+  { at: capturedAt, tzOffset, clockErrorMs }: CheckedMoment,
   { coordFormat, showMap }: InspectorProfile,
 ): ShutterFacts {
-  return { ...(fix ?? NO_FIX), capturedAt, tzOffset, clockErrorMs: null, coordFormat, showMap };
+  return { ...(fix ?? NO_FIX), capturedAt, tzOffset, clockErrorMs, coordFormat, showMap };
 }
 
 /** `18.520400° N, 73.856700° E ±8 m` */
 export function positionText(facts: ShutterFacts): string {
   const point = pointOf(facts);
-  return point
-    ? `${formatCoordinates(point, facts.coordFormat)} ${formatAccuracy(facts.accuracyM)}`
-    : NO_LOCATION_TEXT;
+  if (!point) return NO_LOCATION_TEXT;
+  const separator = facts.accuracyM === null ? ', ' : ' ';
+  return formatCoordinates(point, facts.coordFormat) + separator + formatAccuracy(facts.accuracyM);
 }
 
 export function timeText(facts: ShutterFacts): string {
-  return formatMoment(captureMoment(facts));
+  const time = formatMoment(captureMoment(facts));
+  return facts.clockErrorMs === null ? time : `${time} (${GPS_TIME_TEXT})`;
 }
 
 /** `10:42 · ±8 m` */

@@ -3,6 +3,7 @@ import { addPending, hasSlotFor, placePhoto, setAside } from '@/rules/review/slo
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
 import { shutterFacts } from '@/rules/stamp/stampText';
+import type { FoundAddress } from '@/services/location/addressBook';
 import type { Services } from '@/services/services.types';
 import { currentMoment } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
@@ -19,6 +20,9 @@ const CAMERA_TIMEOUT_MS = 12_000;
 export interface Shot {
   visitId: string;
   fix: Fix | null;
+  /** What the live band showed. It stands unless the photo's own position gives an address. */
+  shownAddress?: FoundAddress | null;
+  lens?: Pick<Photo, 'zoom' | 'isFront'>;
   /** For a retake: the lineage whose current take the new photo replaces. */
   lineageId?: string;
   /** Resolves to the camera's file. */
@@ -40,11 +44,11 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     formerSlot: null,
     removedAs: null,
     caption: null,
-    landmark: null,
-    address: null,
-    addressSource: 'none',
-    zoom: 0,
-    isFront: false,
+    landmark: shot.shownAddress?.place.landmark ?? null,
+    address: shot.shownAddress?.place.address ?? null,
+    addressSource: shot.shownAddress?.source ?? 'none',
+    zoom: shot.lens?.zoom ?? 0,
+    isFront: shot.lens?.isFront ?? false,
     originalPath: originalPathOf(key),
     stampedPath: null,
     thumbPath: null,

@@ -1,109 +1,168 @@
+import isEqual from 'lodash/isEqual';
 import { FIX_WAIT_MS } from '@/constants/limits';
-import { acceptFix, freshFix, NO_FIXES, type FixReport } from '@/rules/location/fixFreshness';
+import type { FixSituation } from '@/rules/camera/shutter';
+import { NO_FIXES } from '@/rules/location/fixFreshness';
+import { leadsToPhoto, shouldFollow, type Stage } from '@/rules/location/following';
+import { clockErrorOf } from '@/rules/location/gpsTime';
+import { checkClockAgainst, readClocks } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
 import { locationAccess } from '@/services/shared/permissions';
+import type { VisitStore } from '@/services/storage/visitStore';
 import type { LocationAccess } from '@/types/access.types';
-import type { Fix } from '@/types/place.types';
-import { requestOneFix, streamFixes } from './position';
+import type { Clocks } from '@/types/place.types';
+import { createObservable } from '@/utils/observable';
+import { FixSearch } from './fixSearch';
 
+// Polled, because Android says nothing when location is switched off.
 const CHECK_INTERVAL_MS = 1_000;
-const SILENCE_MS = 15_000;
 
-export interface LocatorState {
+export interface LivePosition extends FixSituation {
   access: LocationAccess;
-  fix: Fix | null;
-  /** No fix can come, or none has for 20 s. */
-  hasGivenUp: boolean;
+  clockErrorMs: number | null;
+  /** The inspector has read that only approximate location is allowed. */
+  isApproximateKnown: boolean;
 }
 
-export const SEARCHING: LocatorState = { access: 'unasked', fix: null, hasGivenUp: false };
+/** What is remembered until the inspector leaves the visit. */
+interface Stay {
+  visitId?: string;
+  /** When the form or the camera was last in front. */
+  lastNeeded?: Clocks;
+  prompt?: 'shown' | 'declined';
+  hasConsent?: boolean;
+  isApproximateKnown?: boolean;
+}
 
-/**
- * Follows the position for one stretch in the foreground. The monotonic clock stops while a phone
- * sleeps, so a fix must never outlive the stretch that received it.
- */
+const isAllowed = (access: LocationAccess): boolean => access === 'granted' || access === 'approximate';
+
+/** The one position of a visit, followed from its form through the camera and the review screens. */
 export class Locator {
+  private stay: Stay = {};
+  private stage: Stage = 'elsewhere';
+  private isForeground = true;
   private access: LocationAccess = 'unasked';
-  private wasDeclined = false;
   private history = NO_FIXES;
-  private lastFixedAt = performance.now();
-  private lastHeardAt = performance.now();
-  private stopStream: (() => void) | null = null;
-  private isStopped = false;
+  private search: FixSearch | null = null;
+  private timer?: ReturnType<typeof setInterval>;
   private isChecking = false;
-  private readonly timer = setInterval(() => this.tick(), CHECK_INTERVAL_MS);
+  readonly position = createObservable(this.judge());
 
-  constructor(
-    private readonly onChange: (state: LocatorState) => void,
-    mayAsk: boolean,
-  ) {
-    this.tick();
-    if (mayAsk) bestEffort('ask for location', this.ask());
+  constructor(private readonly visits: VisitStore) {
+    checkClockAgainst(null);
   }
 
-  /** Judged at this instant, not at the last render. */
-  currentFix(): Fix | null {
-    return freshFix(this.history, performance.now());
-  }
-
-  stop(): void {
-    this.isStopped = true;
-    clearInterval(this.timer);
-    this.endStream();
-    this.history = NO_FIXES;
-  }
-
-  private async ask(): Promise<void> {
-    const answer = await locationAccess(true);
-    this.wasDeclined = answer === 'refused' || answer === 'unasked';
-    this.follow(answer);
-  }
-
-  // Polled, because Android says nothing when location is switched off.
-  private tick(): void {
-    this.publish();
-    if (this.isChecking) return;
-    this.isChecking = true;
-    bestEffort(
-      'read the location permission',
-      locationAccess(false).then((access) => this.follow(access)),
-    ).then(() => (this.isChecking = false));
-  }
-
-  private follow(access: LocationAccess): void {
-    if (this.isStopped) return;
-    this.access = access === 'unasked' && this.wasDeclined ? 'refused' : access;
-    if (access === 'granted' || access === 'approximate') {
-      this.stopStream ??= streamFixes(this.receive, () => this.endStream());
-      if (performance.now() - this.lastHeardAt >= SILENCE_MS) {
-        this.lastHeardAt = performance.now();
-        requestOneFix(this.receive);
+  enter(stage: Stage, visitId?: string): void {
+    this.change(() => {
+      if (visitId !== this.stay.visitId) {
+        this.stop();
+        this.stay = { visitId };
       }
+      // Without the permission nothing was searched for, so the camera's wait starts afresh.
+      if (stage !== this.stage && !isAllowed(this.access)) this.endSearch();
+      this.stage = stage;
+    });
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.change(() => (this.isForeground = isForeground));
+  }
+
+  /** Shows the system's question, once in a visit. */
+  async askPermission(): Promise<void> {
+    const { stay } = this;
+    if (stay.prompt) return;
+    stay.prompt = 'shown';
+    const answer = await locationAccess(true);
+    if (answer === 'refused' || answer === 'unasked') stay.prompt = 'declined';
+    this.tick();
+  }
+
+  /** Holds until GPS has a fix. */
+  agreeToGoWithout(): void {
+    this.stay.hasConsent = true;
+    this.refresh();
+  }
+
+  acknowledgeApproximate(): void {
+    this.stay.isApproximateKnown = true;
+    this.refresh();
+  }
+
+  /** The position at this instant. The shutter must not go by the last render. */
+  refresh(): LivePosition {
+    const next = this.judge();
+    if (next.fix) this.stay.hasConsent = false;
+    if (!isEqual(next, this.position.get())) this.position.set(next);
+    return next;
+  }
+
+  private judge(): LivePosition {
+    const { fix = null, msToWait = FIX_WAIT_MS } = this.search?.status() ?? {};
+    const access = this.access === 'unasked' && this.stay.prompt === 'declined' ? 'refused' : this.access;
+    return {
+      access,
+      fix,
+      secondsToWait: access === 'refused' || access === 'off' ? 0 : Math.ceil(msToWait / 1000),
+      hasConsent: !fix && this.stay.hasConsent === true,
+      clockErrorMs: clockErrorOf(this.history.clock, readClocks()),
+      isApproximateKnown: this.stay.isApproximateKnown === true,
+    };
+  }
+
+  private change(apply: () => unknown): void {
+    if (this.isForeground && leadsToPhoto(this.stage)) this.stay.lastNeeded = readClocks();
+    apply();
+    this.tick();
+  }
+
+  private tick(): void {
+    if (this.isForeground && shouldFollow(this.stage, this.stay.lastNeeded ?? null, readClocks())) {
+      this.timer ??= setInterval(() => this.tick(), CHECK_INTERVAL_MS);
+      this.search ??= this.newSearch();
+      if (!this.isChecking) bestEffort('follow the position', this.check());
     } else {
-      this.endStream();
-      this.history = NO_FIXES;
+      this.stop();
     }
-    this.publish();
+    this.refresh();
   }
 
-  private readonly receive = (report: FixReport): void => {
-    if (!this.stopStream) return;
-    const before = this.history;
-    this.history = acceptFix(before, report, { wall: Date.now(), monotonic: performance.now() });
-    if (this.history.trusted !== before.trusted) this.lastHeardAt = performance.now();
-    this.publish();
-  };
-
-  private endStream(): void {
-    this.stopStream?.();
-    this.stopStream = null;
+  private async check(): Promise<void> {
+    const { stay } = this;
+    this.isChecking = true;
+    try {
+      const [access, record] = await Promise.all([
+        locationAccess(false),
+        this.visits.read(stay.visitId ?? ''),
+      ]);
+      if (!this.search || stay !== this.stay) return;
+      const isChanged = isAllowed(access) !== isAllowed(this.access);
+      const isFinalized = record?.visit.status === 'finalized';
+      this.access = access;
+      if (isChanged || isFinalized) this.endSearch();
+      this.search ??= this.newSearch();
+      if (isAllowed(access) && !isFinalized) this.search.listen();
+      this.refresh();
+    } finally {
+      this.isChecking = false;
+    }
   }
 
-  private publish(): void {
-    const fix = this.currentFix();
-    if (fix) this.lastFixedAt = performance.now();
-    const isBlocked = this.access === 'refused' || this.access === 'off';
-    const hasWaited = performance.now() - this.lastFixedAt >= FIX_WAIT_MS;
-    this.onChange({ access: this.access, fix, hasGivenUp: !fix && (isBlocked || hasWaited) });
+  private newSearch(): FixSearch {
+    return new FixSearch(this.history, (history) => {
+      this.history = history;
+      checkClockAgainst(history.clock);
+      this.refresh();
+    });
+  }
+
+  private endSearch(): void {
+    this.search?.stop();
+    this.search = null;
+  }
+
+  private stop(): void {
+    clearInterval(this.timer);
+    this.timer = undefined;
+    this.endSearch();
   }
 }

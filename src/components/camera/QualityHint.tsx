@@ -1,0 +1,80 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/shared/Button';
+import { Label } from '@/components/shared/Label';
+import { StoredImage } from '@/components/shared/StoredImage';
+import { announce, useNotices } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useDoubtfulShot } from '@/hooks/camera/useDoubtfulShot';
+import { smallImageOf } from '@/rules/shared/paths';
+import { qualityFlag } from '@/rules/stamp/quality';
+import { dismissHint } from '@/services/review/photoCommands';
+import { palette } from '@/theme/colors';
+import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import type { Photo } from '@/types/photo.types';
+
+interface QualityHintProps {
+  /** In the order taken. */
+  photos: Photo[];
+  isBusy: boolean;
+  onRetake: (photo: Photo) => void;
+}
+
+/** Says that a shot looks blurred or dark while it can still be taken again. It blocks nothing. */
+export function QualityHint({ photos, isBusy, onRetake }: QualityHintProps): ReactNode {
+  const { visits } = useServices();
+  const { attempt } = useNotices();
+  const photo = useDoubtfulShot(photos);
+  const text = photo && qualityFlag(photo)?.text;
+  const spoken = text && `Photo ${photo.slot}: ${text}`;
+  useEffect(() => {
+    if (spoken) announce(spoken);
+  }, [spoken]);
+
+  if (!photo) return null;
+  return (
+    <View style={styles.card} role="alert">
+      <View style={styles.thumbnail}>
+        <StoredImage path={smallImageOf(photo)} resizeMode="cover" />
+      </View>
+      <View style={styles.words}>
+        <Label bold color="warning" maxFontSizeMultiplier={1.5}>
+          {text}
+        </Label>
+        <Label size={12} color="muted" maxFontSizeMultiplier={1.5}>
+          {`Photo ${photo.slot}`}
+        </Label>
+      </View>
+      <Button
+        label="Retake"
+        kind="main"
+        disabled={isBusy}
+        style={styles.retake}
+        onPress={() => onRetake(photo)}
+      />
+      <IconButton
+        label="Dismiss warning"
+        icon="close"
+        onPress={() => attempt('dismiss the warning', () => dismissHint(visits, photo))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: GUTTER - 4,
+    marginTop: 6,
+    paddingVertical: 4,
+    paddingLeft: 4,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: palette.warning,
+    backgroundColor: palette.navy,
+  },
+  thumbnail: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: 5, overflow: 'hidden' },
+  words: { flex: 1, paddingHorizontal: 8 },
+  retake: { minWidth: 84, flexGrow: 0 },
+});

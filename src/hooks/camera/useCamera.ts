@@ -1,0 +1,65 @@
+import { useCallback, useEffect, useState } from 'react';
+import { CAMERA_START_MS } from '@/constants/camera';
+import { useIsForeground } from '@/hooks/shared/useIsForeground';
+import { logFailure } from '@/services/shared/errorLog';
+import { keepScreenAwake } from '@/services/shared/system';
+import type { CameraAccess } from '@/types/access.types';
+import type { CameraFeed, CameraSettings, CameraTroubleKind } from '@/types/camera.types';
+import type { Photo } from '@/types/photo.types';
+import { useCameraAccess } from './useCameraAccess';
+
+export interface Camera {
+  access: CameraAccess;
+  trouble: CameraTroubleKind | null;
+  /** Whether there should be a viewfinder. */
+  isWanted: boolean;
+  feed: CameraFeed | null;
+  settings: CameraSettings;
+  adjust: (changes: Partial<Pick<CameraSettings, 'flash' | 'zoom'>>) => void;
+  switchLens: () => void;
+  retry: () => void;
+  onFeed: (feed: CameraFeed | null) => void;
+  onFailure: (cause: unknown) => void;
+}
+
+/** A retake starts with the lens and zoom of `retaken`, so that its ghost lines up. */
+export function useCamera(retaken?: Photo): Camera {
+  const isForeground = useIsForeground();
+  const access = useCameraAccess(isForeground);
+  const { isFront = false, zoom = 0 } = retaken ?? {};
+  const [settings, setSettings] = useState<CameraSettings>({ isFront, zoom, flash: 'off' });
+  const [feed, onFeed] = useState<CameraFeed | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isWanted = access === 'granted' && isForeground && !hasFailed;
+
+  const onFailure = useCallback((cause: unknown): void => {
+    logFailure('start the camera', cause);
+    setHasFailed(true);
+  }, []);
+
+  // Android reports only a camera that opened. One that is busy or disabled says nothing.
+  useEffect(() => {
+    if (!isWanted || feed) return;
+    const timer = setTimeout(() => onFailure(new Error('the camera gave no frames')), CAMERA_START_MS);
+    return () => clearTimeout(timer);
+  }, [isWanted, feed, settings.isFront, onFailure]);
+
+  useEffect(() => (isWanted ? keepScreenAwake() : undefined), [isWanted]);
+
+  return {
+    access,
+    trouble: access === 'refused' || access === 'missing' ? access : hasFailed ? 'failed' : null,
+    isWanted,
+    feed,
+    settings,
+    adjust: (changes) => setSettings((current) => ({ ...current, ...changes })),
+    switchLens() {
+      // The flash starts over too: Android throws if a screen flash reaches the rear camera.
+      setSettings({ isFront: !settings.isFront, zoom: 0, flash: 'off' });
+      setHasFailed(false);
+    },
+    retry: () => setHasFailed(false),
+    onFeed,
+    onFailure,
+  };
+}

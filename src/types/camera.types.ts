@@ -1,0 +1,32 @@
+import type { Ref } from 'react';
+import type { Size } from './geometry.types';
+
+export type Flash = 'off' | 'auto' | 'on' | 'torch' | 'screen';
+export type CameraTroubleKind = 'refused' | 'missing' | 'failed';
+
+export interface CameraSettings {
+  isFront: boolean;
+  flash: Flash;
+  /** From 0 to 1. What it magnifies differs between platforms and phones. */
+  zoom: number;
+}
+
+/** A camera that is giving frames, and what it can do. */
+export interface CameraFeed {
+  shape: Size;
+  canZoom: boolean;
+  /** In the order in which the flash control steps through them. */
+  flashes: Flash[];
+}
+
+export interface ViewfinderHandle {
+  /** Resolves to the camera's file. */
+  takePicture: () => Promise<string>;
+}
+
+export interface ViewfinderProps extends CameraSettings {
+  ref: Ref<ViewfinderHandle>;
+  /** Null when a picture can no longer be taken. */
+  onFeed: (feed: CameraFeed | null) => void;
+  onFailure: (cause: unknown) => void;
+}
