@@ -3,6 +3,7 @@ import type { Place } from '@/types/place.types';
 export interface GeocoderScript {
   answer: Place | null;
   delayMs: number;
+  isFailing?: boolean;
   calls: [lat: number, lon: number][];
 }
 
@@ -18,8 +19,9 @@ globalThis.geocoderScript ??= {
 
 /** Takes the place of the phone's geocoder in the builds that tests and the demo drive. */
 export async function askGeocoder(lat: number, lon: number): Promise<Place | null> {
-  const { answer, delayMs, calls } = globalThis.geocoderScript;
+  const { answer, delayMs, isFailing, calls } = globalThis.geocoderScript;
   calls.push([lat, lon]);
   await new Promise((resolve) => setTimeout(resolve, delayMs));
+  if (isFailing) throw new Error('Service not available');
   return answer;
 }
