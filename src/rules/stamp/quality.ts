@@ -1,7 +1,7 @@
 import type { PhotoFlag } from '@/rules/review/photoFlags';
 import type { Photo, PhotoQuality } from '@/types/photo.types';
 
-export const DARK_BELOW = 27;
+export const DARK_BELOW = 26;
 export const BLURRED_BELOW = 0.42;
 // Two takes of one scene differ this much by framing alone.
 const SHARPNESS_MARGIN = 0.08;
