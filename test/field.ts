@@ -38,9 +38,12 @@ export async function newPhone() {
   await resetDatabase();
 }
 
+export const fillIn = (app: Services, typed: object, visitId = VISIT) =>
+  saveFields(app, visitId, () => ({ typed, isProvisional: false }));
+
 export async function startWithVisit() {
   const app = await startServices();
-  await saveFields(app.visits, VISIT, () => FIELDS);
+  await fillIn(app, FIELDS);
   return app;
 }
 
