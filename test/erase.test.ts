@@ -3,8 +3,18 @@ import { reopenVisit } from '@/services/report/signatures';
 import { erasePhoto, eraseRemovedPhotos, eraseVisit } from '@/services/storage/erase';
 import { listRecentActivities, listVisits, rememberActivity } from '@/services/storage/queries';
 import { measureRemoved } from '@/services/storage/removedSpace';
-import { saveFields } from '@/services/visit/drafts';
-import { atEveryStep, FIX, restart, settle, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
+import {
+  fillIn,
+  atEveryStep,
+  FIX,
+  restart,
+  settle,
+  shoot,
+  shootAll,
+  shown,
+  startWithVisit,
+  VISIT,
+} from './field';
 import { databaseBytes, rows } from './phone/sqlite';
 import { phone, storedBytes, storedPaths } from './phone/state';
 import { FIELDS } from './samples';
@@ -38,15 +48,19 @@ describe('deleting a visit', () => {
       loanAccountNo: '77665544',
     };
     for (let typed = 1; typed <= 28; typed += 1) {
-      await saveFields(app.visits, 'gone', () => ({
-        ...FIELDS,
-        ...secret,
-        activity: secret.activity.slice(0, typed),
-      }));
+      await fillIn(
+        app,
+        {
+          ...FIELDS,
+          ...secret,
+          activity: secret.activity.slice(0, typed),
+        },
+        'gone',
+      );
       // Rows come and grow around it, so that pages split and move.
       for (let other = 0; other < 6; other += 1) {
         const fields = { ...FIELDS, borrower: 'x'.repeat(typed * 2), remarks: 'y'.repeat(typed * 20) };
-        await saveFields(app.visits, `other-${(typed * other) % 60}`, () => fields);
+        await fillIn(app, fields, `other-${(typed * other) % 60}`);
       }
     }
     await rememberActivity(app.database, 'Recovery visit – Zubin');

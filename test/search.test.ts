@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { deletePhoto } from '@/rules/review/slots';
 import { searchTerms, searchText } from '@/rules/visit/search';
 import { listVisits } from '@/services/storage/queries';
-import { saveFields } from '@/services/visit/drafts';
-import { shootAll, startWithVisit, VISIT } from './field';
+import { fillIn, shootAll, startWithVisit, VISIT } from './field';
 import { FIELDS } from './samples';
 
 const VISITS = {
@@ -16,8 +15,7 @@ const VISITS = {
 
 async function finder() {
   const app = await startWithVisit();
-  for (const [id, fields] of Object.entries(VISITS))
-    await saveFields(app.visits, id, () => ({ ...FIELDS, ...fields }));
+  for (const [id, fields] of Object.entries(VISITS)) await fillIn(app, { ...FIELDS, ...fields }, id);
   const find = async (query: string) => (await listVisits(app.database, 9, query)).map(({ id }) => id);
   return { app, find };
 }
@@ -48,7 +46,7 @@ test("a visit is found by its live photos' addresses, and by its fields as they 
   const [photo] = await shootAll(app, 'a');
   expect([await find('main rd 411 001'), await find('city hall')]).toEqual([[VISIT], [VISIT]]);
   await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id));
-  await saveFields(app.visits, 'ramesh', () => ({ ...FIELDS, borrower: 'Suresh' }));
+  await fillIn(app, { ...FIELDS, borrower: 'Suresh' }, 'ramesh');
   expect([await find('main rd'), await find('ramesh'), await find('suresh')]).toEqual([[], [], ['ramesh']]);
 });
 

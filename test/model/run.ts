@@ -6,8 +6,7 @@ import { removePhoto, restorePhoto, saveCaption, shiftPhoto } from '@/services/r
 import type { Services } from '@/services/services.types';
 import { erasePhoto, eraseRemovedPhotos } from '@/services/storage/erase';
 import { listRemovedOfFinalized } from '@/services/storage/queries';
-import { saveFields } from '@/services/visit/drafts';
-import { FIX, newPhone, settle, shoot, shown, VISIT } from '../field';
+import { fillIn, FIX, newPhone, settle, shoot, shown, VISIT } from '../field';
 import { createStarter, newRuntime } from '../phone/runtime';
 import { collectUnusedWrappers, rows } from '../phone/sqlite';
 import { phone, storedPaths } from '../phone/state';
@@ -90,7 +89,7 @@ export class Run {
     await newPhone();
     const run = new Run(tally);
     await run.launch();
-    await saveFields(run.app.visits, VISIT, () => FIELDS);
+    await fillIn(run.app, FIELDS);
     return run;
   }
 
