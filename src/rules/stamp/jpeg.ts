@@ -9,6 +9,8 @@ const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const TAIL_CHUNK = 4096;
+// Holds all the headers of most files, since each read costs a browser a message to another process.
+const HEAD_CHUNK = 1024;
 
 export function sourceOf(bytes: Uint8Array): ByteSource {
   return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
@@ -29,10 +31,15 @@ async function hasEndMarker(source: ByteSource, scanStart: number): Promise<bool
 
 /** The stored (unrotated) size of a whole JPEG, or null. Reads only its headers and its tail. */
 export async function wholeJpegSize(source: ByteSource | null): Promise<Size | null> {
-  if (!source || (await source.read(0, 2)).join() !== '255,216') return null;
+  if (!source) return null;
+  let chunk = { start: 0, bytes: await source.read(0, Math.min(HEAD_CHUNK, source.size)) };
+  if (chunk.bytes[0] !== 0xff || chunk.bytes[1] !== 0xd8) return null;
   let size: Size | null = null;
   for (let offset = 2; offset + 9 <= source.size;) {
-    const bytes = await source.read(offset, 9);
+    if (offset + 9 > chunk.start + chunk.bytes.length) {
+      chunk = { start: offset, bytes: await source.read(offset, Math.min(HEAD_CHUNK, source.size - offset)) };
+    }
+    const bytes = chunk.bytes.subarray(offset - chunk.start);
     const header = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     const marker = header.getUint8(1);
     if (header.getUint8(0) !== 0xff) return null;

@@ -15,6 +15,9 @@ import type { VisitRecord } from '@/types/visit.types';
 export const keptPhoto = (record: VisitRecord | null, key: PhotoKey): Photo | undefined =>
   record?.photos.find(({ id, state }) => id === key.id && (state === 'live' || state === 'removed'));
 
+const isStray = (photo: Photo, path: string): boolean =>
+  ![photo.originalPath, photo.cleanPath, photo.stampedPath, photo.thumbPath].includes(path);
+
 /** Stores the pictures that are made from an original, in an order that a kill cannot break. */
 export class PhotoFiles {
   constructor(
@@ -45,9 +48,19 @@ export class PhotoFiles {
     if (!size) throw new Error('the stamped image was cut off');
     await this.add(key, async (photo) => {
       const paths = stampPaths(photo, newId());
-      await files.write(paths.stampedPath, withExif(stamped, photo, size));
-      await files.write(paths.thumbPath, thumbnail);
-      return { ...address, ...paths, ...size };
+      const steps = [
+        files.list(photoFolder(photo)),
+        files.write(paths.stampedPath, withExif(stamped, photo, size)),
+        files.write(paths.thumbPath, thumbnail),
+      ] as const;
+      // The lock is held until each write has ended, also when the other failed.
+      await Promise.allSettled(steps);
+      const [names] = await Promise.all(steps);
+      // A first stamp leaves nothing to sweep, which saves a transaction.
+      const needsSweep = names.some((name) =>
+        isStray({ ...photo, ...paths }, `${photoFolder(photo)}/${name}`),
+      );
+      return { ...address, ...paths, ...size, needsSweep };
     });
   }
 
@@ -76,8 +89,7 @@ export class PhotoFiles {
   private async removeUnwanted(key: PhotoKey): Promise<void> {
     const photo = await this.kept(key);
     if (!photo?.needsSweep) return;
-    const wanted = [photo.originalPath, photo.cleanPath, photo.stampedPath, photo.thumbPath];
-    await removeStrays(photoFolder(photo), (path) => !wanted.includes(path));
+    await removeStrays(photoFolder(photo), (path) => isStray(photo, path));
     await this.patch(photo, { needsSweep: false });
   }
 }

@@ -3,12 +3,12 @@ import { lumaOfRgba } from '@/rules/stamp/luma';
 import { measureQuality, sampleSteps } from '@/rules/stamp/measureQuality';
 import type { Size } from '@/types/geometry.types';
 import type { PhotoQuality } from '@/types/photo.types';
-import type { StampedImages } from '@/types/stamp.types';
 import { createPen, type Pen } from '@/utils/canvas';
 import { shrinkSteps } from '@/utils/size';
 import type { WorkerCall, WorkerReply } from './workerLine.web';
 
-// The browser's thread for pixels. It keeps each open photo under the caller's id.
+// The browser's thread for pixels. It keeps each open photo under the caller's id, and starts
+// jobs in the order that they were asked for.
 
 const photos = new Map<string, Pen>();
 
@@ -33,6 +33,15 @@ function resized(source: ImageBitmap | OffscreenCanvas, steps: Size[]): Pen {
   return smaller;
 }
 
+/** Uses the bitmap up. */
+function penOf(bitmap: ImageBitmap, steps: Size[]): Pen {
+  try {
+    return resized(bitmap, steps);
+  } finally {
+    bitmap.close();
+  }
+}
+
 async function jpegOf({ canvas }: Pen): Promise<Uint8Array<ArrayBuffer>> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
@@ -41,27 +50,29 @@ async function jpegOf({ canvas }: Pen): Promise<Uint8Array<ArrayBuffer>> {
 const jobs = {
   async open(id: string, original: Blob): Promise<Size> {
     const bitmap = await createImageBitmap(original);
-    const photo = resized(bitmap, shrinkSteps(bitmap, STAMPED_EDGE_PX));
-    bitmap.close();
+    const photo = penOf(bitmap, shrinkSteps(bitmap, STAMPED_EDGE_PX));
     photos.set(id, photo);
     return { width: photo.canvas.width, height: photo.canvas.height };
   },
 
-  async sample(id: string): Promise<ImageData> {
-    const { canvas } = photoOf(id);
-    const small = resized(canvas, sampleSteps(canvas));
-    return small.getImageData(0, 0, small.canvas.width, small.canvas.height);
-  },
+  /** The photo as it is now, for the other worker. */
+  snapshot: async (id: string): Promise<ImageBitmap> => createImageBitmap(photoOf(id).canvas),
 
-  measure: async (sample: ImageData): Promise<PhotoQuality> => measureQuality(lumaOfRgba(sample)),
-
-  async stamp(id: string, band: ImageBitmap): Promise<StampedImages> {
+  async drawBand(id: string, band: ImageBitmap): Promise<void> {
     const photo = photoOf(id);
     photo.drawImage(band, 0, photo.canvas.height - band.height);
     band.close();
-    const small = resized(photo.canvas, shrinkSteps(photo.canvas, THUMBNAIL_EDGE_PX));
-    const [stamped, thumbnail] = await Promise.all([jpegOf(photo), jpegOf(small)]);
-    return { stamped, thumbnail };
+  },
+
+  encode: async (id: string): Promise<Uint8Array<ArrayBuffer>> => jpegOf(photoOf(id)),
+
+  async thumbnail(snapshot: ImageBitmap): Promise<Uint8Array<ArrayBuffer>> {
+    return jpegOf(penOf(snapshot, shrinkSteps(snapshot, THUMBNAIL_EDGE_PX)));
+  },
+
+  async measure(snapshot: ImageBitmap): Promise<PhotoQuality> {
+    const sample = penOf(snapshot, sampleSteps(snapshot));
+    return measureQuality(lumaOfRgba(sample.getImageData(0, 0, sample.canvas.width, sample.canvas.height)));
   },
 
   async close(id: string): Promise<void> {
@@ -72,9 +83,10 @@ const jobs = {
 export type StampJobs = typeof jobs;
 
 self.onmessage = ({ data: { job, args }, ports: [port] }: MessageEvent<WorkerCall>) => {
-  const reply = (message: WorkerReply): void => port?.postMessage(message);
+  const reply = (message: WorkerReply, transfer: Transferable[] = []): void =>
+    port?.postMessage(message, transfer);
   (jobs[job] as (...values: unknown[]) => Promise<unknown>)(...args).then(
-    (result) => reply({ result }),
+    (result) => reply({ result }, result instanceof ImageBitmap ? [result] : []),
     (error: Error) => reply({ failure: error.message }),
   );
 };

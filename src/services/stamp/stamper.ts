@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
@@ -18,6 +19,10 @@ const RETRY_DELAYS_MS = [1_000, 5_000, 30_000, 120_000];
 // Android's geocoder blocks the manipulator's thread, so the check takes its sample first. The lookup waits no
 // longer than this, or a run of photos would each sit out a hanging geocoder in turn.
 const HEAD_START_MS = 2_000;
+
+async function headStartFor(work: Promise<unknown>): Promise<void> {
+  if (Platform.OS === 'android') await settled(withDeadline(work, HEAD_START_MS, new Error('still at work')));
+}
 
 class PhotoLost extends Error {
   constructor() {
@@ -152,9 +157,8 @@ export class Stamper {
   ): Promise<void> {
     const opened = this.open(photo);
     const prepared = opened.then((copy) => this.prepare(photo, copy, isDraft));
-    const answer = settled(withDeadline(prepared, HEAD_START_MS, new Error('still preparing'))).then(
-      findAddress,
-    );
+    const answer = headStartFor(prepared).then(findAddress);
+    settled(prepared);
     settled(answer);
     const copy = await opened;
     try {

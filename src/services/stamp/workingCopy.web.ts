@@ -5,6 +5,7 @@ import { newId } from '@/services/shared/ids';
 import { storedFile } from '@/services/storage/files.web';
 import { fontFamily } from '@/theme/metrics';
 import type { BandLayout, WorkingCopy } from '@/types/stamp.types';
+import { settled } from '@/utils/async';
 import { createPen } from '@/utils/canvas';
 import { WorkerLine } from './workerLine.web';
 
@@ -12,7 +13,8 @@ import { WorkerLine } from './workerLine.web';
 // handle the photo, and the page paints only the band, with the fonts that the overlay has.
 
 const stamping = new WorkerLine();
-const checking = new WorkerLine();
+// Makes the check and the thumbnail meanwhile.
+const helping = new WorkerLine();
 
 function paintBand(band: BandLayout): ImageBitmap {
   const pen = createPen(band.width, band.height);
@@ -39,14 +41,20 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
   const size = await stamping.ask('open', id, await storedFile(originalPath));
   return {
     async sample() {
-      const pixels = await stamping.ask('sample', id);
-      return { measure: () => checking.ask('measure', pixels) };
+      const snapshot = stamping.ask('snapshot', id);
+      settled(snapshot);
+      return { measure: async () => helping.ask('measure', await snapshot) };
     },
     // A browser decodes an original off the page's thread, at the size that it is drawn.
     cleanCopy: async () => null,
     async stamp(facts) {
       await bestEffort('load the fonts', loadFonts());
-      return stamping.ask('stamp', id, paintBand(layoutBand(facts, size)));
+      const [, thumbnail, stamped] = await Promise.all([
+        stamping.ask('drawBand', id, paintBand(layoutBand(facts, size))),
+        stamping.ask('snapshot', id).then((snapshot) => helping.ask('thumbnail', snapshot)),
+        stamping.ask('encode', id),
+      ]);
+      return { stamped, thumbnail };
     },
     close: () => void bestEffort('close a photo', stamping.ask('close', id)),
   };
