@@ -1,8 +1,14 @@
 import exifr from 'exifr';
+import { File } from 'expo-file-system';
+import sum from 'lodash/sum';
 import { PixelRatio } from 'react-native';
-import { FIX, live, pass, restart, shoot, shootAll, shown, startWithVisit } from './field';
-import { cutOff } from './phone/picture';
-import { cachedFiles, DOCUMENTS, phone, storedBytes } from './phone/state';
+import { patchPhoto } from '@/rules/review/slots';
+import { cleanImageOf, largeImageOf } from '@/rules/shared/paths';
+import { withTrouble } from '@/rules/stamp/photoStatus';
+import { FIX, live, pass, restart, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
+import { imaging } from './phone/imagingState';
+import { cutOff, type Picture } from './phone/picture';
+import { cachedFiles, DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
 
 describe('stamping', () => {
   test.each([1, 2, 2.625, 2.75, 3, 3.5])(
@@ -27,11 +33,103 @@ describe('stamping', () => {
     expect(shown(photo.stampedPath)).toMatchObject({ width: 1024, height: 768 });
   });
 
-  test('decodes the original once, keeps it out of JavaScript and leaves nothing behind', async () => {
-    await shootAll(await startWithVisit(), 'large');
-    expect(phone).toMatchObject({ fullSizeDecodes: 1, heldImages: 0 });
-    expect(phone.bytesReadFromOriginals).toBeLessThan(10_000);
-    expect(cachedFiles()).toEqual([]);
+  test('one 12 MP shot takes these decodes, encodes and bytes through JavaScript, and leaves nothing behind', async () => {
+    const app = await startWithVisit();
+    const reads = jest.spyOn(File.prototype as any, 'read');
+    const [photo] = await shootAll(app, 'large');
+    const bytesRead = sum(reads.mock.results.map(({ value }) => value.length));
+    reads.mockRestore();
+    const sizes = (pictures: Picture[]) => pictures.map(({ width, height }) => `${width}×${height}`);
+
+    // The original, the interim JPEG on the stage, and the capture.
+    expect(sizes(imaging().decodes)).toEqual(['4096×3072', '1536×2048', '1536×2048']);
+    expect(sizes(imaging().encodes)).toEqual([
+      ...['300×208', '300×192'], // the check's strips
+      '1080×1440', // the clean copy
+      ...['1536×2048', '1536×2048'], // the interim JPEG and the capture
+      ...['48×64', '48×64'], // the proofs
+      '360×480', // the thumbnail
+    ]);
+    // Only the stamp, which takes its EXIF, is a large file read whole.
+    expect(bytesRead - storedBytes(photo.stampedPath).length).toBeLessThan(130_000);
+    expect(phone.bytesReadFromOriginals).toBeLessThan(12_000);
+    expect([phone.heldImages, cachedFiles()]).toEqual([0, []]);
+  });
+
+  test('a photo that waits for its address is shown from a screen-size copy, which it keeps', async () => {
+    const app = await startWithVisit();
+    phone.geocoder = 'hang';
+    const [waiting] = await shootAll(app, 'gate');
+    expect(shown(largeImageOf(waiting))).toMatchObject({ name: 'gate', width: 1080, height: 1440 });
+    await pass(9_000);
+    const [photo] = await live(app);
+    expect([shown(largeImageOf(photo)).bands!.length, shown(cleanImageOf(photo))]).toEqual([
+      1,
+      shown(waiting.cleanPath),
+    ]);
+
+    phone.disk.delete(DOCUMENTS + photo.cleanPath);
+    await app.stamps.ensure(photo);
+    expect((await live(app)).map(cleanImageOf)).toEqual([photo.originalPath]);
+  });
+
+  test('a 48 MP photo is shrunk in steps that skip no pixels', async () => {
+    phone.scene = { name: '', width: 8000, height: 6000, orientation: 1 };
+    const [photo] = await shootAll(await startWithVisit(), 'gate');
+    expect(new Set(imaging().encodes.map(({ name }) => name))).toEqual(new Set(['gate']));
+    expect(photo).toMatchObject({ width: 2048, height: 1536 });
+  });
+
+  test.each([
+    ['band', 'came out without its band'],
+    ['photo', 'came out blank'],
+    ['both', 'came out blank'],
+  ] as const)(
+    'a capture that silently lacks %s is not stored, says so and is retried',
+    async (mishap, why) => {
+      const app = await startWithVisit();
+      imaging().captureMishaps.push(mishap);
+      const [photo] = await shootAll(app, 'gate');
+      expect([photo.stampedPath, storedPaths().length, cachedFiles()]).toEqual([null, 2, []]);
+      expect(withTrouble([], app.stamps.troubles.get()[photo.id])).toMatchObject([
+        { text: 'Stamp failed', advice: expect.stringContaining(why) },
+      ]);
+      await pass(1_000);
+      expect(shown((await live(app))[0].stampedPath)).toMatchObject({
+        name: 'gate',
+        bands: [expect.any(String)],
+      });
+    },
+  );
+
+  test('"Stamp failed" names a full disk', async () => {
+    const app = await startWithVisit();
+    let release = () => {};
+    phone.decodeGate = new Promise((resolve) => (release = resolve));
+    const [photo] = await shootAll(app, 'gate');
+    phone.freeBytes = 0;
+    release();
+    await pass(0);
+    expect(withTrouble([], app.stamps.troubles.get()[photo.id])[0].advice).toContain('free up space');
+  });
+
+  test("the first stamp keeps the address shown at the shutter unless the photo's own position gives one", async () => {
+    const app = await startWithVisit();
+    const shownAddress = { landmark: null, address: '9 Side St, Pune', addressSource: 'online' } as const;
+    for (const geocoder of ['nothing', 'answer'] as const) {
+      phone.geocoder = geocoder;
+      phone.encodesToSpoil = Infinity;
+      await app.profile.change({ onlineLookup: false });
+      const { id } = (await shootAll(app, geocoder)).at(-1)!;
+      await app.visits.updatePhotoRows(VISIT, (photos) => patchPhoto(photos, id, shownAddress));
+      await app.profile.change({ onlineLookup: true });
+      phone.encodesToSpoil = 0;
+      await pass(1_000);
+    }
+    expect((await live(app)).map(({ stampedPath }) => shown(stampedPath).bands![0])).toEqual([
+      expect.stringContaining('9 Side St'),
+      expect.stringContaining('4 Main Rd'),
+    ]);
   });
 
   test('uses the place, time and settings of the shutter, also after a kill and a day', async () => {

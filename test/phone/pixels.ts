@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import type { Picture } from './picture';
 
 // A few pixels, whatever the picture's size, since the model test makes thousands of stamps.
-const SIDE = 20;
+const SIDE = 24;
 
 const checks = (x: number, y: number) => ((x >> 2) + (y >> 2)) % 2;
 const wave = (at: number) => Math.sin((2 * Math.PI * at) / SIDE);

@@ -7,6 +7,8 @@ import type { Luma } from '@/types/stamp.types';
 
 const [BEHIND, AHEAD] = [4, 3];
 const SPAN = BEHIND + AHEAD;
+/** Nearer to the border, an edge may show over seven pixels while its steep part lies outside what is read. */
+const RIM = BEHIND + 2;
 /** Levels of change that a sensor's noise explains. */
 const NOISE = 3;
 /** One pixel in five is read, on a slanted lattice that crosses every row, column and diagonal. */
@@ -25,8 +27,8 @@ function sharpnessAlong(
   const { abs } = Math;
   let [count, contrast, steep, spread, detail, fineDetail] = [0, 0, 0, 0, 0, 0];
   for (let y = BEHIND; y < height - BEHIND; y += 1) {
-    const end = (y + 1) * width - BEHIND;
-    for (let at = y * width + BEHIND + ((2 * y) % STRIDE); at < end; at += STRIDE) {
+    for (let x = BEHIND + ((2 * y) % STRIDE); x < width - BEHIND; x += STRIDE) {
+      const at = y * width + x;
       count += 1;
       const near = abs(values[at]! - values[at - along]!);
       const far = abs(values[at + AHEAD * along]! - values[at - BEHIND * along]!);
@@ -37,8 +39,9 @@ function sharpnessAlong(
       // Even a sharp edge looks soft when it is crossed at a slant.
       const slope = abs(values[at + 2 * along]! - values[at - 2 * along]!);
       if (slope <= NOISE || slope < abs(values[at + 2 * across]! - values[at - 2 * across]!)) continue;
-      contrast += far * far;
       steep += near * near * near * near;
+      if (x < RIM || y < RIM || x >= width - RIM || y >= height - RIM) continue;
+      contrast += far * far;
       spread += far * far * far * far;
     }
   }
