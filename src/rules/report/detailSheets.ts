@@ -1,5 +1,5 @@
 import { formatMoment } from '@/rules/shared/time';
-import { FIELD_NAMES, fieldsOf, VISIT_FIELDS } from '@/rules/visit/visitFields';
+import { FIELD_NAMES, fieldsOf, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
 import type { ReportContent } from '@/types/report.types';
 import { BODY, INK, type Sheet } from './page';
 import { siteRows } from './siteRows';
@@ -20,10 +20,13 @@ function header({ generated }: ReportContent): Sheet {
 
 function tableRows({ visit, photos }: ReportContent): [label: string, value: string][] {
   const fields = fieldsOf(visit);
+  const rowOf = (name: FieldName): [string, string] => [VISIT_FIELDS[name].label, fields[name] || '–'];
   return [
     ['Visit started', formatMoment({ at: visit.createdAt, tzOffset: visit.createdOffset })],
-    ...FIELD_NAMES.map((name): [string, string] => [VISIT_FIELDS[name].label, fields[name] || '–']),
+    ...FIELD_NAMES.filter((name) => name !== 'remarks').map(rowOf),
     ...siteRows(photos.map(({ photo }) => photo)),
+    // Last, since they can run over pages, and the rest belongs on the first.
+    rowOf('remarks'),
   ];
 }
 

@@ -86,6 +86,7 @@ test('for any content, all text is there, nothing overlaps or leaves its page, a
       ]) {
         expect(squeezed(printed.join(''))).toContain(squeezed(value));
       }
+      expect(textOf(sheets[0])).toContain('Flagged photos');
       const shapes = sheets.flat().filter((mark) => mark.kind === 'photo');
       expect(shapes.map(({ width, height }) => width / height)).toEqual(
         shots.map(({ width, height }) => expect.closeTo(width / height, 5)),

@@ -14,7 +14,7 @@ const STYLE = `
 body { margin: 0; -webkit-text-size-adjust: none }
 svg { display: block; width: 100%; height: auto; background: #fff; break-inside: avoid; font-family: ${REPORT_FONTS} }
 svg + svg { break-before: page; page-break-before: always }
-@media screen { body { background: ${INK.heading} } svg + svg { margin-top: 8px } }`;
+@media screen { body { background: ${INK.heading} } svg + svg { margin-top: 2% } }`;
 
 function element(name: string, attributes: Record<string, string | number>, content = ''): string {
   const pairs = Object.entries(attributes).map(([key, value]) => {
