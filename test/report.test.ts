@@ -3,12 +3,22 @@ import { signatureHolds } from '@/rules/report/signedContent';
 import { captionLineage, deletePhoto, patchPhoto } from '@/rules/review/slots';
 import { earlierPdfs } from '@/services/report/pdfFiles';
 import { reopenVisit } from '@/services/report/signatures';
-import { saveFields } from '@/services/visit/drafts';
 import { eraseVisit } from '@/services/storage/erase';
 import type { Services } from '@/services/services.types';
 import { files } from '@/services/storage/files';
 import { listVisits } from '@/services/storage/queries';
-import { atEveryStep, live, pass, restart, settle, shoot, shootAll, startWithVisit, VISIT } from './field';
+import {
+  atEveryStep,
+  fillIn,
+  live,
+  pass,
+  restart,
+  settle,
+  shoot,
+  shootAll,
+  startWithVisit,
+  VISIT,
+} from './field';
 import { pictureIn } from './phone/picture';
 import { rows } from './phone/sqlite';
 import { DOCUMENTS, phone, PICKED_FOLDER, storedBytes, storedPaths } from './phone/state';
@@ -146,7 +156,7 @@ test('a change while printing, or an invalid form, leaves a draft', async () => 
   await app.visits.changeDraftPhotos(VISIT, (photos) => captionLineage(photos, photo.lineageId, 'Late'));
   await Promise.all([finalizing, pass(1_000)]);
   expect(app.reports.progress.get()[VISIT]).toMatchObject({ message: expect.stringContaining('changed') });
-  await saveFields(app, VISIT, () => ({ ...FIELDS, branchCode: '../x' }));
+  await fillIn(app, { ...FIELDS, branchCode: '../x' });
   await app.reports.finalize(VISIT);
   expect(app.reports.progress.get()[VISIT]).toMatchObject({
     message: expect.stringContaining('Branch code'),
@@ -175,7 +185,7 @@ test('a finalized visit refuses changes, in the services and in SQLite itself', 
   for (const change of [
     () => shoot(app, 'c'),
     () => app.stamps.refreshAddress(photo),
-    () => saveFields(app, VISIT, () => FIELDS),
+    () => fillIn(app, FIELDS),
     () => app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, photo.id)),
     () => app.visits.updatePhotoRows(VISIT, (photos) => deletePhoto(photos, photo.id)),
     () => app.visits.updatePhotoRows(VISIT, (photos) => patchPhoto(photos, photo.id, { caption: 'x' })),
