@@ -10,14 +10,26 @@ registerStdFonts(Helvetica, HelveticaBold);
 // What the PDF's built-in Helvetica can show.
 const WESTERN_TEXT = /^[\x20-\x7e\xa0-\xff–—‘’“”•…€]*$/;
 
-async function draw(pdf: PDFKit.PDFDocument, element: Element): Promise<void> {
+type Photos = Map<Element, ArrayBuffer>;
+
+/** All at once, since each read waits for another process. */
+async function readPhotos(report: Document): Promise<Photos> {
+  const read = async (image: SVGImageElement): Promise<[Element, ArrayBuffer]> => [
+    image,
+    await (await fetch(image.href.baseVal)).arrayBuffer(),
+  ];
+  return new Map(await Promise.all([...report.querySelectorAll('image')].map(read)));
+}
+
+function draw(pdf: PDFKit.PDFDocument, element: Element, photos: Photos): void {
+  const photo = photos.get(element);
   const text = (name: string): string => element.getAttribute(name) ?? '';
   const number = (name: string): number => Number(text(name));
   const [x, y, width, height] = [number('x'), number('y'), number('width'), number('height')];
   if (element instanceof SVGRectElement) {
     pdf.rect(x, y, width, height).fill(text('fill'));
-  } else if (element instanceof SVGImageElement) {
-    pdf.image(await (await fetch(text('href'))).arrayBuffer(), x, y, { width, height });
+  } else if (photo) {
+    pdf.image(photo, x, y, { width, height });
   } else if (element instanceof SVGPathElement) {
     const { a, b, c, d, e, f } = element.transform.baseVal.getItem(0).matrix;
     pdf.save().transform(a, b, c, d, e, f).path(text('d'));
@@ -40,11 +52,12 @@ async function draw(pdf: PDFKit.PDFDocument, element: Element): Promise<void> {
 /** Writes the report's HTML, whose pages are SVG, as a PDF. The JPEGs go in unchanged. */
 export async function writePdf(html: string): Promise<Blob> {
   const report = new DOMParser().parseFromString(html, 'text/html');
+  const photos = await readPhotos(report);
   const pdf = new PDFDocument({ autoFirstPage: false, info: { Title: report.title } });
   const written = toBlob(pdf);
   for (const page of report.querySelectorAll('svg')) {
     pdf.addPage({ size: [A4_POINTS.width, A4_POINTS.height], margin: 0 });
-    for (const element of page.children) await draw(pdf, element);
+    for (const element of page.children) draw(pdf, element, photos);
   }
   pdf.end();
   return written;
