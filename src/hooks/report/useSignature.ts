@@ -43,12 +43,16 @@ export function useSignature(record: VisitRecord): SignatureDraft {
     latestInk.current = change(latestInk.current);
     setInk(latestInk.current);
   };
-  const load = useEffectEvent(async () => {
-    const stored = await signatures.read(visitId).catch((error) => logFailure('read the signature', error));
+  const showStored = useEffectEvent((stored: string | null | void) => {
     if (typeof stored === 'string') show((drawn) => stored + drawn);
     else setUnreadablePath(record.visit.signaturePath);
   });
-  useEffect(() => void (loading.current = load()), []);
+  useEffect(() => {
+    loading.current = signatures
+      .read(visitId)
+      .catch((error) => logFailure('read the signature', error))
+      .then((stored) => showStored(stored));
+  }, [signatures, visitId]);
 
   // Until the stored ink is on the pad, an empty pad must not be taken for a cleared one.
   const store = (change: (ink: string) => string = (drawn) => drawn): Promise<boolean> =>
