@@ -6,8 +6,9 @@ import { RADIUS, fontFamily, textSize } from '@/theme/metrics';
 import { Label } from './Label';
 import { useKeepInView } from './ScrollingBody';
 
-// A phone's multi-line input does this by itself.
-const GROWS_WITH_TEXT: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
+// A phone's multi-line input grows with its text by itself. A browser's gives each paragraph a direction of
+// its own, and Chromium then takes quadratic time over a long one: 8 s for each key in a megabyte.
+const IN_BROWSER: object = Platform.OS === 'web' ? { fieldSizing: 'content', unicodeBidi: 'isolate' } : {};
 
 export interface FieldHandle {
   /** Also brings the field and its problem into view, even if it has the focus already. */
@@ -91,7 +92,7 @@ const styles = StyleSheet.create({
     fontFamily: fontFamily(),
     fontSize: textSize(16),
   },
-  multiline: { maxHeight: 112, paddingVertical: 12, textAlignVertical: 'top', ...GROWS_WITH_TEXT },
+  multiline: { maxHeight: 112, paddingVertical: 12, textAlignVertical: 'top', ...IN_BROWSER },
   tall: { minHeight: 110, maxHeight: 220 },
   invalid: { borderColor: palette.error },
 });

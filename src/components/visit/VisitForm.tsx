@@ -95,5 +95,12 @@ export function VisitForm({ navigation, route, record }: VisitFormProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  photos: { minWidth: 0, maxWidth: '50%', flexGrow: 0, marginRight: GUTTER - 4, paddingHorizontal: 12 },
+  photos: {
+    minWidth: 0,
+    maxWidth: '50%',
+    flexGrow: 0,
+    marginVertical: 4,
+    marginRight: GUTTER - 4,
+    paddingHorizontal: 12,
+  },
 });

@@ -2,11 +2,12 @@
 
 /** Word's line break is U+000B and its page break U+000C. U+001C to U+001F part the records of exports. */
 const BREAKS = /\r\n?|[\v\f\u001c-\u001f\u0085\u2028\u2029]/g;
-/** Control characters, marks of direction, soft hyphens, fillers, and halves of a cut emoji. */
-const NEVER_NEEDED =
-  /(?![\n\t\u200c\u200d\p{Variation_Selector}\u{e0020}-\u{e007f}])[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffc\ufffe\uffff]/gu;
-/** Joiners, variation selectors and tags: invisible too, but they can change how a neighbour is drawn. */
-const SHAPER = String.raw`\p{Default_Ignorable_Code_Point}`;
+/** Control characters other than tab and newline, halves of a cut emoji, and stand-ins for nothing. */
+const DEBRIS = /[\0-\b\u000e-\u001b\u007f-\u009f\p{Cs}\u2800\ufff9-\ufffc\ufffe\uffff]/gu;
+/** Marks of direction, soft hyphens, fillers, joiners, variation selectors and tags. */
+const INVISIBLE = String.raw`\p{Default_Ignorable_Code_Point}`;
+const HAS_INVISIBLE = new RegExp(INVISIBLE, 'u');
+/** Where an invisible character changes how its neighbour is drawn. */
 const SHAPED = [
   // A letter of the Arabic family, an Indic script, Myanmar, Khmer or Mongolian.
   String.raw`(?=[\p{L}\p{M}])[\u0600-\u0dff\u1000-\u109f\u1780-\u18af][\u200c\u200d]`,
@@ -16,7 +17,7 @@ const SHAPED = [
   String.raw`[\d#*]\ufe0f\u20e3`,
   String.raw`\p{Extended_Pictographic}[\ufe0e\ufe0f]?\p{Emoji_Modifier}?(?:\u200d(?=\p{Extended_Pictographic}))?`,
 ];
-const SHAPED_OR_STRAY = new RegExp(`(${SHAPED.join('|')})|${SHAPER}`, 'gu');
+const SHAPED_OR_STRAY = new RegExp(`(${SHAPED.join('|')})|${INVISIBLE}`, 'gu');
 // The zero of the Arabic, Urdu, Devanagari to Malayalam, Ol Chiki and Meetei digits.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0x1c50, 0xabf0];
 const DIGIT_VALUES = new Map(
@@ -28,7 +29,8 @@ const OTHER_DIGITS = new RegExp(`[${[...DIGIT_VALUES.keys()].join('')}]`, 'g');
 
 /** What is stored is what shows, in the order typed. */
 export function tidyLines(text: string): string {
-  return text.replace(BREAKS, '\n').replace(NEVER_NEEDED, '').replace(SHAPED_OR_STRAY, '$1').trim();
+  const plain = text.replace(BREAKS, '\n').replace(DEBRIS, '');
+  return (HAS_INVISIBLE.test(plain) ? plain.replace(SHAPED_OR_STRAY, '$1') : plain).trim();
 }
 
 export function tidyLine(text: string): string {
