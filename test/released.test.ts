@@ -83,7 +83,7 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(Buffer.from(storedBytes(done.visit.pdfPath)).toString()).toMatch(/^%PDF-.*%%EOF/s);
   expect(app.profile.get()).toMatchObject({ branchCode: '0042', coordFormat: 'dms', onlineLookup: true });
   expect(await listRecentActivities(app.database)).toEqual(['Site survey', 'Stock inspection']);
-  expect(await app.addresses.cached(located)).toMatchObject({ landmark: 'City Hall' });
+  expect(await app.addresses.cached(located)).toMatchObject({ place: { landmark: 'City Hall' } });
 
   await reopenVisit(app.visits, done.visit.id);
   await app.reports.finalize(done.visit.id);
