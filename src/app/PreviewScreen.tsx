@@ -11,13 +11,12 @@ import { StampDetails } from '@/components/review/StampDetails';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
-import { useLookupState } from '@/hooks/review/useLookupState';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
+import { useReviewFlags } from '@/hooks/review/useReviewFlags';
 import { useShownPhoto } from '@/hooks/review/useShownPhoto';
 import { useKeys } from '@/hooks/shared/useKeys';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
-import { reviewFlags } from '@/rules/review/photoFlags';
 import { livePhotos } from '@/rules/review/slots';
 import { GUTTER } from '@/theme/metrics';
 
@@ -26,7 +25,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   const photos = livePhotos(record.photos);
   const { index, show } = useShownPhoto(photos, route.params.lineageId);
   const troubles = useStampCheck(visitId, photos);
-  const lookup = useLookupState();
+  const flagsOf = useReviewFlags(record);
   const { remove, shift } = usePhotoActions(show);
   const [showsOriginal, setShowsOriginal] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -66,7 +65,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
       {!isFullScreen && (
         <StampDetails
           photo={photo}
-          flags={reviewFlags(photo, record, lookup)}
+          flags={flagsOf(photo)}
           trouble={troubles[photo.id]}
           notes={[nearestLocatedNote(photo, photos), clockNote(photo)].filter((note) => note !== null)}
           isEditable={isDraft}

@@ -8,10 +8,9 @@ import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
-import { useLookupState } from '@/hooks/review/useLookupState';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
+import { useReviewFlags } from '@/hooks/review/useReviewFlags';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { reviewFlags, type PhotoFlag } from '@/rules/review/photoFlags';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
 import { GUTTER } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
@@ -22,9 +21,8 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
   const visitId = record.visit.id;
   const photos = livePhotos(record.photos);
   const troubles = useStampCheck(visitId, photos);
-  const lookup = useLookupState();
+  const flagsOf = useReviewFlags(record);
   const isDraft = record.visit.status === 'draft';
-  const flagsOf = (photo: Photo): PhotoFlag[] => reviewFlags(photo, record, lookup);
 
   const changes = {
     onAdd: () => navigation.navigate('Camera', { visitId }),

@@ -1,0 +1,18 @@
+import memoize from 'lodash/memoize';
+import { useMemo } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+import { useIsOnline } from '@/hooks/location/useIsOnline';
+import { useObservable } from '@/hooks/shared/useObservable';
+import { reviewFlags, type PhotoFlag } from '@/rules/review/photoFlags';
+import type { Photo } from '@/types/photo.types';
+import type { VisitRecord } from '@/types/visit.types';
+
+/** A photo's warnings as things stand. Each is weighed against all other photos, so that is done once a change. */
+export function useReviewFlags(record: VisitRecord): (photo: Photo) => PhotoFlag[] {
+  const isLookupOn = useObservable(useServices().profile).onlineLookup;
+  const isOnline = useIsOnline();
+  return useMemo(
+    () => memoize((photo: Photo) => reviewFlags(photo, record, { isOnline, isLookupOn })),
+    [record, isOnline, isLookupOn],
+  );
+}
