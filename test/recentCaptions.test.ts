@@ -4,13 +4,12 @@ import { listRecentCaptions } from '@/services/review/recentCaptions';
 import type { Services } from '@/services/services.types';
 import type { Database } from '@/services/storage/database';
 import { eraseVisit } from '@/services/storage/erase';
-import { saveFields } from '@/services/visit/drafts';
-import { settle, shoot, startWithVisit, VISIT } from './field';
+import { fillIn, settle, shoot, startWithVisit, VISIT } from './field';
 import { rows } from './phone/sqlite';
 import { FIELDS, samplePhoto } from './samples';
 
 async function visitWith(app: Services, visitId: string, ...captions: string[]) {
-  await saveFields(app.visits, visitId, () => FIELDS);
+  await fillIn(app, FIELDS, visitId);
   for (const caption of captions) await shoot(app, caption, { visitId });
   await settle();
   const { photos } = await app.visits.require(visitId);

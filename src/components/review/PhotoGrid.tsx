@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { DRAG_HOLD_MS } from '@/constants/review';
-import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
 import type { PhotoFlag } from '@/rules/review/photoFlags';
 import { GUTTER } from '@/theme/metrics';
 import type { Photo, StampTrouble } from '@/types/photo.types';
@@ -22,6 +21,9 @@ type Cell = Photo | number;
 
 const keyOf = (cell: Cell): string => (typeof cell === 'number' ? `free ${cell}` : cell.lineageId);
 
+const cellHeightIn = (height: number): number =>
+  Math.max(MIN_CELL_HEIGHT, Math.floor((height - (ROWS - 1) * GAP) / ROWS));
+
 interface PhotoGridProps {
   photos: Photo[];
   flagsOf: (photo: Photo) => PhotoFlag[];
@@ -37,10 +39,8 @@ interface PhotoGridProps {
 
 /** All six slots share the screen's height, and scroll only when large text needs more. A held tile can be dragged. */
 export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
-  const [area, onLayout] = useMeasuredSize();
-  const window = useWindowDimensions();
-  const height = area?.height ?? window.height - USUAL_CHROME;
-  const minHeight = Math.max(MIN_CELL_HEIGHT, Math.floor((height - (ROWS - 1) * GAP) / ROWS));
+  // The guess is usually right, and then measuring draws nothing again.
+  const [minHeight, setMinHeight] = useState(cellHeightIn(useWindowDimensions().height - USUAL_CHROME));
 
   // A browser ends a drag with a click on the tile.
   const isDragging = useRef(false);
@@ -72,7 +72,10 @@ export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoG
   );
 
   return (
-    <ScrollView contentContainerStyle={styles.grid} onLayout={onLayout}>
+    <ScrollView
+      contentContainerStyle={styles.grid}
+      onLayout={({ nativeEvent }) => setMinHeight(cellHeightIn(nativeEvent.layout.height))}
+    >
       <Sortable.Grid
         key={failedMoves}
         customHandle

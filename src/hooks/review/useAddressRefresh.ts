@@ -6,7 +6,7 @@ import type { AddressMiss } from '@/services/location/addressBook';
 import { describeFailure } from '@/services/shared/failures';
 import type { Photo } from '@/types/photo.types';
 
-const MISS_MESSAGES: Record<AddressMiss | 'error', string> = {
+const MISS_MESSAGES: Record<AddressMiss, string> = {
   offline: 'You are offline. The address can be added once you are online.',
   lookupOff: 'Online address lookup is off. Switch it on in Settings.',
   timeout: 'The address lookup timed out. Try again.',
