@@ -37,7 +37,11 @@ export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTile
           {progress && <Pill tone="detail">{progress}</Pill>}
         </View>
         <View style={styles.words}>
-          <Label size={13} color={photo.caption ? 'white' : 'muted'} numberOfLines={1}>
+          <Label
+            size={13}
+            color={photo.caption ? 'white' : 'muted'}
+            numberOfLines={photo.caption ? 1 : undefined}
+          >
             {caption}
           </Label>
           {warnings[0] ? (

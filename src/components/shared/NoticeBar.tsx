@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentNotice, useNotices } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
-import { GUTTER, SLIM_NOTICE_HEIGHT, TOUCH_TARGET } from '@/theme/metrics';
+import { GUTTER, SLIM_NOTICE_HEIGHT, textSize, TOUCH_TARGET } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { Label } from './Label';
 import { Tappable } from './Tappable';
+
+const SLIM_TEXT = { size: 13, maxFontSizeMultiplier: 1.5 };
 
 /** Takes room of its own, so that it hides nothing. One that `floats` is slim, and moves nothing instead. */
 export function NoticeBar({ floats }: { floats?: boolean }): ReactNode {
@@ -23,10 +25,9 @@ export function NoticeBar({ floats }: { floats?: boolean }): ReactNode {
         <View style={[styles.bar, !floats && styles.inFlow]} role="alert">
           <Label
             bold
-            size={14}
             color="navy"
-            maxFontSizeMultiplier={floats ? 1.5 : undefined}
-            style={styles.message}
+            {...(floats ? SLIM_TEXT : { size: 14 })}
+            style={[styles.message, floats && styles.slim]}
           >
             {notice.message}
           </Label>
@@ -51,6 +52,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 4, backgroundColor: palette.detail },
   inFlow: { marginTop: 6 },
   message: { flex: 1, paddingLeft: GUTTER + 4, paddingVertical: 4 },
+  // Two lines fit the slim bar.
+  slim: { paddingVertical: 2, lineHeight: textSize(15, SLIM_TEXT.maxFontSizeMultiplier) },
   buttons: { flexDirection: 'row' },
   // The buttons keep a thumb's height in a bar that is lower.
   overhanging: { marginVertical: (SLIM_NOTICE_HEIGHT - TOUCH_TARGET) / 2 },
