@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Image, Keyboard, Platform } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { UNDO_MS } from '@/constants/notices';
 import { setOnline } from './phone/network';
@@ -113,6 +113,38 @@ test("the keyboard's Next keeps its input for the next photo, and any other move
   expect([input() === first, input().props.enterKeyHint]).toEqual([false, 'done']);
 });
 
+test('a keyboard leaves its room to the photo and the caption, and can be put away', async () => {
+  const when = Platform.OS === 'ios' ? 'Will' : 'Did';
+  const endCoordinates = { screenX: 0, screenY: 360, width: 360, height: 280 };
+  const moveKeyboard = (how: string) =>
+    act(async () => void DeviceEventEmitter.emit(`keyboard${when}${how}`, { endCoordinates }));
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await reviewOf('a');
+  await tap(/^Photo 1/);
+  const input = screen.getByLabelText('Caption');
+  await moveKeyboard('Show');
+  expect([sees('Retake'), screen.getByLabelText('Caption') === input]).toEqual([false, true]);
+  dismiss.mockClear();
+  await tap('Done');
+  expect(dismiss).toHaveBeenCalled();
+  await moveKeyboard('Hide');
+  expect(sees('Retake')).toBe(true);
+});
+
+test('Original draws the full original only once it is zoomed', async () => {
+  await reviewOf('a');
+  await tap(/^Photo 1/, 'Original');
+  const drawn = () => {
+    const { uri } = within(screen.getByTestId('preview-image')).UNSAFE_getAllByType(Image).at(-1)!.props
+      .source;
+    const { width, height, bands } = pictureIn(phone.disk.get(uri));
+    return { isFullSize: Math.max(width, height) === phone.scene.width, bands };
+  };
+  expect(drawn()).toEqual({ isFullSize: false });
+  await tap('Zoom in');
+  expect(drawn()).toEqual({ isFullSize: true });
+});
+
 test('a blurred photo is named on its tile with every other warning, until the hint is dismissed', async () => {
   await openCamera();
   await walkTo(18.5204, 72);
@@ -178,7 +210,7 @@ test('a photo without location is tied to the nearest one that has one', async (
   phone.position = null;
   await wait(55_000);
   await tap('Capture without location');
-  if (screen.queryByText('Cancel')) await tap('Capture without location');
+  await tap('Capture without location');
   await tap('Review', /^Photo 2/);
   expect(status().getByText('No location')).toBeOnTheScreen();
   expect(status().getByText(/^5\d s after photo 1/)).toBeOnTheScreen();

@@ -11,6 +11,7 @@ import { StampDetails } from '@/components/review/StampDetails';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
+import { useIsKeyboardUp } from '@/hooks/review/useIsKeyboardUp';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useReviewFlags } from '@/hooks/review/useReviewFlags';
 import { useShownPhoto } from '@/hooks/review/useShownPhoto';
@@ -29,6 +30,8 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   const { remove, shift } = usePhotoActions(show);
   const [showsOriginal, setShowsOriginal] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
+  // What room a keyboard leaves goes to the photo that is being captioned.
+  const isKeyboardUp = useIsKeyboardUp();
   const [previous, photo, next] = [photos[index - 1], photos[index], photos[index + 1]];
   useKeys({ ArrowLeft: () => show(previous), ArrowRight: () => show(next) });
 
@@ -62,7 +65,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
         trouble={troubles[photo.id]}
         testID="preview-image"
       />
-      {!isFullScreen && (
+      {!isFullScreen && !isKeyboardUp && (
         <StampDetails
           photo={photo}
           flags={flagsOf(photo)}
@@ -71,19 +74,21 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
           isEditable={isDraft}
         />
       )}
-      <Filmstrip photos={photos} index={index} onPick={show} />
+      {!isKeyboardUp && <Filmstrip photos={photos} index={index} onPick={show} />}
       {!isFullScreen && (
         <View style={styles.controls}>
           {isDraft ? (
             <>
-              <CaptionRow photo={photo} photos={photos} onShow={show} />
-              <PreviewActions
-                canMoveEarlier={previous !== undefined}
-                canMoveLater={next !== undefined}
-                onMove={move}
-                onDelete={() => remove(photo)}
-                onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
-              />
+              <CaptionRow photo={photo} photos={photos} isKeyboardUp={isKeyboardUp} onShow={show} />
+              {!isKeyboardUp && (
+                <PreviewActions
+                  canMoveEarlier={previous !== undefined}
+                  canMoveLater={next !== undefined}
+                  onMove={move}
+                  onDelete={() => remove(photo)}
+                  onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
+                />
+              )}
             </>
           ) : (
             <Label color={photo.caption ? 'white' : 'muted'} numberOfLines={1} style={styles.caption}>

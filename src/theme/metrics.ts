@@ -1,4 +1,4 @@
-import { Platform, type ViewStyle } from 'react-native';
+import { PixelRatio, Platform, type ViewStyle } from 'react-native';
 import { palette } from './colors';
 import { FONT_NAMES, SCRIPT_FONTS } from './fonts';
 
@@ -18,6 +18,11 @@ export function textSize(points: number, maxScale = 10): number {
   return Platform.OS === 'web'
     ? (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number)
     : points;
+}
+
+/** A width that must grow with the text inside it. */
+export function textWidth(points: number): number {
+  return Platform.OS === 'web' ? textSize(points) : points * PixelRatio.getFontScale();
 }
 
 export const cardStyle: ViewStyle = {

@@ -1,22 +1,24 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/shared/Button';
 import { Chips } from '@/components/shared/Chips';
 import { Field } from '@/components/shared/Field';
 import { useCaption } from '@/hooks/review/useCaption';
 import { useRecentCaptions } from '@/hooks/review/useRecentCaptions';
 import { captionsToOffer } from '@/rules/review/captions';
-import { TOUCH_TARGET } from '@/theme/metrics';
+import { textWidth, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 
 interface CaptionRowProps {
   photo: Photo;
   /** The visit's live photos. */
   photos: Photo[];
+  isKeyboardUp: boolean;
   onShow: (photo?: Photo) => void;
 }
 
 /** A photo's caption. While it is empty, recent ones share its row; a tap on one goes on to the next empty. */
-export function CaptionRow({ photo, photos, onShow }: CaptionRowProps): ReactNode {
+export function CaptionRow({ photo, photos, isKeyboardUp, onShow }: CaptionRowProps): ReactNode {
   const caption = useCaption(photo);
   const offered = captionsToOffer(useRecentCaptions(photo.visitId), photos);
   const later = photos.slice(photos.indexOf(photo) + 1);
@@ -60,13 +62,15 @@ export function CaptionRow({ photo, photos, onShow }: CaptionRowProps): ReactNod
           <Chips key={photo.lineageId} labels={offered} typed="" onPick={pick} />
         </View>
       )}
+      {/* iOS has no key that puts the keyboard away. */}
+      {isKeyboardUp && <IconButton label="Done" icon="keyboard-hide" onPress={Keyboard.dismiss} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  field: { flex: 1 },
+  field: { flex: 1, minWidth: textWidth(80) },
   input: { minHeight: TOUCH_TARGET },
   chips: { flex: 2 },
 });

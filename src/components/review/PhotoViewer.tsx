@@ -51,15 +51,16 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): 
   const zoom = useZoomBounds(photo.id, fitted, area);
 
   const page = (shown: Photo | undefined, offset: number): ReactNode => {
-    if (!shown) return null;
+    const isCurrent = offset === 0;
+    // The neighbours' decoding would hold up the photo that was asked for.
+    if (!shown || (onDrawn && !isCurrent)) return null;
     const left = (turns + offset) * stride + (fitted.width - area.width) / 2;
     const top = (fitted.height - area.height) / 2;
-    const isCurrent = offset === 0;
     const name = isCurrent && ({ testID, accessible: true, role: 'img', 'aria-label': label } as const);
     const clean = isCurrent && isZoomed ? shown.originalPath : cleanImageOf(shown);
     const path = showsOriginal ? clean : largeImageOf(shown);
-    // Three originals at full size would take 150 MB.
-    const zoomArea = isCurrent || !showsOriginal ? area : undefined;
+    // An original at full size takes 50 MB, which only zooming is worth.
+    const zoomArea = path !== shown.originalPath || (isCurrent && isZoomed) ? area : undefined;
     return (
       <View key={shown.id} collapsable={false} style={[styles.page, area, { left, top }]} {...name}>
         <StoredImage
