@@ -70,3 +70,9 @@ test('in Roboto Slab, every line fits its box', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 150 });
 });
+
+test('so does a line of any one ASCII character', () => {
+  const characters = Object.keys(ADVANCES.regular).filter((character) => /[!-~]/.test(character));
+  const isTooWide = (text: string) => overflowing({ landmark: text, address: text }).length > 0;
+  expect(characters.filter((character) => isTooWide(character.repeat(120)))).toEqual([]);
+});

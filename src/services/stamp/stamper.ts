@@ -73,6 +73,11 @@ export class Stamper {
     }
   }
 
+  /** As `ensure`, but a whole stamped image is enough: the report needs no other file. */
+  async ensurePrintable(key: PhotoKey): Promise<void> {
+    if (!(await this.inTurn(key, ({ stampedPath }) => isWhole(stampedPath)))) await this.ensure(key);
+  }
+
   /** Looks up the photo's stored position and, only if that finds an address, stamps it again. */
   async refreshAddress(key: PhotoKey): Promise<AddressAnswer['outcome']> {
     requireDraft(await this.visits.require(key.visitId));
@@ -140,8 +145,16 @@ export class Stamper {
 
   private open({ originalPath }: Photo): Promise<WorkingCopy> {
     return this.decoding(async () => {
-      if (!(await isWhole(originalPath))) throw new PhotoLost();
-      return openWorkingCopy(originalPath);
+      const opened = openWorkingCopy(originalPath);
+      settled(opened);
+      try {
+        // A decoder would draw the part that a cut-off file has.
+        if (!(await isWhole(originalPath))) throw new PhotoLost();
+      } catch (error) {
+        await settled(opened.then((copy) => copy.close()));
+        throw error;
+      }
+      return opened;
     });
   }
 
