@@ -143,7 +143,6 @@ export function CameraWorkspace({
             <NoticeBar />
             {!trouble && shutter.state !== 'full' && (
               <>
-                <PlaceWarnings metresAway={metresAway} clockErrorMs={position.clockErrorMs} />
                 {!shutter.isAsking && (
                   <LocationCard
                     position={position}
@@ -151,6 +150,7 @@ export function CameraWorkspace({
                     onGoWithout={shutter.press}
                   />
                 )}
+                <PlaceWarnings metresAway={metresAway} clockErrorMs={position.clockErrorMs} />
               </>
             )}
           </ScrollView>

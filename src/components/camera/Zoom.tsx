@@ -46,8 +46,8 @@ export function ZoomButtons({ zoom, disabled, onZoom }: ZoomProps): ReactNode {
   return (
     <View style={styles.bar}>
       {button('Zoom out', 'zoom-out', wider)}
-      {SCALE.stops.slice(0, -1).map((stop) => (
-        <View key={stop} style={[styles.step, zoom > stop && styles.reached]} />
+      {SCALE.stops.slice(0, -1).map((stop, index) => (
+        <View key={stop} style={[styles.step, { height: 5 + 3 * index }, zoom > stop && styles.reached]} />
       ))}
       {button('Zoom in', 'zoom-in', closer)}
     </View>
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: palette.band,
   },
-  step: { width: 5, height: 5, borderRadius: 3, backgroundColor: palette.outline },
-  reached: { height: 14, backgroundColor: palette.white },
+  step: { width: 4, borderRadius: 2, backgroundColor: palette.outline },
+  reached: { backgroundColor: palette.white },
 });
