@@ -10,9 +10,15 @@ import type { WorkerCall, WorkerReply } from './workerLine.web';
 // The browser's thread for pixels. It keeps each open photo under the caller's id, and starts
 // jobs in the order that they were asked for.
 
-const photos = new Map<string, Pen>();
+interface OpenPhoto {
+  pen: Pen;
+  /** The decoded original, until the check has taken it. */
+  original: ImageBitmap;
+}
 
-function photoOf(id: string): Pen {
+const photos = new Map<string, OpenPhoto>();
+
+function photoOf(id: string): OpenPhoto {
   const photo = photos.get(id);
   if (!photo) throw new Error('the stamping worker was restarted');
   return photo;
@@ -48,35 +54,44 @@ async function jpegOf({ canvas }: Pen): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 const jobs = {
-  async open(id: string, original: Blob): Promise<Size> {
-    const bitmap = await createImageBitmap(original);
-    const photo = penOf(bitmap, shrinkSteps(bitmap, STAMPED_EDGE_PX));
-    photos.set(id, photo);
-    return { width: photo.canvas.width, height: photo.canvas.height };
+  async open(id: string, file: Blob): Promise<Size> {
+    const original = await createImageBitmap(file);
+    const pen = resized(original, shrinkSteps(original, STAMPED_EDGE_PX));
+    photos.set(id, { pen, original });
+    return { width: pen.canvas.width, height: pen.canvas.height };
   },
 
-  /** The photo as it is now, for the other worker. */
-  snapshot: async (id: string): Promise<ImageBitmap> => createImageBitmap(photoOf(id).canvas),
+  /** Hands it over, without a copy. */
+  async takeOriginal(id: string): Promise<ImageBitmap> {
+    const { pen, original } = photoOf(id);
+    // A canvas draws only once it is read. Now is the time, while the page paints the band.
+    pen.getImageData(0, 0, 1, 1);
+    return original;
+  },
 
-  async drawBand(id: string, band: ImageBitmap): Promise<void> {
-    const photo = photoOf(id);
-    photo.drawImage(band, 0, photo.canvas.height - band.height);
+  /** Answers with the stamped picture, for the thumbnail. */
+  async drawBand(id: string, band: ImageBitmap): Promise<ImageBitmap> {
+    const { pen } = photoOf(id);
+    pen.drawImage(band, 0, pen.canvas.height - band.height);
     band.close();
+    return createImageBitmap(pen.canvas);
   },
 
-  encode: async (id: string): Promise<Uint8Array<ArrayBuffer>> => jpegOf(photoOf(id)),
+  encode: async (id: string): Promise<Uint8Array<ArrayBuffer>> => jpegOf(photoOf(id).pen),
 
-  async thumbnail(snapshot: ImageBitmap): Promise<Uint8Array<ArrayBuffer>> {
-    return jpegOf(penOf(snapshot, shrinkSteps(snapshot, THUMBNAIL_EDGE_PX)));
+  async thumbnail(picture: ImageBitmap): Promise<Uint8Array<ArrayBuffer>> {
+    return jpegOf(penOf(picture, shrinkSteps(picture, THUMBNAIL_EDGE_PX)));
   },
 
-  async measure(snapshot: ImageBitmap): Promise<PhotoQuality> {
-    const sample = penOf(snapshot, sampleSteps(snapshot));
+  async measure(picture: ImageBitmap): Promise<PhotoQuality> {
+    const sample = penOf(picture, sampleSteps(picture));
     return measureQuality(lumaOfRgba(sample.getImageData(0, 0, sample.canvas.width, sample.canvas.height)));
   },
 
   async close(id: string): Promise<void> {
-    release(photoOf(id));
+    const { pen, original } = photoOf(id);
+    release(pen);
+    original.close();
     photos.delete(id);
   },
 };

@@ -12,9 +12,8 @@ import { WorkerLine } from './workerLine.web';
 // view-shot redraws the page with html2canvas, which blocks it for half a second a photo. Here workers
 // handle the photo, and the page paints only the band, with the fonts that the overlay has.
 
-const stamping = new WorkerLine();
-// Makes the check and the thumbnail meanwhile.
-const helping = new WorkerLine();
+// One each, so that none of the three waits for another.
+const [stamping, checking, shrinking] = [new WorkerLine(), new WorkerLine(), new WorkerLine()];
 
 function paintBand(band: BandLayout): ImageBitmap {
   const pen = createPen(band.width, band.height);
@@ -41,17 +40,17 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
   const size = await stamping.ask('open', id, await storedFile(originalPath));
   return {
     async sample() {
-      const snapshot = stamping.ask('snapshot', id);
-      settled(snapshot);
-      return { measure: async () => helping.ask('measure', await snapshot) };
+      const quality = stamping.ask('takeOriginal', id).then((picture) => checking.ask('measure', picture));
+      settled(quality);
+      return { measure: () => quality };
     },
     // A browser decodes an original off the page's thread, at the size that it is drawn.
     cleanCopy: async () => null,
     async stamp(facts) {
       await bestEffort('load the fonts', loadFonts());
-      const [, thumbnail, stamped] = await Promise.all([
-        stamping.ask('drawBand', id, paintBand(layoutBand(facts, size))),
-        stamping.ask('snapshot', id).then((snapshot) => helping.ask('thumbnail', snapshot)),
+      const band = paintBand(layoutBand(facts, size));
+      const [thumbnail, stamped] = await Promise.all([
+        stamping.ask('drawBand', id, band).then((picture) => shrinking.ask('thumbnail', picture)),
         stamping.ask('encode', id),
       ]);
       return { stamped, thumbnail };

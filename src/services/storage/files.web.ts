@@ -6,6 +6,8 @@ import type { FileStore } from './files.types';
 
 const PROBE = 'scratch/room';
 const objectUrls = new Map<string, string>();
+// Each step down a path is a message to another process.
+const folders = new Map<string, FileSystemDirectoryHandle>();
 
 function nullIfMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
@@ -13,8 +15,11 @@ function nullIfMissing(error: unknown): null {
 }
 
 async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  const known = folders.get(path);
+  if (known) return known;
   let folder = await navigator.storage.getDirectory();
   for (const name of path.split('/')) folder = await folder.getDirectoryHandle(name, { create });
+  folders.set(path, folder);
   return folder;
 }
 
@@ -31,14 +36,16 @@ async function write(path: string, content: FileSystemWriteChunkType): Promise<v
 }
 
 async function remove(path: string): Promise<void> {
+  const isRemoved = (known: string): boolean => known === path || known.startsWith(`${path}/`);
   for (const [known, url] of objectUrls) {
-    if (known !== path && !known.startsWith(`${path}/`)) continue;
+    if (!isRemoved(known)) continue;
     URL.revokeObjectURL(url);
     objectUrls.delete(known);
   }
   await folderAt(folderOf(path))
     .then((folder) => folder.removeEntry(nameOf(path), { recursive: true }))
-    .catch(nullIfMissing);
+    .catch(nullIfMissing)
+    .finally(() => [...folders.keys()].filter(isRemoved).forEach((known) => folders.delete(known)));
 }
 
 async function uri(path: string): Promise<string> {
@@ -74,8 +81,8 @@ export const files: FileStore = {
   },
   readText: (path) => storedFile(path).then((file) => file.text(), nullIfMissing),
   async list(folder) {
-    const handle = await folderAt(folder).catch(nullIfMissing);
-    return handle ? Array.fromAsync(handle.keys()) : [];
+    const names = folderAt(folder).then((handle) => Array.fromAsync(handle.keys()));
+    return (await names.catch(nullIfMissing)) ?? [];
   },
   remove,
   removeFolder: remove,
