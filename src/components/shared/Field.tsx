@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { announce } from '@/contexts/NoticeContext';
+import { useHugePaste } from '@/hooks/shared/useHugePaste';
+import { drawablePart } from '@/rules/shared/typedText';
 import { palette } from '@/theme/colors';
 import { RADIUS, fontFamily, textSize } from '@/theme/metrics';
 import { Label } from './Label';
@@ -35,6 +37,8 @@ export function Field({ label, problem, note, isCompact, ref, ...props }: FieldP
       keep(whole);
     },
   }));
+  useHugePaste(input, props.onChangeText);
+  const shown = props.value && drawablePart(props.value);
   const announceProblem = useEffectEvent(() => problem && announce(problem));
   const isInvalid = Boolean(problem);
   useEffect(() => void announceProblem(), [isInvalid]);
@@ -54,6 +58,7 @@ export function Field({ label, problem, note, isCompact, ref, ...props }: FieldP
         autoComplete="off"
         {...props}
         ref={input}
+        value={shown}
         onFocus={(event) => {
           keep(whole);
           props.onFocus?.(event);
@@ -73,6 +78,11 @@ export function Field({ label, problem, note, isCompact, ref, ...props }: FieldP
       {problem && (
         <Label size={14} color="error" role="alert" aria-live="polite">
           {problem}
+        </Label>
+      )}
+      {shown !== props.value && (
+        <Label size={14} color="warning">
+          Only the start is shown. Changing it drops the rest.
         </Label>
       )}
     </View>

@@ -53,3 +53,15 @@ export function lengthProblem(label: string, text: string, max: number): string 
   const length = lengthOf(text);
   return length > max ? `${label} can have at most ${max} characters; this has ${length}` : null;
 }
+
+// Five times the longest field.
+const MAX_SHAPED_LENGTH = 5_000;
+
+/**
+ * The start of `text`, if an input could not draw all of it. Chromium takes quadratic time over all but
+ * Latin text on few lines: minutes for a megabyte of Hindi.
+ */
+export function drawablePart(text: string): string {
+  const isDrawable = text.replace(/[ -\u024f]+/g, '').length <= MAX_SHAPED_LENGTH;
+  return isDrawable ? text : text.slice(0, MAX_SHAPED_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}
