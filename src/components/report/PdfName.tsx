@@ -12,4 +12,4 @@ export function PdfName({ path, bytes }: { path: string; bytes?: number }): Reac
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: 0 } });
