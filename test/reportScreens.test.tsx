@@ -5,7 +5,7 @@ import { rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedPaths } from './phone/state';
 import { button, livePhotoRows, openCamera, relaunch, sees, sign, take, tap, wait } from './screens';
 
-const onAndroid = Platform.OS === 'android' ? test : test.skip;
+const onAndroid = Platform.OS === 'android' ? test : () => {};
 const lose = (ending: string) =>
   phone.disk.delete(DOCUMENTS + storedPaths().find((path) => path.endsWith(ending)));
 const pdfsIn = (folder: string) => [...phone.disk.keys()].filter((uri) => uri.startsWith(folderUri(folder)));

@@ -45,3 +45,14 @@ export async function removeUnfinishedPdfs(visits: VisitStore, visitId: string):
   if (visit.pendingPdfPath)
     await visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: null }));
 }
+
+/**
+ * Names a PDF in the visit's row before it is moved in, so that after a kill it cannot pass for an earlier
+ * report. Rejects for a deleted visit, whose folder must not come back. The caller holds the file lock.
+ */
+export async function announcePdf(visits: VisitStore, visitId: string, path: string): Promise<void> {
+  const { pendingPdfPath } = (await visits.require(visitId)).visit;
+  if (pendingPdfPath === path) return;
+  if (pendingPdfPath) await removeUnfinishedPdfs(visits, visitId);
+  await visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: path }));
+}

@@ -22,7 +22,9 @@ export interface ReportPreview {
 export async function previewOf({ visits, stamps }: Services, visitId: string): Promise<ReportPreview> {
   try {
     const { visit, photos } = await visits.require(visitId);
-    await Promise.all(livePhotos(photos).map((photo) => bestEffort('stamp a photo', stamps.ensure(photo))));
+    await Promise.all(
+      livePhotos(photos).map((photo) => bestEffort('stamp a photo', stamps.ensurePrintable(photo))),
+    );
     const generated = {
       at: visit.finalizedAt ?? visit.updatedAt,
       tzOffset: visit.finalizedOffset ?? visit.createdOffset,

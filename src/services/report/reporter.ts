@@ -16,9 +16,10 @@ import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/vi
 import type { Photo } from '@/types/photo.types';
 import type { Moment } from '@/types/place.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
+import { settled } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
-import { removeUnfinishedPdfs, wholePdf } from './pdfFiles';
+import { announcePdf, removeUnfinishedPdfs, wholePdf } from './pdfFiles';
 import { printPdf } from './printer';
 import type { PublicCopier } from './publicCopier';
 import { publicStorage } from './publicStorage';
@@ -54,6 +55,12 @@ function requireReportable(record: VisitRecord): void {
   if (livePhotos(record.photos).length === 0) throw new Refusal('A report needs at least one photo');
   const problem = signatureHolds(record) && signerProblem(signerOf(record.visit));
   if (problem) throw new Refusal(problem);
+}
+
+async function signatureToPrint(record: VisitRecord): Promise<string | null> {
+  const ink = await heldInk(record);
+  if (ink === null) throw new Refusal('The saved signature is damaged. Please sign again.');
+  return ink || null;
 }
 
 /** A signature that no longer holds is not in the PDF, and no change can be taken back any more. */
@@ -95,10 +102,12 @@ export class Reporter {
     try {
       report({ step: 'stamping' });
       const signed = await this.visits.require(visitId);
-      await this.finishStamps(signed);
+      requireReportable(signed);
+      const [signature] = await Promise.all([signatureToPrint(signed), this.finishStamps(signed)]);
       report({ step: 'printing' });
       await this.printAndCommit(
         visitId,
+        signature,
         (record) => isWanted() && signedContent(record) === signedContent(signed),
       );
       report();
@@ -118,11 +127,10 @@ export class Reporter {
   }
 
   private async finishStamps(record: VisitRecord): Promise<void> {
-    requireReportable(record);
     // Twice, since locking the phone can time a stamp out.
     const stamp = (photo: Photo): Promise<void> =>
       this.stamps
-        .ensure(photo)
+        .ensurePrintable(photo)
         .catch(() => this.stamps.ensure(photo))
         .catch(async (error) => {
           throw (await isDiskFull(error)) ? error : new UnstampablePhoto(photo, error);
@@ -130,18 +138,24 @@ export class Reporter {
     await Promise.all(livePhotos(record.photos).map(stamp));
   }
 
-  private async printAndCommit(visitId: string, isStillDue: (record: VisitRecord) => boolean): Promise<void> {
+  private async printAndCommit(
+    visitId: string,
+    signature: string | null,
+    isStillDue: (record: VisitRecord) => boolean,
+  ): Promise<void> {
     const printed = await this.visits.require(visitId);
     if (!isStillDue(printed)) throw new Refusal(CHANGED);
-    const signature = await heldInk(printed);
-    if (signature === null) throw new Refusal('The saved signature is damaged. Please sign again.');
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
-    const pdfUri = await printPdf(await composeReport(printed, signature || null, generated));
+    // Begun now, to be done by the time the PDF is. Below it is made sure of.
+    settled(this.fileLock(() => announcePdf(this.visits, visitId, pdfPath)));
+    const pdfUri = await printPdf(await composeReport(printed, signature, generated));
 
     await this.fileLock(async () => {
       try {
-        await this.moveIn(visitId, pdfUri, pdfPath);
+        await announcePdf(this.visits, visitId, pdfPath);
+        await files.adopt(pdfUri, pdfPath);
+        if (!(await wholePdf(pdfPath))) throw new Error('the PDF was cut off');
         await this.visits.edit(visitId, (record) => {
           if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
           return patchVisit(record, finalizing(record, pdfPath, generated));
@@ -153,15 +167,6 @@ export class Reporter {
       }
     });
     if (lapseText(printed)) await this.signatures.sweep(visitId);
-  }
-
-  /** The row names the file first, so that after a kill it cannot pass for an earlier report. */
-  private async moveIn(visitId: string, pdfUri: string, pdfPath: string): Promise<void> {
-    const { visit } = await this.visits.require(visitId);
-    if (visit.pendingPdfPath) await removeUnfinishedPdfs(this.visits, visitId);
-    await this.visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: pdfPath }));
-    await files.adopt(pdfUri, pdfPath);
-    if (!(await wholePdf(pdfPath))) throw new Error('the PDF was cut off');
   }
 
   private report(visitId: string, progress: ReportProgress | undefined): void {
