@@ -2,16 +2,15 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
-import { StoredImage } from '@/components/shared/StoredImage';
 import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDoubtfulShot } from '@/hooks/camera/useDoubtfulShot';
-import { smallImageOf } from '@/rules/shared/paths';
 import { qualityFlag } from '@/rules/stamp/quality';
 import { dismissHint } from '@/services/review/photoCommands';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
+import { ShotThumbnail } from './ShotThumbnail';
 
 interface QualityHintProps {
   /** In the order taken. */
@@ -34,9 +33,7 @@ export function QualityHint({ photos, isBusy, onRetake }: QualityHintProps): Rea
   if (!photo) return null;
   return (
     <View style={styles.card} role="alert">
-      <View style={styles.thumbnail}>
-        <StoredImage path={smallImageOf(photo)} resizeMode="cover" />
-      </View>
+      <ShotThumbnail photo={photo} size={TOUCH_TARGET} />
       <View style={styles.words}>
         <Label bold color="warning" maxFontSizeMultiplier={1.5}>
           {text}
@@ -74,7 +71,6 @@ const styles = StyleSheet.create({
     borderColor: palette.warning,
     backgroundColor: palette.navy,
   },
-  thumbnail: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: 5, overflow: 'hidden' },
   words: { flex: 1, paddingHorizontal: 8 },
   retake: { minWidth: 84, flexGrow: 0 },
 });

@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
-import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
 import { PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
 import type { Shutter } from '@/hooks/camera/useShutter';
 import { takesPress, type ShutterState } from '@/rules/camera/shutter';
-import { smallImageOf } from '@/rules/shared/paths';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import type { CameraTroubleKind } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
 import { CAMERA_TROUBLES } from './CameraTrouble';
+import { ShotThumbnail } from './ShotThumbnail';
 
 export interface ShutterExits {
   onReview: () => void;
@@ -62,7 +61,7 @@ export function ShutterRow({
             style={styles.thumbnail}
             onPress={() => exits.onOpenPhoto(lastPhoto)}
           >
-            <StoredImage path={smallImageOf(lastPhoto)} resizeMode="cover" />
+            <ShotThumbnail photo={lastPhoto} size={56} />
           </Tappable>
         )}
       </View>
@@ -117,13 +116,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER, paddingVertical: 6 },
   side: { flex: 1 },
   end: { alignItems: 'flex-end' },
-  thumbnail: {
-    width: 56,
-    height: 56,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
-    backgroundColor: palette.navy,
-  },
+  thumbnail: { alignSelf: 'flex-start' },
   shutter: {
     width: 74,
     height: 74,

@@ -43,16 +43,25 @@ export async function adjustCamera(track: MediaStreamTrack, zoom: number, isLit:
   if (range || torch) await track.applyConstraints({ advanced: [wanted as MediaTrackConstraintSet] });
 }
 
+/** A browser takes several times as long to fetch megabytes from a data URL as from a blob. */
+function asObjectUrl(dataUrl: string): string {
+  const text = atob(dataUrl.slice(dataUrl.indexOf(',') + 1));
+  const bytes = new Uint8Array(text.length);
+  for (let index = 0; index < text.length; index += 1) bytes[index] = text.charCodeAt(index);
+  return URL.createObjectURL(new Blob([bytes]));
+}
+
 function frameOf(video: HTMLVideoElement): string {
   const { videoWidth: width, videoHeight: height } = video;
   const scale = Math.min(1, Math.sqrt((PICTURE_SIZE.width * PICTURE_SIZE.height) / (width * height)));
   const canvas = document.createElement('canvas');
   Object.assign(canvas, { width: Math.round(width * scale), height: Math.round(height * scale) });
   canvas.getContext('2d', { alpha: false })?.drawImage(video, 0, 0, canvas.width, canvas.height);
+  // toBlob encodes only while the page is idle, which a run of shots does not let it be.
   const picture = canvas.toDataURL('image/jpeg', PICTURE_QUALITY);
   // Frees its 50 MB now. Safari refuses new canvases while old ones wait to be collected.
   canvas.width = 0;
-  return picture;
+  return asObjectUrl(picture);
 }
 
 /** A browser has no flash that it can fire, so the torch or a white screen is lit for the shot. */
