@@ -40,4 +40,7 @@ export function reportPathOf(visit: Visit, generated: Moment, version: string): 
 export const cleanImageOf = (photo: Photo): string => photo.cleanPath ?? photo.originalPath;
 /** What will print; until the stamp is made, the photo without it. */
 export const largeImageOf = (photo: Photo): string => photo.stampedPath ?? cleanImageOf(photo);
-export const smallImageOf = (photo: Photo): string => photo.thumbPath ?? largeImageOf(photo);
+/** The smallest picture made from the original so far. For where decoding the original would hold up the shutter. */
+export const madeImageOf = (photo: Photo): string | null =>
+  photo.thumbPath ?? photo.stampedPath ?? photo.cleanPath;
+export const smallImageOf = (photo: Photo): string => madeImageOf(photo) ?? photo.originalPath;
