@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { StoredImage } from '@/components/shared/StoredImage';
-import { smallImageOf } from '@/rules/shared/paths';
+import { madeImageOf } from '@/rules/shared/paths';
 import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 
 /** An icon stands in until there is a small file: decoding the original would slow the next shot down. */
 export function ShotThumbnail({ photo, size }: { photo: Photo; size: number }): ReactNode {
-  const path = smallImageOf(photo);
+  const path = madeImageOf(photo);
   return (
     <View style={[styles.box, { width: size, height: size }]}>
       <Icon name="image" color="detail" />
-      {path !== photo.originalPath && <StoredImage path={path} resizeMode="cover" />}
+      {path && <StoredImage path={path} resizeMode="cover" />}
     </View>
   );
 }
