@@ -5,6 +5,7 @@ import { PixelRatio } from 'react-native';
 import { patchPhoto } from '@/rules/review/slots';
 import { cleanImageOf, largeImageOf } from '@/rules/shared/paths';
 import { withTrouble } from '@/rules/stamp/photoStatus';
+import { eraseVisit } from '@/services/storage/erase';
 import { FIX, live, pass, restart, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
 import { imaging } from './phone/imagingState';
 import { cutOff, type Picture } from './phone/picture';
@@ -101,6 +102,18 @@ describe('stamping', () => {
       });
     },
   );
+
+  test('a visit that is deleted under its stamp leaves no file or trouble behind', async () => {
+    const app = await startWithVisit();
+    let release = () => {};
+    phone.decodeGate = new Promise((resolve) => (release = resolve));
+    const [photo] = await shootAll(app, 'gate');
+    await eraseVisit(app, VISIT);
+    release();
+    await pass(0);
+    expect([storedPaths(), cachedFiles(), phone.heldImages]).toEqual([[], [], 0]);
+    expect(app.stamps.troubles.get()[photo.id]).toBeUndefined();
+  });
 
   test('"Stamp failed" names a full disk', async () => {
     const app = await startWithVisit();

@@ -65,6 +65,7 @@ export class Stamper {
       const { [key.id]: solved, ...others } = this.troubles.get();
       if (solved) this.troubles.set(others);
     } catch (error) {
+      if (await this.isErased(key)) return;
       const trouble =
         error instanceof PhotoLost ? 'lost' : { stampFailure: await describeFailure('stamp a photo', error) };
       this.troubles.set({ ...this.troubles.get(), [key.id]: trouble });
@@ -105,6 +106,14 @@ export class Stamper {
     });
     this.jobs.set(key.id, done);
     return result;
+  }
+
+  /** Erasing does not wait for a stamp in the making, which then fails for want of its original. */
+  private isErased(key: PhotoKey): Promise<boolean> {
+    return this.visits.read(key.visitId).then(
+      (record) => !keptPhoto(record, key),
+      () => false,
+    );
   }
 
   private retryLater(key: PhotoKey, attempt: number): void {
