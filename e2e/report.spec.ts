@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { reportHtml } from '@/rules/report/reportHtml';
+import { zoomScript } from '@/rules/report/zoomScript';
 import { FACTS, NO_POSITION, samplePhoto, sampleVisit } from '../test/samples';
 import { expectReportOverVisits, finalize, reviewOf, shootColours, test } from './support/fixtures';
 import { PUNE } from './support/inspector';
@@ -278,4 +279,16 @@ test('opening a visit sweeps what a kill left, and its earlier PDF is shared byt
   const earlier = page.getByRole('button', { name: /^Share earlier PDF/ });
   const [download] = await Promise.all([page.waitForEvent('download'), earlier.click()]);
   expect(readFileSync(await download.path()).equals(await app.storedFile(first))).toBe(true);
+});
+
+test("the script that zooms a phone's preview enlarges it around the place being read", async ({ page }) => {
+  const visit = sampleVisit({ remarks: MANY_LINES });
+  const generated = { at: visit.createdAt, tzOffset: '+05:30' };
+  await page.setViewportSize({ width: 336, height: 400 });
+  await page.setContent(reportHtml({ visit, photos: [], signature: null, generated }));
+  const line = page.getByText('L60', { exact: true });
+  await line.evaluate((text) => scrollTo(0, text.getBoundingClientRect().top - 50));
+  for (const zoom of [2, 3]) await page.evaluate(zoomScript(zoom));
+  const { y, height } = (await line.boundingBox())!;
+  expect([height > 16, Math.abs(y - 150) < 10]).toEqual([true, true]);
 });

@@ -180,3 +180,13 @@ test('deleting the photo that stopped a signed report does not sign the rest', a
   await tap('Generate PDF', 'Delete', 'Continue');
   expect(sees(/signature no longer holds/)).toBe(true);
 });
+
+test('a finalized visit that has lost a photo still shares its PDF, and says why there is no preview', async () => {
+  await finalize();
+  const [{ originalPath, stampedPath }] = livePhotoRows();
+  for (const path of [originalPath, stampedPath]) phone.disk.delete(DOCUMENTS + path);
+  await relaunch();
+  await tap(/Finalized/);
+  expect(sees(/preview cannot be shown/)).toBe(true);
+  expect(await share('Share')).toMatch(/pdf$/);
+});

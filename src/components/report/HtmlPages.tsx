@@ -1,13 +1,7 @@
 import { useEffect, useReducer, useRef, type ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
+import { zoomScript } from '@/rules/report/zoomScript';
 import { palette } from '@/theme/colors';
-
-const zoomScript = (zoom: number): string => `{
-  const { body } = document;
-  const [left, top] = [scrollX / body.clientWidth, scrollY / body.clientWidth];
-  body.style.width = '${zoom * 100}%';
-  scrollTo(left * body.clientWidth, top * body.clientWidth);
-}`;
 
 /** Android's WebView cannot show a PDF, so the preview is the report's HTML. A pinch zooms it too. */
 export function HtmlPages({ html, zoom }: { html: string; zoom: number }): ReactNode {
