@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
@@ -93,7 +93,9 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): 
 
 /** A photo to pinch, double tap and pan, and to swipe past while it is not zoomed. */
 export function PhotoViewer(props: PhotoViewerProps): ReactNode {
-  const [area, onLayout] = useMeasuredSize();
+  const [measured, onLayout] = useMeasuredSize();
+  // The pages and their gestures are slow to set up, and must not hold up the thumbnail's frame.
+  const area = useDeferredValue(measured);
   // The photo that the viewer opened on, until it is drawn or left.
   const [awaitedId, setAwaitedId] = useState<string | null>(props.photo.id);
   if (awaitedId !== null && awaitedId !== props.photo.id) setAwaitedId(null);
