@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PHONE_FRAME } from '@/constants/limits';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
@@ -20,9 +20,15 @@ interface TakeComparisonProps {
   onEnlarge: (name: TakeName | null) => void;
 }
 
-function isLargerBeside(shape: Size, area: Size): boolean {
-  const beside = containIn(shape, { ...area, width: area.width / 2 });
-  return beside.width > containIn(shape, { ...area, height: area.height / 2 }).width;
+const GAP = 4;
+/** The header and the footer, to go by until the area is measured. */
+const USUAL_CHROME = 206;
+
+function halvesOf(area: Size, shape: Size): { half: Size; isBeside: boolean } {
+  const beside = { ...area, width: (area.width - GAP) / 2 };
+  const above = { ...area, height: (area.height - GAP) / 2 };
+  const isBeside = containIn(shape, beside).width > containIn(shape, above).width;
+  return { half: isBeside ? beside : above, isBeside };
 }
 
 /** Both takes in panes of one size, beside or above each other, whichever shows them larger. */
@@ -33,9 +39,12 @@ export function TakeComparison({
   enlarged,
   onEnlarge,
 }: TakeComparisonProps): ReactNode {
-  const [area, onLayout] = useMeasuredSize();
+  const window = useWindowDimensions();
+  const [measured, onLayout] = useMeasuredSize();
+  const area = measured ?? { width: window.width - 2 * GAP, height: window.height - USUAL_CHROME };
   const { width, height } = takes.Previous;
   const shape = width && height ? { width, height } : PHONE_FRAME;
+  const { half, isBeside } = halvesOf(area, shape);
 
   const pane = (name: TakeName): ReactNode => {
     const photo = takes[name];
@@ -47,6 +56,7 @@ export function TakeComparison({
         key={name}
         name={name}
         photo={photo}
+        area={enlarged ? area : half}
         likelyShape={shape}
         status={text ? { text, tone: fault ? 'warning' : 'detail' } : null}
         zoom={zoom}
@@ -57,13 +67,13 @@ export function TakeComparison({
   };
 
   return (
-    <View style={[styles.panes, area && isLargerBeside(shape, area) && styles.beside]} onLayout={onLayout}>
-      {area && (enlarged ? [enlarged] : (['Previous', 'New'] as const)).map(pane)}
+    <View style={[styles.panes, isBeside && styles.beside]} onLayout={onLayout}>
+      {(enlarged ? [enlarged] : (['Previous', 'New'] as const)).map(pane)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, gap: 4, marginHorizontal: 4 },
+  panes: { flex: 1, gap: GAP, marginHorizontal: GAP },
   beside: { flexDirection: 'row' },
 });

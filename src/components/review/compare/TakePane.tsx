@@ -7,7 +7,6 @@ import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
 import { StoredImage } from '@/components/shared/StoredImage';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
-import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
 import { largeImageOf } from '@/rules/shared/paths';
 import { captureMoment, wallClock } from '@/rules/shared/time';
 import { briefText } from '@/rules/stamp/stampText';
@@ -24,6 +23,7 @@ export type TakeName = 'Previous' | 'New';
 interface TakePaneProps {
   name: TakeName;
   photo: Photo;
+  area: Size;
   /** Stands in for the photo's own shape until its stamp tells that. */
   likelyShape: Size;
   /** Its worst fault in a word or two, or what is still being done to it. */
@@ -37,15 +37,15 @@ interface TakePaneProps {
 export function TakePane({
   name,
   photo,
+  area,
   likelyShape,
   status,
   zoom,
   isFullScreen,
   onToggleFullScreen,
 }: TakePaneProps): ReactNode {
-  const [area, onLayout] = useMeasuredSize();
   const shape = photo.width && photo.height ? { width: photo.width, height: photo.height } : likelyShape;
-  const fitted = area && containIn(shape, area);
+  const fitted = containIn(shape, area);
   const { moved } = zoom;
   const lead = (): void => zoom.lead(name);
   const onUpdate = (state: CommonZoomState<number>): void => {
@@ -54,33 +54,31 @@ export function TakePane({
   };
 
   return (
-    <View style={styles.pane} onLayout={onLayout}>
-      {fitted && (
-        <ResumableZoom
-          ref={(pane) => zoom.attach(name, pane)}
-          extendGestures
-          maxScale={MAX_ZOOM}
-          onPinchStart={lead}
-          onPanStart={lead}
-          onDoubleTapStart={lead}
-          onUpdate={onUpdate}
+    <View style={styles.pane}>
+      <ResumableZoom
+        ref={(pane) => zoom.attach(name, pane)}
+        extendGestures
+        maxScale={MAX_ZOOM}
+        onPinchStart={lead}
+        onPanStart={lead}
+        onDoubleTapStart={lead}
+        onUpdate={onUpdate}
+      >
+        <View
+          testID={`take-${name.toLowerCase()}`}
+          accessible
+          role="img"
+          aria-label={`${name} take`}
+          style={fitted}
+          onLayout={zoom.realign}
         >
-          <View
-            testID={`take-${name.toLowerCase()}`}
-            accessible
-            role="img"
-            aria-label={`${name} take`}
-            style={fitted}
-            onLayout={zoom.realign}
-          >
-            <StoredImage
-              path={largeImageOf(photo)}
-              placeholder={photo.thumbPath ?? undefined}
-              zoomArea={fitted}
-            />
-          </View>
-        </ResumableZoom>
-      )}
+          <StoredImage
+            path={largeImageOf(photo)}
+            placeholder={photo.thumbPath ?? undefined}
+            zoomArea={fitted}
+          />
+        </View>
+      </ResumableZoom>
       <View style={styles.labels}>
         <Pill tone="white" maxFontSizeMultiplier={1.3}>
           {name}
