@@ -9,6 +9,7 @@ import { listRecentActivities, listVisits } from '@/services/storage/queries';
 import { atEveryStep, restart } from './field';
 import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
+import { launch, sees, tap } from './screens';
 
 // What released versions stored, written by scripts/saveReleasedData.ts. Never edit those files, and
 // never weaken these tests: a change of format needs a migration that keeps them passing.
@@ -135,4 +136,13 @@ test('a draft signed in 0.1.0 is still signed, for as long as its content is the
 
   await app.reports.finalize(id);
   expect(phone.printed[0].html).toContain(await readSignature(record.visit));
+});
+
+test('a report of 0.1.0 is shared byte for byte, and its preview says that it looks different', async () => {
+  await install('0.1.0');
+  const stored = Buffer.from(storedBytes(storedPaths().find((name) => name.endsWith('.pdf'))!));
+  await launch();
+  await tap(/Finalized/, 'Share');
+  expect(stored.equals(phone.disk.get(phone.shared[0].uri)!)).toBe(true);
+  expect(sees(/An earlier version made this PDF/)).toBe(true);
 });

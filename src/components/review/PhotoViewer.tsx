@@ -5,6 +5,7 @@ import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { Pill } from '@/components/shared/Pill';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Warning } from '@/components/shared/Warning';
+import { BUTTON_ZOOM, MAX_ZOOM } from '@/constants/zoom';
 import { useZoomBounds } from '@/hooks/review/useZoomBounds';
 import { useZoomPaging, type Paging } from '@/hooks/review/useZoomPaging';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
@@ -17,8 +18,6 @@ import type { Photo, StampTrouble } from '@/types/photo.types';
 import { containIn } from '@/utils/size';
 import { ViewerTools, type FullScreen } from './ViewerTools';
 
-const MAX_ZOOM = 5;
-const BUTTON_ZOOM = 3;
 const PAGE_GAP = 16;
 
 interface PhotoViewerProps {

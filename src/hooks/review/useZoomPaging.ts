@@ -9,9 +9,9 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ResumableZoomProps } from 'react-native-zoom-toolkit';
+import { ZOOMED_SCALE } from '@/constants/zoom';
 import type { Photo } from '@/types/photo.types';
 
-const ZOOMED_SCALE = 1.01;
 const SWIPE_SHARE = 0.2;
 const FLICK_VELOCITY = 500;
 

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
 import { StoredImage } from '@/components/shared/StoredImage';
+import { MAX_ZOOM } from '@/constants/zoom';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { largeImageOf } from '@/rules/shared/paths';
 import { captureMoment, wallClock } from '@/rules/shared/time';
@@ -15,8 +16,6 @@ import { RADIUS } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
 import { containIn } from '@/utils/size';
-
-const MAX_ZOOM = 8;
 
 export type TakeName = 'Previous' | 'New';
 

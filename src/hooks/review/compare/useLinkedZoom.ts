@@ -1,8 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import type { CommonZoomState, ResumableZoomRefType } from 'react-native-zoom-toolkit';
-
-const BUTTON_ZOOM = 3;
-const ZOOMED_SCALE = 1.01;
+import { BUTTON_ZOOM, ZOOMED_SCALE } from '@/constants/zoom';
 
 /** The point of a picture that is in the middle, as shares of its size, so that it fits a pane of any size. */
 interface Spot {
