@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { GLANCE_MS } from '@/constants/notices';
 import { expectGrid, finalize, retakeAs, reviewOf, shootColours, test } from './support/fixtures';
+import { holdTimers } from './support/holdTimers';
 import type { Inspector } from './support/inspector';
 import { databaseFile, storedRows } from './support/storedData';
 
@@ -81,11 +83,13 @@ test('low space is warned of, and deleting works again and again with none', asy
   await reviewOf(app, 'red', 'green', 'blue');
   await app.tile(1).click();
   await app.tap('Delete', 'Delete', 'Back', 'Removed (2)');
+  await holdTimers(page, GLANCE_MS);
   for (const left of [2, 1]) {
     await leaveFree(page, 1_000);
     await app.button('Delete forever').first().click();
     await app.confirm('Delete forever');
-    await expect.poll(() => storedRows(page, 'SELECT count(*) FROM photos')).toEqual([[left]]);
+    await expect(app.text('Photo deleted forever')).toBeVisible();
+    expect(await storedRows(page, 'SELECT count(*) FROM photos')).toEqual([[left]]);
   }
 
   await leaveFree(page, 1_000);

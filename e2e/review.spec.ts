@@ -300,7 +300,9 @@ test('Delete takes one photo on a double tap, shows its neighbour, and Undo puts
   await app.tap('Undo');
   await expectGrid(app, 'red');
   await app.tile(1).click();
-  await app.tap('Delete', 'Continue');
+  await app.tap('Delete');
+  await expect(app.text('Photo 1 deleted')).toBeVisible();
+  await app.tap('Continue');
   await expect(page.getByRole('alert')).toContainText('Add at least one photo');
 });
 

@@ -7,7 +7,7 @@ import { sizeText } from '@/rules/shared/quantities';
 export function PdfName({ path, bytes }: { path: string; bytes?: number }): ReactNode {
   return (
     <Label size={13} color="detail" style={styles.name}>
-      {bytes ? `${nameOf(path)} · ${sizeText(bytes).replace(' ', '\u00a0')}` : nameOf(path)}
+      {bytes ? `${nameOf(path)} · ${sizeText(bytes)}` : nameOf(path)}
     </Label>
   );
 }
