@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { UNDO_MS } from '@/constants/notices';
 import { expectColour, expectGrid, preview, retakeAs, reviewOf, test } from './support/fixtures';
 import { holdTimers } from './support/holdTimers';
 import { PUNE } from './support/inspector';
@@ -90,7 +91,7 @@ test('repeated retakes pile up no screens, and any earlier take comes back under
   await app.fill({ Caption: 'Later words' });
   await page.goBack();
   await app.tap('Removed (3)');
-  await holdTimers(page, 10_000);
+  await holdTimers(page, UNDO_MS);
   await app.button('Restore').first().click();
   await app.tap('Back');
   await expectGrid(app, 'red', 'green');

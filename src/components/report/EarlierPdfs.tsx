@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { useNotices } from '@/contexts/NoticeContext';
-import type { OpenSheet } from '@/hooks/report/useSystemSheet';
+import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
 import { nameOf } from '@/rules/shared/paths';
 import { earlierPdfs } from '@/services/report/pdfFiles';
 import { shareFile } from '@/services/shared/shareFile';

@@ -9,8 +9,8 @@ import { Warning } from '@/components/shared/Warning';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { PDF_MISSING, useFinishedReport } from '@/hooks/report/useFinishedReport';
-import { useSystemSheet } from '@/hooks/report/useSystemSheet';
 import { useObservable } from '@/hooks/shared/useObservable';
+import { useSystemSheet } from '@/hooks/shared/useSystemSheet';
 import { reopenVisit } from '@/services/report/signatures';
 import { GUTTER } from '@/theme/metrics';
 import type { Navigation } from '@/types/navigation.types';
@@ -21,7 +21,7 @@ import { PdfName } from './PdfName';
 import { ReopenDialog } from './ReopenDialog';
 import { SavedCopies } from './SavedCopies';
 
-const MAX_ZOOM = 3;
+const MAX_PAGE_ZOOM = 3;
 
 export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPath: string }): ReactNode {
   const navigation = useNavigation<Navigation>();
@@ -81,7 +81,7 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
               label="Zoom in"
               icon="zoom-in"
               repeatable
-              disabled={zoom === MAX_ZOOM}
+              disabled={zoom === MAX_PAGE_ZOOM}
               onPress={() => setZoom(zoom + 1)}
             />
           </View>

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
 import { wholePdf } from '@/services/report/pdfFiles';
 import { previewOf, type ReportPreview } from '@/services/report/reportPreview';
 import { shareFile } from '@/services/shared/shareFile';
 import type { StoredPdf } from '@/types/report.types';
 import { Refusal } from '@/utils/refusal';
-import type { OpenSheet } from './useSystemSheet';
 
 export const PDF_MISSING =
   'The PDF file is missing or damaged. Reopen the visit as a draft and generate it again.';

@@ -2,8 +2,8 @@ import type { PhotoFlag } from '@/rules/review/photoFlags';
 import type { Photo, StampTrouble } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 
-export const STAMPING_TEXT = 'Stamping…';
-export const CHECKING_TEXT = 'Checking…';
+const STAMPING_TEXT = 'Stamping…';
+const CHECKING_TEXT = 'Checking…';
 
 const LOST_FLAG = {
   kind: 'lost',
@@ -22,7 +22,7 @@ const failedFlag = (failure: string) =>
 
 export const isLost = (trouble: StampTrouble | undefined): boolean => trouble === 'lost';
 
-export function isStamping(photo: Photo, trouble: StampTrouble | undefined): boolean {
+function isStamping(photo: Photo, trouble: StampTrouble | undefined): boolean {
   return !photo.stampedPath && (!trouble || trouble === 'unchecked');
 }
 

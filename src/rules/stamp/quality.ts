@@ -1,8 +1,8 @@
 import type { PhotoFlag } from '@/rules/review/photoFlags';
 import type { Photo, PhotoQuality } from '@/types/photo.types';
 
-export const DARK_BELOW = 26;
-export const BLURRED_BELOW = 0.42;
+const DARK_BELOW = 26;
+const BLURRED_BELOW = 0.42;
 // Two takes of one scene differ this much by framing alone.
 const SHARPNESS_MARGIN = 0.08;
 const LIGHT_RATIO = 1.5;

@@ -4,7 +4,7 @@ import { files } from './files';
 // Even a deletion is a write, so some room is set aside for it. It is held in pieces, so that as much as
 // fits is held. Chromium gives the database room a mebibyte at a time.
 
-export const RESERVE_FOLDER = 'scratch/reserve';
+const RESERVE_FOLDER = 'scratch/reserve';
 const PIECE_BYTES = 2 ** 20;
 const PIECES = ['1', '2', '3'].map((name) => `${RESERVE_FOLDER}/${name}`);
 
