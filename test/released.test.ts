@@ -6,7 +6,7 @@ import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/revi
 import { readSignature, reopenVisit } from '@/services/report/signatures';
 import { startServices } from '@/services/start';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
-import { atEveryStep, restart } from './field';
+import { atEveryStep, fillIn, restart } from './field';
 import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
 import { launch, sees, tap } from './screens';
@@ -122,6 +122,7 @@ test('a draft signed in 0.1.0 is still signed, for as long as its content is the
   await install('0.1.0');
   // As the finalized visit was just before Generate PDF.
   rows("UPDATE visits SET status = 'draft', pdfPath = NULL, finalizedAt = NULL, finalizedOffset = NULL");
+  rows("UPDATE visits SET loanAccountNo = '१२३४', remarks = 'one' || char(8206) || ' two'");
   await resetDatabase(databaseBytes());
   const app = await restart();
   const [, { id }] = await listVisits(app.database, 9);
@@ -134,6 +135,8 @@ test('a draft signed in 0.1.0 is still signed, for as long as its content is the
     ),
   ).toEqual([true, false, true]);
 
+  // Every way into a draft saves its form.
+  await fillIn(app, {}, id);
   await app.reports.finalize(id);
   expect(phone.printed[0].html).toContain(await readSignature(record.visit));
 });

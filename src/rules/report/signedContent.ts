@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import xor from 'lodash/xor';
 import { livePhotos } from '@/rules/review/slots';
-import { FIELD_NAMES, fieldsOf, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
+import { FIELD_NAMES, fieldsOf, tidyField, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
 import type { VisitRecord } from '@/types/visit.types';
 
 /**
@@ -31,7 +31,9 @@ function photoChange(before: Content['photos'], now: Content['photos']): string 
 function changesSince(signed: string, record: VisitRecord): string[] {
   const before = JSON.parse(signed) as Content;
   const now = JSON.parse(signedContent(record)) as Content;
-  const fields = FIELD_NAMES.filter((name) => (before.fields[name] ?? '') !== now.fields[name]);
+  // The form tidies what an earlier release stored, and that is no change by the inspector.
+  const textOf = (content: Content, name: FieldName): string => tidyField(name, content.fields[name] ?? '');
+  const fields = FIELD_NAMES.filter((name) => textOf(before, name) !== textOf(now, name));
   return compact([...fields.map((name) => VISIT_FIELDS[name].label), photoChange(before.photos, now.photos)]);
 }
 
