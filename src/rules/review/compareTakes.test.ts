@@ -23,6 +23,8 @@ test.each([
   [{}, { ...NO_POSITION, address: null }, ['worse: The new photo has no location']],
   [{ ...NO_POSITION, address: null }, {}, ['better: Now has a location, ±8 m', 'better: Now has an address']],
   [spot(20_000, 0), {}, ['better: Back at the site, with the other photos']],
+  [spot(800, 0), spot(800, 0, 900), ['worse: Weaker GPS: ±900 m, was ±8 m']],
+  [spot(800, 0), { mocked: true }, ['worse: Mocked location']],
   [{}, spot(20_000, 0), ['worse: The new photo was taken elsewhere, 20.0 km away']],
   [spot(20_000, 0), spot(5_003, 0), ['still: Still 5.0 km from others']],
   [BLURRED, { address: null }, ['worse: Has no address yet', 'better: Sharper']],

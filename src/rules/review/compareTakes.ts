@@ -61,7 +61,9 @@ function signalChange({ previous, next }: Takes): Difference | null {
 function placeChange({ previous, next, others }: Takes): Difference | null {
   const [wasFar, isFar] = [metresFromSite(previous, others), metresFromSite(next, others)];
   if (isFar !== null && wasFar !== null) return still(`Still ${distanceText(isFar)} from others`);
-  if (wasFar !== null && pointOf(next)) return better('Back at the site, with the other photos');
+  // A weak or mocked fix is near everything, which is no news.
+  if (wasFar !== null)
+    return isDoubtful(next) || next.mocked ? null : better('Back at the site, with the other photos');
 
   const moved = metresMoved(previous, next);
   if (moved !== null) return worse(`The new photo was taken elsewhere, ${distanceText(moved)} away`);

@@ -21,6 +21,8 @@ test.each([
   ['four and a pair 2 km away', [...together(4), ...together(2, 2_000)], [4, 5]],
   ['one accurate and two coarse', [spot(0, 0), ...together(2, 600, 900)], []],
   ['the same and one 20 km away', [spot(0, 0), ...together(2, 600, 900), spot(20_000, 0)], [3]],
+  ['one accurate and two coarse that land further off', [spot(0, 0), ...together(2, 3_000, 1_200)], [1, 2]],
+  ['five coarse and an accurate one 20 km away', [...together(5, 0, 150), spot(20_000, 0)], [5]],
   ['a coarse fix between two sites', [...together(3), spot(2_000, 0, 2_000), spot(4_000, 0)], [4]],
   ['a coarse fix beside a stray', [...together(4), spot(100, 0, 900), spot(150, 0)], [5]],
   ['two strays', [...together(4), spot(150, 0), spot(-450, 0)], [4, 5]],

@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { FAR_DISTANCE_M, OTHER_SITE_M, WEAK_ACCURACY_M } from '@/constants/limits';
 import { metresBetween, pointOf } from '@/rules/location/coordinates';
@@ -15,6 +14,9 @@ interface Spot extends LatLon {
 
 /** How many times the site's own longest step a lone photo must be away. */
 const STRAY_FACTOR = 1.5;
+
+/** A fix can be off by this many times its stated accuracy. */
+const WORST_ERROR = 3;
 
 function spotOf(place: Located): Spot | null {
   const point = pointOf(place);
@@ -37,6 +39,14 @@ function sitesOf(spots: Spot[]): Spot[][] {
     const joined = isWitness(spot) ? near : near.slice(0, 1);
     return [...sites.filter((site) => !joined.includes(site)), [...joined.flat(), spot]];
   }, []);
+}
+
+/** A site counts its photos, but for coarse ones that could well have been taken at an accurate one elsewhere. */
+function votesFor(site: Spot[], sites: Spot[][]): number {
+  const witnesses = sites.flatMap((other) => (other === site ? [] : other.filter(isWitness)));
+  return site.filter(
+    (spot) => !witnesses.some((other) => metresBetween(spot, other) <= WORST_ERROR * spot.radius),
+  ).length;
 }
 
 /** The longest step that a walk to all of `spots` cannot avoid. */
@@ -62,9 +72,10 @@ function withoutStrays(site: Spot[]): Spot[] {
 export function farDistances(places: Located[]): (number | null)[] {
   const spots = places.map(spotOf);
   const sites = sitesOf(spots.filter((spot) => spot !== null));
-  const largest = maxBy(sites, 'length') ?? [];
-  const isTied = sites.some((site) => site !== largest && site.length === largest.length);
-  const main = isTied ? [] : withoutStrays(largest);
+  const votes = sites.map((site) => votesFor(site, sites));
+  const leaders = sites.filter((_, index) => votes[index] === Math.max(...votes));
+  const isTied = leaders.length > 1;
+  const main = isTied ? [] : withoutStrays(leaders.flat());
 
   return spots.map((spot) => {
     if (!spot || main.includes(spot)) return null;
