@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
+import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { openWarningsText } from '@/rules/review/photoFlags';
+import { livePhotos } from '@/rules/review/slots';
 import { cardStyle, GUTTER, TOUCH_TARGET } from '@/theme/metrics';
 import type { VisitRecord } from '@/types/visit.types';
 
 /** What Review still warns of, and the way back there. */
 export function OpenWarnings({ record, onOpen }: { record: VisitRecord; onOpen: () => void }): ReactNode {
-  const text = openWarningsText(record);
+  const text = openWarningsText(record, useStampCheck(record.visit.id, livePhotos(record.photos)));
   if (!text) return null;
   return (
     <Tappable onPress={onOpen} style={styles.card}>

@@ -66,8 +66,8 @@ test('Refresh is advised only when it can work', () => {
 
 test('the open warnings are summed up, without those dismissed', () => {
   const dark = { brightness: 3 };
-  expect(openWarningsText(visitOf({ address: null }, { address: null }, dark))).toBe(
-    '2 photos have no address, 1 is too dark',
+  expect(openWarningsText(visitOf({ address: null }, { address: null }, dark), { 0: 'lost' })).toBe(
+    '2 photos have no address, 1 is missing its file, 1 is too dark',
   );
-  expect(openWarningsText(visitOf({}, { ...dark, isHintDismissed: true }))).toBeNull();
+  expect(openWarningsText(visitOf({}, { ...dark, isHintDismissed: true }), {})).toBeNull();
 });

@@ -4,9 +4,10 @@ import { WEAK_ACCURACY_M } from '@/constants/limits';
 import { distanceText, formatAccuracy, pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
 import { captureMoment, formatDay } from '@/rules/shared/time';
+import { withTrouble } from '@/rules/stamp/photoStatus';
 import { qualityFlag } from '@/rules/stamp/quality';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
-import type { Photo, ShutterFacts } from '@/types/photo.types';
+import type { Photo, ShutterFacts, StampTrouble } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { isFromAnotherDay } from './dayRule';
 import { metresFromSite } from './farRule';
@@ -126,8 +127,10 @@ export function reviewFlags(photo: Photo, { visit, photos }: VisitRecord, lookup
 }
 
 /** "2 photos have no address, 1 looks blurred": the most frequent first. Null when nothing is open. */
-export function openWarningsText(record: VisitRecord): string | null {
-  const flags = livePhotos(record.photos).flatMap((photo) => reviewFlags(photo, record, { isOnline: true }));
+export function openWarningsText(record: VisitRecord, troubles: Record<string, StampTrouble>): string | null {
+  const flags = livePhotos(record.photos).flatMap((photo) =>
+    withTrouble(reviewFlags(photo, record, { isOnline: true }), troubles[photo.id]),
+  );
   const counts = sortBy(Object.entries(countBy(flags, 'kind')), [
     ([, count]) => -count,
     ([kind]) => rankOf(kind),
