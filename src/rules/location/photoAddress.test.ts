@@ -7,6 +7,7 @@ test.each(['India', 'Maharashtra', 'MH, India', 'Unnamed Road, Goa, India', 'Rif
 
 test.each([
   'Kasba Peth, Pune',
+  'Wadgaon, India',
   'Wagholi, Maharashtra, India',
   'Goa 403001, India',
   '中国北京市东城区东长安街',

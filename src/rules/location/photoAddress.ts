@@ -10,7 +10,9 @@ export function isVague({ landmark, address }: Place): boolean {
   const parts = address.split(/\s*,\s*/).filter((part) => part !== UNNAMED_ROAD);
   if (landmark !== null && !parts.includes(landmark)) return false;
   const [first = '', second = ''] = parts;
-  const isStateOfCountry = parts.length === 2 && COUNTRIES.has(second) && !/\d/.test(first);
+  // India's states are known by name or code, so anything else there is a town or a village.
+  const mayBeState = second === 'India' ? /^[A-Z]{2}$/.test(first) : !/\d/.test(first);
+  const isStateOfCountry = parts.length === 2 && COUNTRIES.has(second) && mayBeState;
   return isStateOfCountry || parts.every((part) => COUNTRIES.has(part) || INDIAN_STATES.has(part));
 }
 
