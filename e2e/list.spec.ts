@@ -92,9 +92,13 @@ test('low space is warned of, and deleting works again and again with none', asy
     expect(await storedRows(page, 'SELECT count(*) FROM photos')).toEqual([[left]]);
   }
 
-  await leaveFree(page, 1_000);
+  await leaveFree(page, 40.9e6);
   await page.goto(app.url);
   await expect(app.text('Storage is almost full')).toBeVisible();
+  await app.tap('Settings');
+  await expect(page.getByTestId('space-free')).toHaveText(/^Free4\d\.\d MB$/);
+  await app.tap('Back');
+  await leaveFree(page, 1_000);
   await app.tap('Remove Stock inspection');
   await app.confirm('Delete');
   await expect(page.getByRole('alert')).toHaveText(/^Visit deleted\W*$/);

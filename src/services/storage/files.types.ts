@@ -25,7 +25,7 @@ export interface FileStore {
   htmlSource: (path: string) => Promise<string>;
   /** Bytes under a folder, at any depth; 0 if there is no such folder. */
   sizeOf: (folder: string) => Promise<number>;
-  /** What the app's files and database take, and what is left. A browser only estimates what is left. */
+  /** What the app's files and database take, and what is left. A browser only estimates plenty. */
   space: () => Promise<{ usedBytes: number; freeBytes: number }>;
   hasFreeSpace: (bytes: number) => Promise<boolean>;
 }

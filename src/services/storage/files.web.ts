@@ -1,10 +1,13 @@
 import sum from 'lodash/sum';
+import { LOW_SPACE_WARNING_BYTES } from '@/constants/limits';
 import { folderOf, nameOf } from '@/rules/shared/paths';
+import { createQueue } from '@/utils/async';
 import type { FileStore } from './files.types';
 
 // The origin private file system, where expo-sqlite keeps the database too.
 
 const PROBE = 'scratch/room';
+const betweenProbes = createQueue();
 const objectUrls = new Map<string, string>();
 // Each step down a path is a message to another process.
 const folders = new Map<string, FileSystemDirectoryHandle>();
@@ -28,11 +31,38 @@ export async function storedFile(path: string): Promise<File> {
   return (await folder.getFileHandle(nameOf(path))).getFile();
 }
 
-async function write(path: string, content: FileSystemWriteChunkType): Promise<void> {
+async function writeNow(path: string, content: FileSystemWriteChunkType): Promise<void> {
   const folder = await folderAt(folderOf(path), true);
   const stream = await (await folder.getFileHandle(nameOf(path), { create: true })).createWritable();
   await stream.write(content);
   await stream.close();
+}
+
+/** A probe holds the room that it tries, so a write that failed beside one gets a second go after it. */
+function write(path: string, content: FileSystemWriteChunkType): Promise<void> {
+  return writeNow(path, content).catch(() => betweenProbes(() => writeNow(path, content)));
+}
+
+/** Tried out, because browsers report a made-up quota. */
+function hasFreeSpace(size: number): Promise<boolean> {
+  return betweenProbes(() =>
+    writeNow(PROBE, { type: 'truncate', size })
+      .then(
+        () => true,
+        () => false,
+      )
+      .finally(() => remove(PROBE)),
+  );
+}
+
+/** The browser's estimate while there is plenty, and the truth within a megabyte when there is not. */
+async function freeBytes(estimate: number): Promise<number> {
+  if (await hasFreeSpace(LOW_SPACE_WARNING_BYTES)) return estimate;
+  let fitting = 0;
+  for (let step = LOW_SPACE_WARNING_BYTES / 2; step > 500_000; step = Math.floor(step / 2)) {
+    if (await hasFreeSpace(fitting + step)) fitting += step;
+  }
+  return fitting;
 }
 
 async function remove(path: string): Promise<void> {
@@ -92,14 +122,7 @@ export const files: FileStore = {
   sizeOf: async (folder) => (await folderAt(folder).then(sizeOfEntry).catch(nullIfMissing)) ?? 0,
   async space() {
     const { usage = 0, quota = 0 } = await navigator.storage.estimate();
-    return { usedBytes: usage, freeBytes: Math.max(0, quota - usage) };
+    return { usedBytes: usage, freeBytes: await freeBytes(quota - usage) };
   },
-  // Tried out, because browsers report a made-up quota.
-  hasFreeSpace: (size) =>
-    write(PROBE, { type: 'truncate', size })
-      .then(
-        () => true,
-        () => false,
-      )
-      .finally(() => remove(PROBE)),
+  hasFreeSpace,
 };
