@@ -25,6 +25,11 @@ const originals = () =>
     .map((path) => shown(path).name)
     .sort();
 
+const failToDeleteFiles = () =>
+  jest.spyOn(phone.disk, 'delete').mockImplementation(() => {
+    throw new Error('Unable to delete');
+  });
+
 /** Holds "kept", with "deleted" and "replaced" in Removed. */
 async function withRemoved() {
   const app = await startWithVisit();
@@ -80,9 +85,7 @@ describe('deleting a visit', () => {
 
   test('says that it is gone when only its files could not be erased, and finishes at the next start', async () => {
     const { app } = await withRemoved();
-    const remove = jest.spyOn(phone.disk, 'delete').mockImplementation(() => {
-      throw new Error('Unable to delete');
-    });
+    const remove = failToDeleteFiles();
     await expect(eraseVisit(app, VISIT)).rejects.toThrow(/^Visit deleted, but .* next start/);
     remove.mockRestore();
     expect(await listVisits(app.database, 9)).toEqual([]);
@@ -125,6 +128,19 @@ describe('erasing removed photos', () => {
     expect(await eraseRemovedPhotos(app, offered.photos)).toBe(2);
     expect([originals(), before - sizes()]).toEqual([['kept'], offered.bytes]);
     expect(storedPaths().filter((path) => path.endsWith('.pdf'))).toHaveLength(1);
+  });
+
+  test('counts a photo that has left the app, even if its files must wait', async () => {
+    const { app } = await withRemoved();
+    await app.reports.finalize(VISIT);
+    const { photos } = await measureRemoved(app.database);
+    const remove = failToDeleteFiles();
+    await expect(eraseRemovedPhotos(app, photos)).rejects.toThrow(
+      /^2 of 2 photos deleted. Not all .* next start/,
+    );
+    remove.mockRestore();
+    await restart();
+    expect(originals()).toEqual(['kept']);
   });
 
   test('spares a visit that was reopened since it was counted', async () => {

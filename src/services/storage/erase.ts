@@ -71,24 +71,27 @@ export async function erasePhoto(services: Services, { id, visitId }: PhotoKey):
 
 /** Erases exactly the photos that the inspector was told of, where their visits are still finalized. */
 export async function eraseRemovedPhotos(services: Services, keys: PhotoKey[]): Promise<number> {
-  let erased = 0;
+  const marked: Photo[] = [];
+  const isFinalized = ({ visit }: VisitRecord): boolean => visit.status === 'finalized';
   try {
     for (const [visitId, group] of Object.entries(groupBy(keys, 'visitId'))) {
-      const ids = group.map(({ id }) => id);
-      for (const photo of await markPhotos(
+      const photos = await markPhotos(
         services,
         visitId,
-        ids,
-        ({ visit }) => visit.status === 'finalized',
-      )) {
-        await finishErasingPhoto(services, photo);
-        erased += 1;
+        group.map(({ id }) => id),
+        isFinalized,
+      );
+      marked.push(...photos);
+      for (const photo of photos) {
+        await finishOrSay('Not all of their files could be erased.', finishErasingPhoto(services, photo));
       }
     }
   } catch (error) {
-    throw new Refusal(`${erased} of ${keys.length} erased. ${await describeFailure('finish', error)}`);
+    throw new Refusal(
+      `${marked.length} of ${keys.length} photos deleted. ${await describeFailure('go on', error)}`,
+    );
   }
-  return erased;
+  return marked.length;
 }
 
 export function finishErasingVisit(services: Services, visitId: string): Promise<void> {
