@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PICTURE_QUALITY, PICTURE_SIZE } from '@/constants/camera';
 import { PHONE_FRAME } from '@/constants/limits';
@@ -12,6 +12,7 @@ const FRONT: CameraFeed = { ...REAR, flashes: ['off', 'screen'] };
 /** The camera itself. */
 export function Viewfinder({ ref, isFront, flash, zoom, onFeed, onFailure }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
+  const [readyLens, setReadyLens] = useState<string>();
   const facing = isFront ? 'front' : 'back';
 
   useEffect(() => () => onFeed(null), [onFeed, facing]);
@@ -38,11 +39,15 @@ export function Viewfinder({ ref, isFront, flash, zoom, onFeed, onFailure }: Vie
         facing={facing}
         flash={flash === 'torch' ? 'off' : flash}
         enableTorch={flash === 'torch'}
-        zoom={zoom}
+        // iOS changes its format after taking the first zoom, which can reset it.
+        zoom={readyLens === facing ? zoom : 0}
         ratio="4:3"
         pictureSize={isAndroid ? `${PICTURE_SIZE.width}x${PICTURE_SIZE.height}` : undefined}
         responsiveOrientationWhenOrientationLocked
-        onCameraReady={() => onFeed(isFront ? FRONT : REAR)}
+        onCameraReady={() => {
+          setReadyLens(facing);
+          onFeed(isFront ? FRONT : REAR);
+        }}
         onMountError={onFailure}
       />
     </View>

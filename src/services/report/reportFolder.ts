@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory } from 'expo-file-system';
-import { Alert, Platform } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 import type { FolderPrompt } from './publicStorage.types';
 
 const FOLDER_KEY = 'reportFolder';
@@ -13,6 +13,8 @@ export const REMEMBERS_FOLDER = Platform.OS === 'android';
 
 /** The system's own dialog, since the picker that it explains opens whichever screen is showing. */
 function agreesToPick(): Promise<boolean> {
+  // Without an Activity, Android shows no dialog and never answers.
+  if (AppState.currentState === 'background') return Promise.resolve(false);
   return new Promise((resolve) => {
     const decline = (): void => resolve(false);
     const buttons = [
