@@ -50,6 +50,17 @@ test.each([{ accuracyM: 72 }, NO_POSITION])('after a retake with %j, another is 
   }
 });
 
+test('a photo stamped before the clock was found wrong is flagged, and the right one is not', () => {
+  const indoors = { ...NO_POSITION, ...at('03T10:00') };
+  const corrected = { ...at('06T10:02'), clockErrorMs: -3 * 86_400_000 };
+  expect(textsOf(visitOf(indoors, indoors, corrected, { ...NO_POSITION, ...at('06T10:30') }))).toEqual([
+    'Time is 3 days behind; No location',
+    'Time is 3 days behind; No location',
+    '',
+    'No location',
+  ]);
+});
+
 test('Refresh is advised only when it can work', () => {
   const record = visitOf({ address: null });
   const mentions = (lookup, visit = record.visit) => {

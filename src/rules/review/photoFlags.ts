@@ -2,7 +2,9 @@ import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 import { WEAK_ACCURACY_M } from '@/constants/limits';
 import { distanceText, formatAccuracy, pointOf } from '@/rules/location/coordinates';
+import { stampedTimeError, withLikelyTime } from '@/rules/location/earlierTimes';
 import { lacksAddress } from '@/rules/location/photoAddress';
+import { clockErrorText } from '@/rules/location/photoNotes';
 import { captureMoment, formatDay } from '@/rules/shared/time';
 import { withTrouble } from '@/rules/stamp/photoStatus';
 import { qualityFlag } from '@/rules/stamp/quality';
@@ -21,6 +23,7 @@ const KINDS = {
   stampFailed: ['has no stamp yet', 'have no stamp yet'],
   dark: ['is too dark', 'are too dark'],
   blurred: ['looks blurred', 'look blurred'],
+  wrongTime: ['has a wrong time', 'have a wrong time'],
   noLocation: ['has no location', 'have no location'],
   mocked: ['has a mocked location', 'have a mocked location'],
   far: ['is far from the others', 'are far from the others'],
@@ -85,7 +88,13 @@ export function placeAndTimeFlags(photo: Photo, visitPhotos: Photo[]): PhotoFlag
     const text = `${distanceText(metres)} from others`;
     flags.push({ kind: 'far', text, advice: 'Check that it shows the same site.', remedy: 'retake' });
   }
-  if (isFromAnotherDay(photo, others)) {
+  const timeError = stampedTimeError(photo, others);
+  if (timeError !== null) {
+    const advice = "It was stamped before GPS showed that the phone's clock is wrong.";
+    flags.push({ kind: 'wrongTime', text: `Time is ${clockErrorText(timeError)}`, advice, remedy: 'retake' });
+  }
+  const likely = (take: Photo): Photo => withLikelyTime(take, [photo, ...others]);
+  if (isFromAnotherDay(likely(photo), others.map(likely))) {
     const advice = `It was taken on ${formatDay(captureMoment(photo))}, unlike the others.`;
     flags.push({ kind: 'anotherDay', text: 'Taken another day', advice, remedy: 'retake' });
   }

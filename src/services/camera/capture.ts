@@ -1,4 +1,5 @@
 import { MAX_MEGAPIXELS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
+import { withTrueStart } from '@/rules/location/earlierTimes';
 import { addPending, hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
@@ -105,7 +106,7 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
   const recorded = services.visits.edit(shot.visitId, (record) => {
     requireDraft(record);
     if (!hasSlotFor(record.photos, photo.lineageId)) throw new Refusal(PHOTO_LIMIT_MESSAGE);
-    return { ...record, photos: addPending(record.photos, photo) };
+    return { visit: withTrueStart(record.visit, photo), photos: addPending(record.photos, photo) };
   });
   const taken = shot.takePicture();
   const picture = withDeadline(taken, CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));
