@@ -26,6 +26,8 @@ test.each([
   ['a coarse fix between two sites', [...together(3), spot(2_000, 0, 2_000), spot(4_000, 0)], [4]],
   ['a coarse fix beside a stray', [...together(4), spot(100, 0, 900), spot(150, 0)], [5]],
   ['two strays', [...together(4), spot(150, 0), spot(-450, 0)], [4, 5]],
+  ['two strays on either side', [...together(4), spot(0, 300), spot(0, -300)], [4, 5]],
+  ['two strays in a row', [...together(4), spot(450, 0), spot(900, 0)], [4, 5]],
   ['one within its own accuracy', [...together(3), spot(140, 0, 45)], []],
   ['a walk along a road', [0, 150, 300, 450, 600, 750].map((east) => spot(east, 0)), []],
   ['photos without location', [NO_POSITION, NO_POSITION, spot(0, 0)], []],

@@ -58,11 +58,19 @@ function longestStep(waiting: Spot[], reached = waiting.slice(0, 1)): number {
   return next ? Math.max(gapTo(next, reached), longestStep(waiting, [...reached, next])) : 0;
 }
 
-/** Leaves out each photo that stands alone, further from the rest than they are from each other. */
+/** Whether most of `spots` were taken at one place. */
+const hasCore = (spots: Spot[]): boolean =>
+  spots.some(
+    (centre) => 2 * spots.filter((spot) => gap(centre, spot) <= FAR_DISTANCE_M).length > spots.length,
+  );
+
+/** Leaves out each photo that stands alone. On a spread-out site, that takes more than the site's own steps. */
 function withoutStrays(site: Spot[]): Spot[] {
+  const witnesses = site.filter(isWitness);
   const isStray = (spot: Spot): boolean => {
-    const rest = site.filter((other) => other !== spot && isWitness(other));
-    return rest.length >= 2 && gapTo(spot, rest) > Math.max(FAR_DISTANCE_M, STRAY_FACTOR * longestStep(rest));
+    const rest = witnesses.filter((other) => other !== spot);
+    const step = hasCore(witnesses) ? 0 : longestStep(rest);
+    return rest.length >= 2 && gapTo(spot, rest) > Math.max(FAR_DISTANCE_M, STRAY_FACTOR * step);
   };
   const kept = site.filter((spot) => !isStray(spot));
   return kept.length === site.length ? site : withoutStrays(kept);
