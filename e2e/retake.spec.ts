@@ -68,6 +68,7 @@ test('Keep previous swaps back; Back and a kill keep the new one', async ({ app,
   await expectColour(preview(app), 'red');
   await retakeAs(app, 'blue');
   await page.goBack();
+  await expect(app.text('New photo kept')).toBeVisible();
   await expectColour(preview(app), 'blue');
   await retakeAs(app, 'yellow');
   await page.goto(app.url);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TakeComparison } from '@/components/review/compare/TakeComparison';
 import { TakeDifferences } from '@/components/review/compare/TakeDifferences';
@@ -29,6 +29,14 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   const takes = takesOf(record.photos, lineageId);
   const [previous, next] = [takes.find(({ id }) => id === previousId), takes.at(-1)];
   const troubles = useStampCheck(visitId, previous && next ? [previous, next] : []);
+  // The new take is already in the visit, so Back of any kind keeps it, and so does a kill.
+  const isRejected = useRef(false);
+  const isNewLive = next?.state === 'live';
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => isNewLive && !isRejected.current && notifyAhead(NEW_KEPT)),
+    [navigation, isNewLive, notifyAhead],
+  );
   const slot = previous?.slot ?? next?.slot;
   if (!previous || !next || !slot) return <PhotoGone visitId={visitId} />;
 
@@ -39,30 +47,27 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
     lostIds: [previous.id, next.id].filter((id) => isLost(troubles[id])),
   });
   const isAlike = differences.length === 0 && !progressText(next, troubles[next.id]);
-  const note = [isAlike && 'No clear difference found.', nearbyText(previous, next)]
+  const note = [isAlike && 'No clear difference found.', differences.length < 2 && nearbyText(previous, next)]
     .filter(Boolean)
     .join(' ');
 
-  // The new take is already in the visit, so Back and a kill keep it too.
   const keep = (take: Photo, message: string): void => {
-    if (take.state === 'live') notifyAhead(message);
-    else attempt('keep the photo', () => restorePhoto(visits, take).then(() => notify(message)));
+    isRejected.current = take !== next;
+    if (isRejected.current || !isNewLive) {
+      attempt('keep the photo', () => restorePhoto(visits, take).then(() => notify(message)));
+    }
     navigation.goBack();
   };
   const retakeAgain = async (): Promise<void> => {
-    const isRejected = await attempt('bring the previous photo back', () => restorePhoto(visits, previous));
-    if (isRejected && navigation.isFocused())
+    const isRestored = await attempt('bring the previous photo back', () => restorePhoto(visits, previous));
+    if (isRestored && navigation.isFocused())
       navigation.replace('Retake', { visitId, lineageId, isRepeat: 'yes' });
   };
 
   return (
     <Screen
       title={`Retake of photo ${slot}`}
-      onBack={
-        enlarged
-          ? () => setEnlarged(null)
-          : () => (previous.slot ? keep(previous, PREVIOUS_KEPT) : keep(next, NEW_KEPT))
-      }
+      onBack={enlarged ? () => setEnlarged(null) : navigation.goBack}
       headerEnd={
         <IconButton
           label={zoom.isZoomed ? 'Zoom out' : 'Zoom in'}
