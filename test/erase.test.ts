@@ -1,5 +1,6 @@
 import { deletePhoto } from '@/rules/review/slots';
 import { reopenVisit } from '@/services/report/signatures';
+import { removePhoto } from '@/services/review/photoCommands';
 import { erasePhoto, eraseRemovedPhotos, eraseVisit } from '@/services/storage/erase';
 import { listRecentActivities, listVisits, rememberActivity } from '@/services/storage/queries';
 import { measureRemoved } from '@/services/storage/removedSpace';
@@ -7,6 +8,7 @@ import {
   fillIn,
   atEveryStep,
   FIX,
+  live,
   restart,
   settle,
   shoot,
@@ -95,11 +97,16 @@ describe('deleting a visit', () => {
 });
 
 describe('on a full disk', () => {
-  test('Delete forever and deleting a visit work', async () => {
+  test('Delete, Delete forever and deleting a visit work', async () => {
     const { app, deleted } = await withRemoved();
     phone.freeBytes = 0;
     await erasePhoto(app, deleted);
     expect(originals()).toEqual(['kept', 'replaced']);
+    phone.freeBytes = 0;
+    const [kept] = await live(app);
+    await removePhoto(app.visits, kept);
+    await erasePhoto(app, kept);
+    expect(originals()).toEqual(['replaced']);
     phone.freeBytes = 0;
     await eraseVisit(app, VISIT);
     expect([storedPaths(), rows('SELECT id FROM visits')]).toEqual([[], []]);

@@ -6,6 +6,7 @@ import {
   patchPhoto,
   placePhoto,
 } from '@/rules/review/slots';
+import { despiteFullDisk } from '@/services/storage/reserve';
 import type { VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey } from '@/types/photo.types';
 
@@ -32,7 +33,9 @@ const slotIn = (photos: Photo[], { id }: PhotoKey): number | null =>
 
 /** Sends a photo to Removed. Resolves to the slot that it left, or to null if it had none. */
 export async function removePhoto(visits: VisitStore, photo: PhotoKey): Promise<number | null> {
-  const { before } = await commit(visits, photo.visitId, (photos) => deletePhoto(photos, photo.id));
+  const { before } = await despiteFullDisk(() =>
+    commit(visits, photo.visitId, (photos) => deletePhoto(photos, photo.id)),
+  );
   return slotIn(before, photo);
 }
 

@@ -4,29 +4,19 @@ import { visitFolder } from '@/rules/shared/paths';
 import { dropPhoto } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
 import { bestEffort, logFailure } from '@/services/shared/errorLog';
-import { describeFailure, isDiskFull } from '@/services/shared/failures';
+import { describeFailure } from '@/services/shared/failures';
 import type { Photo, PhotoKey } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { Refusal } from '@/utils/refusal';
 import { dropVisitRows } from './dropVisitRows';
 import { files } from './files';
-import { holdReserve, releaseReserve } from './reserve';
+import { despiteFullDisk, holdReserve } from './reserve';
 import { patchVisit, requireDraft } from './visitStore';
 
 // Mark, then delete the files, then the rows: an original is erased only while a row says that the
 // inspector asked for it, and the next start finishes whatever was interrupted.
 
 const FINISHED_LATER = 'The app tries again at its next start.';
-
-async function despiteFullDisk<T>(write: () => Promise<T>): Promise<T> {
-  try {
-    return await write();
-  } catch (error) {
-    if (error instanceof Refusal || !(await isDiskFull(error))) throw error;
-    await releaseReserve();
-    return write();
-  }
-}
 
 function finishErasing({ fileLock }: Services, work: () => Promise<void>): Promise<void> {
   return fileLock(async () => {

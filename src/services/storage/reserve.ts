@@ -1,4 +1,6 @@
+import { isDiskFull } from '@/services/shared/failures';
 import { createQueue } from '@/utils/async';
+import { Refusal } from '@/utils/refusal';
 import { files } from './files';
 
 // Even a deletion is a write, so some room is set aside for it. It is held in pieces, so that as much as
@@ -20,4 +22,13 @@ export function holdReserve(): Promise<void> {
   });
 }
 
-export const releaseReserve = (): Promise<void> => inOrder(() => files.removeFolder(RESERVE_FOLDER));
+/** Runs a write on the way to deleting something, lending it the reserve if the disk is full. */
+export async function despiteFullDisk<T>(write: () => Promise<T>): Promise<T> {
+  try {
+    return await write();
+  } catch (error) {
+    if (error instanceof Refusal || !(await isDiskFull(error))) throw error;
+    await inOrder(() => files.removeFolder(RESERVE_FOLDER));
+    return write();
+  }
+}
