@@ -94,3 +94,16 @@ test('the list and the camera warn while there is room for one more visit', asyn
   await wait(1_500);
   expect(sees(/Storage is almost full/)).toBe(true);
 });
+
+test('Continue leads to the form, not the pad, while a detail is invalid', async () => {
+  await openCamera();
+  await take('a');
+  await tap('Review', 'Edit details');
+  await fill({ 'Branch code': '' });
+  await tap('Back', 'Continue');
+  expect([sees('Branch code is required'), sees('Visit details'), sees('Signature')]).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});

@@ -12,11 +12,12 @@ import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useReviewFlags } from '@/hooks/review/useReviewFlags';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
+import { fieldsOf, firstProblem } from '@/rules/visit/visitFields';
 import { GUTTER } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 
 function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
-  const { notify } = useNotices();
+  const { notify, notifyAhead } = useNotices();
   const { shift } = usePhotoActions();
   const visitId = record.visit.id;
   const photos = livePhotos(record.photos);
@@ -29,10 +30,15 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
     onRetake: ({ lineageId }: Photo) => navigation.navigate('Retake', { visitId, lineageId }),
     onMove: shift,
   };
-  const proceed = (): void =>
-    photos.length === 0
-      ? notify('Add at least one photo to continue')
-      : navigation.navigate('Signature', { visitId });
+  const editDetails = (): void => navigation.push('VisitForm', { visitId, from: 'Review' });
+  const proceed = (): void => {
+    if (photos.length === 0) return notify('Add at least one photo to continue');
+    // Correcting a detail afterwards would cost the signature.
+    const problem = firstProblem(fieldsOf(record.visit));
+    if (!problem) return navigation.navigate('Signature', { visitId });
+    notifyAhead(problem);
+    editDetails();
+  };
 
   return (
     <Screen
@@ -49,12 +55,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
             photos={photos.filter((photo) => flagsOf(photo).some(({ remedy }) => remedy === 'refresh'))}
           />
           <ButtonRow>
-            {isDraft && (
-              <SmallButton
-                label="Edit details"
-                onPress={() => navigation.push('VisitForm', { visitId, from: 'Review' })}
-              />
-            )}
+            {isDraft && <SmallButton label="Edit details" onPress={editDetails} />}
             <Button
               label={`Removed (${removedPhotos(record.photos).length})`}
               style={styles.third}

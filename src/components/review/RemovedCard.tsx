@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
@@ -13,9 +14,19 @@ import type { VisitRecord } from '@/types/visit.types';
 import { RemovedActions } from './RemovedActions';
 import { Thumbnail } from './Thumbnail';
 
-function historyOf({ removedAs, formerSlot }: Photo): string {
-  if (removedAs === 'unplaced') return 'Interrupted capture';
-  return `Was photo ${formerSlot}, ${removedAs}`;
+/** `takes` are those of its lineage. They go by one number, whichever slot each last had. */
+function titleOf(photo: Photo, takes: Photo[]): string {
+  const current = takes.find(({ slot }) => slot !== null);
+  if (current) return `Other take of photo ${current.slot}`;
+  if (photo.removedAs === 'unplaced') return 'Interrupted capture';
+  const last =
+    maxBy(
+      takes.filter(({ removedAs }) => removedAs === 'deleted'),
+      'removalNo',
+    ) ?? photo;
+  return last === photo
+    ? `Was photo ${photo.formerSlot}, ${photo.removedAs}`
+    : `Other take of deleted photo ${last.formerSlot}`;
 }
 
 interface RemovedCardProps {
@@ -27,7 +38,6 @@ interface RemovedCardProps {
 
 export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps): ReactNode {
   const current = liveTake(record.photos, photo.lineageId);
-  const title = current ? `Other take of photo ${current.slot}` : historyOf(photo);
   const takes = takesOf(record.photos, photo.lineageId);
   const isDraft = record.visit.status === 'draft';
 
@@ -36,7 +46,7 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
       <Tappable accessibilityHint="Shows the photo" style={styles.summary} onPress={onOpen}>
         <Thumbnail photo={photo} style={styles.picture} />
         <View style={styles.words}>
-          <Label bold>{title}</Label>
+          <Label bold>{titleOf(photo, takes)}</Label>
           {takes.length > 1 && (
             <Label size={14}>{`Take ${takes.indexOf(photo) + 1} of ${takes.length}`}</Label>
           )}

@@ -79,6 +79,11 @@ export function firstInvalidField(fields: VisitFields): FieldName | undefined {
   return FIELD_NAMES.find((name) => fieldProblem(name, fields[name]) !== null);
 }
 
+export function firstProblem(fields: VisitFields): string | null {
+  const invalid = firstInvalidField(fields);
+  return invalid ? fieldProblem(invalid, fields[invalid]) : null;
+}
+
 export function fieldsOf(visit: Visit): VisitFields {
   return eachField((name) => visit[name] ?? '');
 }
