@@ -21,6 +21,8 @@
       }
       #root {
         display: flex;
+        /* A double click on a button would select the next screen. Inputs stay selectable. */
+        user-select: none;
       }
     </style>
   </head>

@@ -14,6 +14,8 @@ test.each([
   '1',
   '12/4-B',
   '221b',
+  'Khasra No. 12 Min',
+  'Shop 4 Gr Flr',
   'Plot No. 7',
   'D.No. 4-7-210',
   'Gat No. 214',

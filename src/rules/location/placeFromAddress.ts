@@ -20,7 +20,7 @@ const PLUS_CODE = /^[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b[,\s]*/;
 /** Words that only say what a number counts: `D.No. 4-7-210`, `Gat No. 214`, `1st Floor`. */
 const NUMBER_WORDS = new Set(
   `no nos num number house hno dno door plot flat shop survey sy sr cts gat gut khasra khata kh khewat milkat
-  property floor flr ground first second third fourth fifth basement upper lower room unit office gala suite apt
+  property min floor flr gr ground first second third fourth fifth basement upper lower room unit office gala suite apt
   apartment block wing building bldg tower ward sector phase lane gali part old new and st nd rd th
   नं नंबर क्र क्रमांक संख्या सं घर मकान प्लॉट फ्लॅट फ्लैट दुकान गट सर्वे सर्व्हे खसरा मजला मंजिल`.split(/\s+/),
 );

@@ -7,9 +7,11 @@ import type { VisitRecord } from '@/types/visit.types';
 
 // A draft keeps a paste of any length.
 const MAX_VALUE_LENGTH = 500;
+// What people leave out of `S.K. D'Souza` or `CC/0012-3456`.
+const PUNCTUATION = /[.,'‘’/‐-―-]/g;
 const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f\ufe0f\p{Cf}]/gu;
 
-/** Equal for texts that differ only in letter case, accents, spacing or the script of their digits. */
+/** Equal for texts that differ only in letter case, accents, punctuation, spacing or the script of their digits. */
 function folded(text: string): string {
   return tidyCode(text)
     .normalize('NFKD')
@@ -17,10 +19,9 @@ function folded(text: string): string {
     .toLowerCase()
     .replace(ACCENTS_AND_INVISIBLES, '')
     .replace(/ς/g, 'σ')
-    .replace(/[‘’]/g, "'")
-    .replace(/[‐-―]/g, '-')
+    .replace(PUNCTUATION, '')
     .replace(/\s+/g, ' ')
-    .replace(/(\d)[ -](?=\d)/g, '$1');
+    .replace(/(\d) (?=\d)/g, '$1');
 }
 
 /** What a search looks through. No term can span two of `values`. */
