@@ -89,12 +89,12 @@ test('Removed has the latest removal first, and numbers the takes of one photo',
   await wait(1_000);
   await take('b2');
   await tap('Keep new', 'Delete', 'Delete', 'Removed (3)');
-  const lines = screen.getAllByText(/^(Was photo|Take \d)/).map(({ props }) => props.children);
+  const lines = screen.getAllByText(/^(Was photo|Other take|Take \d)/).map(({ props }) => props.children);
   expect(lines).toEqual([
     'Was photo 1, deleted',
     'Was photo 2, deleted',
     'Take 2 of 2',
-    'Was photo 2, replaced',
+    'Other take of deleted photo 2',
     'Take 1 of 2',
   ]);
 });

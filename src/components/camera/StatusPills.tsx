@@ -67,12 +67,11 @@ export function StatusPills({ fix, isFar, address, count, isLabelled }: StatusPi
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: 4,
     paddingHorizontal: GUTTER - 4,
     paddingTop: 6,
     pointerEvents: 'none',
   },
-  column: { alignItems: 'center', gap: 2, maxWidth: '100%' },
+  column: { alignItems: 'center', gap: 2, flexShrink: 1 },
 });

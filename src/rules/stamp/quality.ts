@@ -15,13 +15,13 @@ const FLAGS = {
   blurred: {
     kind: 'blurred',
     text: 'Looks blurred',
-    advice: 'Hold the phone still, let it focus and retake it.',
+    advice: 'Hold still and retake it.',
     remedy: 'retake',
   },
   dark: {
     kind: 'dark',
     text: 'Too dark',
-    advice: 'Retake it with the flash or more light.',
+    advice: 'Retake it with more light.',
     remedy: 'retake',
   },
 } as const;

@@ -4,7 +4,7 @@ import { signerOf, signerProblem } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
 import { reportPathOf } from '@/rules/shared/paths';
 import { UNSIGNED } from '@/rules/visit/draftState';
-import { fieldProblem, fieldsOf, firstInvalidField } from '@/rules/visit/visitFields';
+import { fieldsOf, firstProblem } from '@/rules/visit/visitFields';
 import { currentMoment } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
 import { describeFailure, isDiskFull, reasonOf } from '@/services/shared/failures';
@@ -49,9 +49,8 @@ const stampsOf = ({ photos }: VisitRecord): string =>
 
 function requireReportable(record: VisitRecord): void {
   requireDraft(record);
-  const fields = fieldsOf(record.visit);
-  const invalid = firstInvalidField(fields);
-  if (invalid) throw new Refusal(`Check the visit's details: ${fieldProblem(invalid, fields[invalid])}`);
+  const invalid = firstProblem(fieldsOf(record.visit));
+  if (invalid) throw new Refusal(`Check the visit's details: ${invalid}`);
   if (livePhotos(record.photos).length === 0) throw new Refusal('A report needs at least one photo');
   const problem = signatureHolds(record) && signerProblem(signerOf(record.visit));
   if (problem) throw new Refusal(problem);
