@@ -44,7 +44,7 @@ interface StatusPillsProps {
 
 export function StatusPills({ fix, isFar, address, count, isLabelled }: StatusPillsProps): ReactNode {
   const pill = (label: string, [text, tone]: Status, extra?: object): ReactNode => (
-    <View style={styles.column}>
+    <View style={[styles.column, text.includes(' ') && styles.wrapping]}>
       {isLabelled && (
         <Label size={12} color="mutedOnPaper">
           {label}
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     pointerEvents: 'none',
   },
-  column: { alignItems: 'center', gap: 2, flexShrink: 1 },
+  column: { alignItems: 'center', gap: 2 },
+  wrapping: { flexShrink: 1 },
 });
