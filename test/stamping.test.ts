@@ -206,3 +206,11 @@ describe('stamping', () => {
     expect(app.stamps.troubles.get()).toEqual({ [lost.id]: 'lost' });
   });
 });
+
+test('a stamp waits while the next shot is being stored, and no longer', async () => {
+  const app = await startWithVisit();
+  app.rightOfWay.claim(new Promise((resolve) => setTimeout(resolve, 300)));
+  const [waiting] = await shootAll(app, 'gate');
+  await pass(400);
+  expect([waiting.stampedPath, shown((await live(app))[0].stampedPath).name]).toEqual([null, 'gate']);
+});

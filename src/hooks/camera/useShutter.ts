@@ -22,7 +22,7 @@ export interface Shutter {
 
 export function useShutter({ shot, onStored, ...situation }: ShutterOptions): Shutter {
   const services = useServices();
-  const { locator, liveAddress } = services;
+  const { locator, liveAddress, rightOfWay } = services;
   const { attempt } = useNotices();
   const state = shutterState(situation, useObservable(locator.position));
   const [isBusy, setIsBusy] = useState(false);
@@ -48,7 +48,9 @@ export function useShutter({ shot, onStored, ...situation }: ShutterOptions): Sh
     const { fix } = position;
     const isAbandoned = (): boolean => shot.lineageId !== undefined && isGone.current;
     const isStored = await attempt('save the photo', () =>
-      capturePhoto(services, { ...shot, fix, shownAddress: liveAddress.at(fix), isAbandoned }),
+      rightOfWay.claim(
+        capturePhoto(services, { ...shot, fix, shownAddress: liveAddress.at(fix), isAbandoned }),
+      ),
     );
     lock.current = false;
     setIsBusy(false);

@@ -13,6 +13,7 @@ import { createQueue, settled, withDeadline } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { keptPhoto, type PhotoFiles } from './photoFiles';
 import type { QualityChecker } from './qualityChecker';
+import type { RightOfWay } from './rightOfWay';
 import { openWorkingCopy } from './workingCopy';
 
 const RETRY_DELAYS_MS = [1_000, 5_000, 30_000, 120_000];
@@ -56,6 +57,7 @@ export class Stamper {
     private readonly photoFiles: PhotoFiles,
     private readonly addresses: AddressBook,
     private readonly checks: QualityChecker,
+    private readonly rightOfWay: RightOfWay,
   ) {}
 
   /** Resolves once the photo has a whole stamped image, making one if need be. A failure is retried. */
@@ -186,6 +188,7 @@ export class Stamper {
     try {
       await prepared;
       const address = addressChanges(await answer);
+      await this.rightOfWay.give();
       const images = await this.drawing(() => copy.stamp({ ...photo, ...address }));
       await this.photoFiles.addStamp(photo, images, address);
     } finally {
@@ -196,6 +199,7 @@ export class Stamper {
 
   /** What needs no address. A failure here costs the stamp nothing. */
   private async prepare(photo: Photo, copy: WorkingCopy, isDraft: boolean): Promise<void> {
+    await this.rightOfWay.give();
     if (isDraft) await this.checks.start(photo, copy.sample);
     if (photo.cleanPath !== null) return;
     const kept = copy.cleanCopy().then((uri) => (uri ? this.photoFiles.addCleanCopy(photo, uri) : undefined));

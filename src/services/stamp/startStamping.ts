@@ -2,11 +2,13 @@ import type { LocationServices } from '@/services/location/startLocation';
 import type { StorageServices } from '@/services/storage/openStorage';
 import { PhotoFiles } from './photoFiles';
 import { QualityChecker } from './qualityChecker';
+import { RightOfWay } from './rightOfWay';
 import { Stamper } from './stamper';
 
 export interface StampServices {
   stamps: Stamper;
   checks: QualityChecker;
+  rightOfWay: RightOfWay;
 }
 
 export function startStamping(
@@ -15,5 +17,6 @@ export function startStamping(
 ): StampServices {
   const photoFiles = new PhotoFiles(visits, fileLock);
   const checks = new QualityChecker(photoFiles);
-  return { stamps: new Stamper(visits, photoFiles, addresses, checks), checks };
+  const rightOfWay = new RightOfWay();
+  return { stamps: new Stamper(visits, photoFiles, addresses, checks, rightOfWay), checks, rightOfWay };
 }
