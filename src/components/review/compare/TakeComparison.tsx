@@ -56,7 +56,7 @@ export function TakeComparison({
         key={name}
         name={name}
         photo={photo}
-        area={enlarged ? area : half}
+        area={measured && (enlarged ? measured : half)}
         likelyShape={shape}
         status={text ? { text, tone: fault ? 'warning' : 'detail' } : null}
         zoom={zoom}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom, type CommonZoomState } from 'react-native-zoom-toolkit';
@@ -8,7 +8,7 @@ import { Pill } from '@/components/shared/Pill';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { MAX_ZOOM } from '@/constants/zoom';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
-import { largeImageOf } from '@/rules/shared/paths';
+import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
 import { captureMoment, wallClock } from '@/rules/shared/time';
 import { briefText } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
@@ -22,7 +22,8 @@ export type TakeName = 'Previous' | 'New';
 interface TakePaneProps {
   name: TakeName;
   photo: Photo;
-  area: Size;
+  /** Null until it is measured. */
+  area: Size | null;
   /** Stands in for the photo's own shape until its stamp tells that. */
   likelyShape: Size;
   /** Its worst fault in a word or two, or what is still being done to it. */
@@ -44,7 +45,8 @@ export function TakePane({
   onToggleFullScreen,
 }: TakePaneProps): ReactNode {
   const shape = photo.width && photo.height ? { width: photo.width, height: photo.height } : likelyShape;
-  const fitted = containIn(shape, area);
+  const [isDrawn, setIsDrawn] = useState(false);
+  const fitted = area && containIn(shape, area);
   const { moved } = zoom;
   const lead = (): void => zoom.lead(name);
   const onUpdate = (state: CommonZoomState<number>): void => {
@@ -54,30 +56,34 @@ export function TakePane({
 
   return (
     <View style={styles.pane}>
-      <ResumableZoom
-        ref={(pane) => zoom.attach(name, pane)}
-        extendGestures
-        maxScale={MAX_ZOOM}
-        onPinchStart={lead}
-        onPanStart={lead}
-        onDoubleTapStart={lead}
-        onUpdate={onUpdate}
-      >
-        <View
-          testID={`take-${name.toLowerCase()}`}
-          accessible
-          role="img"
-          aria-label={`${name} take`}
-          style={fitted}
-          onLayout={zoom.realign}
-        >
-          <StoredImage
-            path={largeImageOf(photo)}
-            placeholder={photo.thumbPath ?? undefined}
-            zoomArea={fitted}
-          />
+      {/* The thumbnail needs no measuring and little decoding, so it shows first. */}
+      {!isDrawn && (
+        <View testID="viewer-thumbnail" style={StyleSheet.absoluteFill}>
+          <StoredImage path={smallImageOf(photo)} />
         </View>
-      </ResumableZoom>
+      )}
+      {fitted && (
+        <ResumableZoom
+          ref={(pane) => zoom.attach(name, pane)}
+          extendGestures
+          maxScale={MAX_ZOOM}
+          onPinchStart={lead}
+          onPanStart={lead}
+          onDoubleTapStart={lead}
+          onUpdate={onUpdate}
+        >
+          <View
+            testID={`take-${name.toLowerCase()}`}
+            accessible
+            role="img"
+            aria-label={`${name} take`}
+            style={fitted}
+            onLayout={zoom.realign}
+          >
+            <StoredImage path={largeImageOf(photo)} onSettled={() => setIsDrawn(true)} zoomArea={fitted} />
+          </View>
+        </ResumableZoom>
+      )}
       <View style={styles.labels}>
         <Pill tone="white" maxFontSizeMultiplier={1.3}>
           {name}
