@@ -4,6 +4,8 @@ import exifr from 'exifr';
 import { signatureHolds } from '@/rules/report/signedContent';
 import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/review/slots';
 import { readSignature, reopenVisit } from '@/services/report/signatures';
+import { qualityOf } from '@/rules/stamp/quality';
+import { patchVisit } from '@/services/storage/visitStore';
 import { startServices } from '@/services/start';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
 import { atEveryStep, fillIn, restart } from './field';
@@ -148,4 +150,49 @@ test('a report of 0.1.0 is shared byte for byte, and its preview says that it lo
   await tap(/Finalized/, 'Share');
   expect(stored.equals(phone.disk.get(phone.shared[0].uri)!)).toBe(true);
   expect(sees(/An earlier version made this PDF/)).toBe(true);
+});
+
+test('what 0.2.0 stored opens whole', async () => {
+  await install('0.2.0');
+  const files = storedPaths();
+  const app = await restart();
+  const [draft, done] = await Promise.all(
+    (await listVisits(app.database, 9)).map(({ id }) => app.visits.require(id)),
+  );
+
+  expect(draft).toMatchObject({
+    visit: { status: 'draft', activity: 'Site survey', loanAmountText: '1,5', signedOffset: '+05:30' },
+    photos: [{ slot: 1, lat: null, coordFormat: 'dms' }],
+  });
+  // Its amount was typed after it was signed.
+  expect([signatureHolds(draft), signatureHolds(patchVisit(draft, { loanAmountText: '' }))]).toEqual([
+    false,
+    true,
+  ]);
+  expect(done.visit).toMatchObject({
+    status: 'finalized',
+    borrower: 'श्री गणेश Traders',
+    loanAmount: 150000.5,
+    reportLayout: 2,
+  });
+  expect([signatureHolds(done), await readSignature(done.visit)]).toEqual([
+    true,
+    expect.stringMatching(/^M\d/),
+  ]);
+  expect(
+    livePhotos(done.photos).map((photo) => [photo.caption, qualityOf(photo), photo.isHintDismissed]),
+  ).toEqual([
+    ['கடை முகப்பு', null, false],
+    [null, 'blurred', true],
+    [null, null, false],
+  ]);
+  const [deleted, replaced] = removedPhotos(done.photos);
+  expect([deleted.removedAs, replaced.removedAs]).toEqual(['deleted', 'replaced']);
+  expect(livePhotos(placePhoto(done.photos, deleted.id))[1].id).toBe(deleted.id);
+
+  for (const photo of [...draft.photos, ...done.photos]) await app.stamps.ensure(photo);
+  await app.sweeper.sweepOnce(draft.visit.id);
+  await app.sweeper.sweepOnce(done.visit.id);
+  expect(storedPaths()).toEqual(files);
+  expect(await listVisits(app.database, 9, 'गणेश 000123 pune')).toMatchObject([{ id: done.visit.id }]);
 });
