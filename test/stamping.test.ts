@@ -45,7 +45,7 @@ describe('stamping', () => {
     // The original, the interim JPEG on the stage, and the capture.
     expect(sizes(imaging().decodes)).toEqual(['4096×3072', '1536×2048', '1536×2048']);
     expect(sizes(imaging().encodes)).toEqual([
-      ...['300×208', '300×192'], // the check's strips
+      ...['300×144', '300×144', '300×112'], // the check's strips
       '1080×1440', // the clean copy
       ...['1536×2048', '1536×2048'], // the interim JPEG and the capture
       ...['48×64', '48×64'], // the proofs

@@ -5,8 +5,8 @@ import type { Luma } from '@/types/stamp.types';
 import { createPacer } from '@/utils/pacer';
 
 // The manipulator gives no pixels, so phones decode a small JPEG in JavaScript. A strip of this size
-// takes about 100 ms without a JIT.
-const STRIP_PIXELS = 66_000;
+// takes under 150 ms without a JIT.
+const STRIP_PIXELS = 46_000;
 // Strips that meet between a JPEG's blocks decode as the whole would.
 const BLOCK_PX = 16;
 
