@@ -29,6 +29,9 @@ export function Viewfinder({ ref, onFeed, onFailure, ...settings }: ViewfinderPr
     openCamera(isFront).then(show, (error) => isClosed || onFailure(error));
     return () => {
       isClosed = true;
+      // A stream outlives its view, and through these would keep the whole closed screen in memory.
+      if (track) track.onended = null;
+      if (screen) screen.srcObject = null;
       track?.stop();
       setRunning(null);
       onFeed(null);
