@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { expectColour, preview, reviewOf, test } from './support/fixtures';
 import type { Colour } from './support/scenes';
+import { storedRows } from './support/storedData';
 
 const COLOURS: Colour[] = ['red', 'green', 'blue', 'yellow', 'cyan', 'orange'];
 const CAPTIONS = ['Front of the shop', 'Name board', 'Stock in the godown', 'मुख्य द्वार', 'Meter', 'Borrower'];
@@ -23,6 +24,10 @@ test("the keyboard's Next goes from caption to caption, and the next visit's six
   await app.tap('Back');
   await expect(app.tile(6)).toContainText(CAPTIONS[5]);
 
+  // A caption shows before it is stored.
+  await expect
+    .poll(() => storedRows(page, 'SELECT caption FROM photos'))
+    .toEqual(CAPTIONS.map((text) => [text]));
   await page.goto(app.url);
   await reviewOf(app, ...COLOURS);
   await app.tile(1).click();
