@@ -31,3 +31,11 @@ export const cardStyle: ViewStyle = {
   borderWidth: 1,
   borderRadius: RADIUS,
 };
+
+/** A card that lies over the camera's picture. */
+export const overlayCardStyle: ViewStyle = {
+  marginHorizontal: GUTTER - 4,
+  marginTop: 6,
+  borderRadius: RADIUS,
+  backgroundColor: palette.navy,
+};

@@ -5,8 +5,7 @@ import { Label } from '@/components/shared/Label';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
 import { useServices } from '@/contexts/ServicesContext';
 import type { LivePosition } from '@/services/location/locator';
-import { palette } from '@/theme/colors';
-import { GUTTER, RADIUS } from '@/theme/metrics';
+import { GUTTER, overlayCardStyle } from '@/theme/metrics';
 import type { LocationAccess } from '@/types/access.types';
 
 export const WITHOUT_LOCATION = 'Capture without location';
@@ -45,14 +44,7 @@ export function LocationCard({ position, needsConsent, onGoWithout }: LocationCa
 }
 
 const styles = StyleSheet.create({
-  card: {
-    marginHorizontal: GUTTER - 4,
-    marginTop: 6,
-    padding: GUTTER,
-    gap: 8,
-    borderRadius: RADIUS,
-    backgroundColor: palette.navy,
-  },
+  card: { ...overlayCardStyle, padding: GUTTER, gap: 8 },
   top: { flexDirection: 'row' },
   words: { flex: 1 },
 });

@@ -4,8 +4,7 @@ import { Warning } from '@/components/shared/Warning';
 import { announce } from '@/contexts/NoticeContext';
 import { distanceText } from '@/rules/location/coordinates';
 import { clockErrorText } from '@/rules/location/photoNotes';
-import { palette } from '@/theme/colors';
-import { GUTTER, RADIUS } from '@/theme/metrics';
+import { overlayCardStyle } from '@/theme/metrics';
 
 /** `topic` is what a screen reader hears, once: the figure in `text` keeps changing. */
 function Line({ topic, text }: { topic: string; text: string }): ReactNode {
@@ -44,12 +43,5 @@ export function PlaceWarnings({
 }
 
 const styles = StyleSheet.create({
-  line: {
-    marginHorizontal: GUTTER - 4,
-    marginTop: 6,
-    paddingHorizontal: 8,
-    paddingVertical: 5,
-    borderRadius: RADIUS,
-    backgroundColor: palette.navy,
-  },
+  line: { ...overlayCardStyle, paddingHorizontal: 8, paddingVertical: 5 },
 });

@@ -8,7 +8,7 @@ import { useDoubtfulShot } from '@/hooks/camera/useDoubtfulShot';
 import { qualityFlag } from '@/rules/stamp/quality';
 import { dismissHint } from '@/services/review/photoCommands';
 import { palette } from '@/theme/colors';
-import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import { overlayCardStyle, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 import { ShotThumbnail } from './ShotThumbnail';
 
@@ -60,16 +60,13 @@ export function QualityHint({ photos, isBusy, onRetake }: QualityHintProps): Rea
 
 const styles = StyleSheet.create({
   card: {
+    ...overlayCardStyle,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: GUTTER - 4,
-    marginTop: 6,
     paddingVertical: 4,
     paddingLeft: 4,
-    borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: palette.warning,
-    backgroundColor: palette.navy,
   },
   words: { flex: 1, paddingHorizontal: 8 },
   retake: { minWidth: 84, flexGrow: 0 },
