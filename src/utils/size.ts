@@ -1,5 +1,10 @@
 import type { Size } from '@/types/geometry.types';
 
+/** A photo has no size until it is stamped. */
+export function knownSize({ width, height }: Record<keyof Size, number | null>): Size | null {
+  return width && height ? { width, height } : null;
+}
+
 /** The largest size of the same shape that fits in `frame`. */
 export function containIn(shape: Size, frame: Size): Size {
   const scale = Math.min(frame.width / shape.width, frame.height / shape.height);

@@ -15,7 +15,7 @@ import { palette } from '@/theme/colors';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo, StampTrouble } from '@/types/photo.types';
-import { containIn } from '@/utils/size';
+import { containIn, knownSize } from '@/utils/size';
 import { ViewerTools, type FullScreen } from './ViewerTools';
 
 const PAGE_GAP = 16;
@@ -45,8 +45,8 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): 
   const { photo, label, showsOriginal, paging, testID, fullScreen, area, onDrawn } = props;
   const stride = area.width + PAGE_GAP;
   const { isZoomed, turns, slide, handlers } = useZoomPaging(stride, paging);
-  const fitted =
-    photo.width && photo.height ? containIn({ width: photo.width, height: photo.height }, area) : area;
+  const shape = knownSize(photo);
+  const fitted = shape ? containIn(shape, area) : area;
   const zoom = useZoomBounds(photo.id, fitted, area);
 
   const page = (shown: Photo | undefined, offset: number): ReactNode => {

@@ -8,7 +8,7 @@ import { progressText, withTrouble } from '@/rules/stamp/photoStatus';
 import { qualityFlag } from '@/rules/stamp/quality';
 import type { Size } from '@/types/geometry.types';
 import type { Photo, StampTrouble } from '@/types/photo.types';
-import { containIn } from '@/utils/size';
+import { containIn, knownSize } from '@/utils/size';
 import { TakePane, type TakeName } from './TakePane';
 
 interface TakeComparisonProps {
@@ -42,8 +42,7 @@ export function TakeComparison({
   const window = useWindowDimensions();
   const [measured, onLayout] = useMeasuredSize();
   const area = measured ?? { width: window.width - 2 * GAP, height: window.height - USUAL_CHROME };
-  const { width, height } = takes.Previous;
-  const shape = width && height ? { width, height } : PHONE_FRAME;
+  const shape = knownSize(takes.Previous) ?? PHONE_FRAME;
   const { half, isBeside } = halvesOf(area, shape);
 
   const pane = (name: TakeName): ReactNode => {

@@ -15,7 +15,7 @@ import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
-import { containIn } from '@/utils/size';
+import { containIn, knownSize } from '@/utils/size';
 
 export type TakeName = 'Previous' | 'New';
 
@@ -44,7 +44,7 @@ export function TakePane({
   isFullScreen,
   onToggleFullScreen,
 }: TakePaneProps): ReactNode {
-  const shape = photo.width && photo.height ? { width: photo.width, height: photo.height } : likelyShape;
+  const shape = knownSize(photo) ?? likelyShape;
   const [isDrawn, setIsDrawn] = useState(false);
   const fitted = area && containIn(shape, area);
   const { moved } = zoom;
