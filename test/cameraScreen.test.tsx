@@ -314,7 +314,7 @@ describe('a blurred or dark shot', () => {
     await tap('Retake', 'Cancel retake');
     expect(sees('Too dark')).toBe(true);
     await tap('Dismiss warning');
-    expect([sees('Too dark'), livePhotoRows()[0].isHintDismissed]).toEqual([false, 1]);
+    expect([sees('Too dark'), livePhotoRows()[0].isQualityAccepted]).toEqual([false, 1]);
   });
 
   test('gives way to the next shot, unless its warning had not come yet', async () => {

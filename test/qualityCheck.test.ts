@@ -1,5 +1,5 @@
 import { patchPhoto } from '@/rules/review/slots';
-import { progressText, uncheckedTroubles } from '@/rules/stamp/photoStatus';
+import { progressText, uncheckedFailures } from '@/rules/stamp/photoStatus';
 import { qualityOf } from '@/rules/stamp/quality';
 import type { Services } from '@/services/services.types';
 import { readErrorLog } from '@/services/shared/errorLog';
@@ -13,8 +13,8 @@ import { cachedFiles, phone } from './phone/state';
 afterEach(() => jest.restoreAllMocks());
 
 async function progress(app: Services) {
-  const troubles = uncheckedTroubles(await app.visits.require(VISIT), app.checks.failedIds.get());
-  return (await live(app)).map((photo) => progressText(photo, troubles[photo.id]));
+  const failures = uncheckedFailures(await app.visits.require(VISIT), app.checks.failedIds.get());
+  return (await live(app)).map((photo) => progressText(photo, failures[photo.id]));
 }
 
 /** A visit as 0.1.0 left it: stamped, and never checked. */
@@ -54,7 +54,7 @@ test('a failed check costs only the hint, is logged, and is tried again after th
   imaging().undecodable = 'blurred gate';
   const [photo] = await shootAll(app, 'blurred gate');
   expect([shown(photo.stampedPath).name, qualityOf(photo)]).toEqual(['blurred gate', null]);
-  expect([await progress(app), app.stamps.troubles.get()]).toEqual([[null], {}]);
+  expect([await progress(app), app.stamps.failures.get()]).toEqual([[null], {}]);
   expect((await readErrorLog()).join()).toContain('check a photo');
 
   imaging().undecodable = null;

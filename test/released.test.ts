@@ -180,7 +180,7 @@ test('what 0.2.0 stored opens whole', async () => {
     expect.stringMatching(/^M\d/),
   ]);
   expect(
-    livePhotos(done.photos).map((photo) => [photo.caption, qualityOf(photo), photo.isHintDismissed]),
+    livePhotos(done.photos).map((photo) => [photo.caption, qualityOf(photo), photo.isQualityAccepted]),
   ).toEqual([
     ['கடை முகப்பு', null, false],
     [null, 'blurred', true],

@@ -54,7 +54,7 @@ export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
   isFront: false,
   brightness: null,
   sharpness: null,
-  isHintDismissed: false,
+  isQualityAccepted: false,
   needsSweep: false,
   galleryAssetId: null,
   ...changes,

@@ -4,7 +4,7 @@ import sum from 'lodash/sum';
 import { PixelRatio } from 'react-native';
 import { patchPhoto } from '@/rules/review/slots';
 import { cleanImageOf, largeImageOf } from '@/rules/shared/paths';
-import { withTrouble } from '@/rules/stamp/photoStatus';
+import { withFailure } from '@/rules/stamp/photoStatus';
 import { eraseVisit } from '@/services/storage/erase';
 import { FIX, live, pass, restart, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
 import { imaging } from './phone/imagingState';
@@ -92,7 +92,7 @@ describe('stamping', () => {
       imaging().captureMishaps.push(mishap);
       const [photo] = await shootAll(app, 'gate');
       expect([photo.stampedPath, storedPaths().length, cachedFiles()]).toEqual([null, 2, []]);
-      expect(withTrouble([], app.stamps.troubles.get()[photo.id])).toMatchObject([
+      expect(withFailure([], app.stamps.failures.get()[photo.id])).toMatchObject([
         { text: 'Stamp failed', advice: expect.stringContaining(why) },
       ]);
       await pass(1_000);
@@ -103,7 +103,7 @@ describe('stamping', () => {
     },
   );
 
-  test('a visit that is deleted under its stamp leaves no file or trouble behind', async () => {
+  test('a visit that is deleted under its stamp leaves no file or failure behind', async () => {
     const app = await startWithVisit();
     let release = () => {};
     phone.decodeGate = new Promise((resolve) => (release = resolve));
@@ -112,7 +112,7 @@ describe('stamping', () => {
     release();
     await pass(0);
     expect([storedPaths(), cachedFiles(), phone.heldImages]).toEqual([[], [], 0]);
-    expect(app.stamps.troubles.get()[photo.id]).toBeUndefined();
+    expect(app.stamps.failures.get()[photo.id]).toBeUndefined();
   });
 
   test('"Stamp failed" names a full disk', async () => {
@@ -123,7 +123,7 @@ describe('stamping', () => {
     phone.freeBytes = 0;
     release();
     await pass(0);
-    expect(withTrouble([], app.stamps.troubles.get()[photo.id])[0].advice).toContain('free up space');
+    expect(withFailure([], app.stamps.failures.get()[photo.id])[0].advice).toContain('free up space');
   });
 
   test("the first stamp keeps the address shown at the shutter unless the photo's own position gives one", async () => {
@@ -182,13 +182,13 @@ describe('stamping', () => {
     const app = await startWithVisit();
     phone.encodesToSpoil = Infinity;
     const [photo] = await shootAll(app, 'gate');
-    expect([photo.stampedPath, app.stamps.troubles.get()]).toEqual([
+    expect([photo.stampedPath, app.stamps.failures.get()]).toEqual([
       null,
       { [photo.id]: { stampFailure: expect.any(String) } },
     ]);
     phone.encodesToSpoil = 0;
     await pass(1_000);
-    expect([shown((await live(app))[0].stampedPath).name, app.stamps.troubles.get()]).toEqual(['gate', {}]);
+    expect([shown((await live(app))[0].stampedPath).name, app.stamps.failures.get()]).toEqual(['gate', {}]);
   });
 
   test('rebuilds a damaged stamp from the original, and says when both are gone', async () => {
@@ -203,7 +203,7 @@ describe('stamping', () => {
     expect(rebuilt.stampedPath).not.toBe(damaged.stampedPath);
     expect(shown(rebuilt.stampedPath).bands).toEqual([expect.stringContaining('4 Main Rd')]);
     expect(kept).toMatchObject({ stampedPath: thumbless.stampedPath, thumbPath: null });
-    expect(app.stamps.troubles.get()).toEqual({ [lost.id]: 'lost' });
+    expect(app.stamps.failures.get()).toEqual({ [lost.id]: 'lost' });
   });
 });
 

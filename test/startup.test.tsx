@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as flags from '@/rules/review/photoFlags';
+import * as flags from '@/rules/review/photoWarnings';
 import { logFailure, MAX_LOG_LINES, readErrorLog } from '@/services/shared/errorLog';
 import { collectUnusedWrappers, rows } from './phone/sqlite';
 import { phone } from './phone/state';
@@ -43,7 +43,7 @@ test('a database from a newer version gets a clear message', async () => {
 test('an unexpected error offers its log, without private text, and a way back to the list', async () => {
   await openCamera();
   await take('a');
-  const spies = [jest.spyOn(console, 'error'), jest.spyOn(flags, 'reviewFlags')];
+  const spies = [jest.spyOn(console, 'error'), jest.spyOn(flags, 'reviewWarnings')];
   spies[0].mockImplementation(() => {});
   spies[1].mockImplementation(() => {
     throw new RangeError('bad photo of Ramesh Kumar at 18.5204');

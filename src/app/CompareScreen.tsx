@@ -28,7 +28,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   const [enlarged, setEnlarged] = useState<TakeName | null>(null);
   const takes = takesOf(record.photos, lineageId);
   const [previous, next] = [takes.find(({ id }) => id === previousId), takes.at(-1)];
-  const troubles = useStampCheck(visitId, previous && next ? [previous, next] : []);
+  const failures = useStampCheck(visitId, previous && next ? [previous, next] : []);
   // The new take is already in the visit, so Back of any kind keeps it, and so does a kill.
   const isRejected = useRef(false);
   const isNewLive = next?.state === 'live';
@@ -44,9 +44,9 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
     previous,
     next,
     others: livePhotos(record.photos).filter((photo) => photo.lineageId !== lineageId),
-    lostIds: [previous.id, next.id].filter((id) => isLost(troubles[id])),
+    lostIds: [previous.id, next.id].filter((id) => isLost(failures[id])),
   });
-  const isAlike = differences.length === 0 && !progressText(next, troubles[next.id]);
+  const isAlike = differences.length === 0 && !progressText(next, failures[next.id]);
   const note = [isAlike && 'No clear difference found.', differences.length < 2 && nearbyText(previous, next)]
     .filter(Boolean)
     .join(' ');
@@ -98,7 +98,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
     >
       <TakeComparison
         takes={{ Previous: previous, New: next }}
-        troubles={troubles}
+        failures={failures}
         zoom={zoom}
         enlarged={enlarged}
         onEnlarge={setEnlarged}

@@ -13,7 +13,7 @@ import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useIsKeyboardUp } from '@/hooks/review/useIsKeyboardUp';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
-import { useReviewFlags } from '@/hooks/review/useReviewFlags';
+import { useReviewWarnings } from '@/hooks/review/useReviewWarnings';
 import { useShownPhoto } from '@/hooks/review/useShownPhoto';
 import { useKeys } from '@/hooks/shared/useKeys';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
@@ -25,8 +25,8 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   const { visitId } = route.params;
   const photos = livePhotos(record.photos);
   const { index, show } = useShownPhoto(photos, route.params.lineageId);
-  const troubles = useStampCheck(visitId, photos);
-  const flagsOf = useReviewFlags(record);
+  const failures = useStampCheck(visitId, photos);
+  const warningsOf = useReviewWarnings(record);
   const { remove, shift } = usePhotoActions(show);
   const [showsOriginal, setShowsOriginal] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -62,14 +62,14 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
         showsOriginal={showsOriginal}
         paging={{ previous, next, onTurn: show }}
         fullScreen={{ isOn: isFullScreen, onChange: setIsFullScreen }}
-        trouble={troubles[photo.id]}
+        failure={failures[photo.id]}
         testID="preview-image"
       />
       {!isFullScreen && !isKeyboardUp && (
         <StampDetails
           photo={photo}
-          flags={flagsOf(photo)}
-          trouble={troubles[photo.id]}
+          warnings={warningsOf(photo)}
+          failure={failures[photo.id]}
           notes={[nearestLocatedNote(photo, photos), clockNote(photo)].filter((note) => note !== null)}
           isEditable={isDraft}
         />

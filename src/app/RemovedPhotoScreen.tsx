@@ -7,14 +7,14 @@ import { StampDetails } from '@/components/review/StampDetails';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { removedFlags } from '@/rules/review/removedFlags';
+import { removedWarnings } from '@/rules/review/removedWarnings';
 import { removedPhotos } from '@/rules/review/slots';
 
 function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPhoto'>): ReactNode {
   const { visitId, photoId } = route.params;
   const [showsOriginal, setShowsOriginal] = useState(false);
   const photo = removedPhotos(record.photos).find(({ id }) => id === photoId);
-  const troubles = useStampCheck(visitId, photo ? [photo] : []);
+  const failures = useStampCheck(visitId, photo ? [photo] : []);
   if (!photo) return <PhotoGone visitId={visitId} list="Removed" />;
   return (
     <Screen
@@ -28,10 +28,10 @@ function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPh
         photo={photo}
         label="Removed photo"
         showsOriginal={showsOriginal}
-        trouble={troubles[photo.id]}
+        failure={failures[photo.id]}
         testID="removed-image"
       />
-      <StampDetails photo={photo} flags={removedFlags(photo)} trouble={troubles[photo.id]} />
+      <StampDetails photo={photo} warnings={removedWarnings(photo)} failure={failures[photo.id]} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ const PROMISE = 'Deleted and replaced photos stay on this phone and out of the r
 function Removed({ navigation, record }: VisitScreenProps<'Removed'>): ReactNode {
   const visitId = record.visit.id;
   const photos = removedPhotos(record.photos);
-  const troubles = useStampCheck(visitId, photos);
+  const failures = useStampCheck(visitId, photos);
   return (
     <Screen title={`Removed (${photos.length})`} onBack={navigation.goBack}>
       {photos.length === 0 ? (
@@ -27,7 +27,7 @@ function Removed({ navigation, record }: VisitScreenProps<'Removed'>): ReactNode
             <RemovedCard
               photo={item}
               record={record}
-              trouble={troubles[item.id]}
+              failure={failures[item.id]}
               onOpen={() => navigation.navigate('RemovedPhoto', { visitId, photoId: item.id })}
             />
           )}

@@ -9,7 +9,7 @@ import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate
 import { MAX_PHOTOS } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
-import { useReviewFlags } from '@/hooks/review/useReviewFlags';
+import { useReviewWarnings } from '@/hooks/review/useReviewWarnings';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
 import { fieldsOf, firstProblem } from '@/rules/visit/visitFields';
@@ -21,8 +21,8 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
   const { shift } = usePhotoActions();
   const visitId = record.visit.id;
   const photos = livePhotos(record.photos);
-  const troubles = useStampCheck(visitId, photos);
-  const flagsOf = useReviewFlags(record);
+  const failures = useStampCheck(visitId, photos);
+  const warningsOf = useReviewWarnings(record);
   const isDraft = record.visit.status === 'draft';
 
   const changes = {
@@ -52,7 +52,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
       footer={
         <>
           <RefreshAllButton
-            photos={photos.filter((photo) => flagsOf(photo).some(({ remedy }) => remedy === 'refresh'))}
+            photos={photos.filter((photo) => warningsOf(photo).some(({ remedy }) => remedy === 'refresh'))}
           />
           <ButtonRow>
             {isDraft && <SmallButton label="Edit details" onPress={editDetails} />}
@@ -68,8 +68,8 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
     >
       <PhotoGrid
         photos={photos}
-        flagsOf={flagsOf}
-        troubles={troubles}
+        warningsOf={warningsOf}
+        failures={failures}
         onOpen={({ lineageId }) => navigation.navigate('Preview', { visitId, lineageId })}
         changes={isDraft ? changes : undefined}
       />

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import type { Size } from './geometry.types';
 
 export type Flash = 'off' | 'auto' | 'on' | 'torch' | 'screen';
-export type CameraTroubleKind = 'refused' | 'missing' | 'failed';
+export type CameraFailureKind = 'refused' | 'missing' | 'failed';
 
 export interface CameraSettings {
   isFront: boolean;

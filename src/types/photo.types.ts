@@ -51,7 +51,7 @@ export interface Photo extends StampFacts {
   /** Null too for a scene with no detail to judge by. */
   sharpness: number | null;
   /** The inspector has accepted that it looks blurred or dark. */
-  isHintDismissed: boolean;
+  isQualityAccepted: boolean;
   /** Set while the photo's folder may hold files that this row does not point to. */
   needsSweep: boolean;
   galleryAssetId: string | null;
@@ -62,4 +62,4 @@ export type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
 export type PhotoQuality = Pick<Photo, 'brightness' | 'sharpness'>;
 
 /** `unchecked`: no check for blur and darkness is coming. Read it through `rules/stamp/photoStatus`. */
-export type StampTrouble = 'lost' | 'unchecked' | { stampFailure: string };
+export type StampFailure = 'lost' | 'unchecked' | { stampFailure: string };

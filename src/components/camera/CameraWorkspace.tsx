@@ -20,12 +20,12 @@ import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { containIn } from '@/utils/size';
 import { CameraToolbar } from './CameraToolbar';
-import { CameraTrouble } from './CameraTrouble';
+import { CameraFailure } from './CameraFailure';
 import { Ghost } from './Ghost';
 import { LiveStamp } from './LiveStamp';
 import { LocationCard, WITHOUT_LOCATION } from './LocationCard';
 import { PlaceWarnings } from './PlaceWarnings';
-import { QualityHint } from './QualityHint';
+import { QualityCard } from './QualityCard';
 import { ShutterRow, type ShutterExits } from './ShutterRow';
 import { StatusPills } from './StatusPills';
 import { Viewfinder } from './Viewfinder';
@@ -54,14 +54,14 @@ export function CameraWorkspace({
 }: CameraWorkspaceProps): ReactNode {
   const photos = livePhotos(record.photos);
   const camera = useCamera(retaken);
-  const { trouble, feed, settings } = camera;
+  const { failure, feed, settings } = camera;
   // Android takes one permission request at a time.
   const { position, address } = useLivePlace(camera.access !== 'unasked');
   const [isGhostOn, setIsGhostOn] = useState(true);
   const viewfinder = useRef<ViewfinderHandle>(null);
   const shutter = useShutter({
     isFull: !retaken && photos.length >= MAX_PHOTOS,
-    camera: trouble ? 'unusable' : feed ? 'running' : 'starting',
+    camera: failure ? 'unusable' : feed ? 'running' : 'starting',
     shot: {
       visitId: record.visit.id,
       lineageId: retaken?.lineageId,
@@ -115,8 +115,8 @@ export function CameraWorkspace({
         onClose={onClose}
       />
       <View style={styles.area} onLayout={onLayout}>
-        {trouble && <CameraTrouble trouble={trouble} onRetry={camera.retry} />}
-        {!trouble && frame && (
+        {failure && <CameraFailure failure={failure} onRetry={camera.retry} />}
+        {!failure && frame && (
           <View style={[styles.frame, frame]} testID="camera-frame">
             {hasViewfinder && (
               <Viewfinder
@@ -139,9 +139,9 @@ export function CameraWorkspace({
           <LowSpaceWarning />
           {!arePillsBelow && pills}
           <ScrollView style={styles.cards}>
-            {exits && <QualityHint photos={record.photos} isBusy={isBusy} onRetake={exits.onRetake} />}
+            {exits && <QualityCard photos={record.photos} isBusy={isBusy} onRetake={exits.onRetake} />}
             <NoticeBar />
-            {!trouble && shutter.state !== 'full' && (
+            {!failure && shutter.state !== 'full' && (
               <>
                 {!shutter.isAsking && (
                   <LocationCard
@@ -161,7 +161,7 @@ export function CameraWorkspace({
         {arePillsBelow && pills}
         <ShutterRow
           shutter={shutter}
-          trouble={trouble}
+          failure={failure}
           secondsToWait={position.secondsToWait}
           lastPhoto={photos.at(-1)}
           exits={exits}

@@ -9,9 +9,9 @@ import type { Shutter } from '@/hooks/camera/useShutter';
 import { takesPress, type ShutterState } from '@/rules/camera/shutter';
 import { palette } from '@/theme/colors';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
-import type { CameraTroubleKind } from '@/types/camera.types';
+import type { CameraFailureKind } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
-import { CAMERA_TROUBLES } from './CameraTrouble';
+import { CAMERA_FAILURES } from './CameraFailure';
 import { ShotThumbnail } from './ShotThumbnail';
 
 export interface ShutterExits {
@@ -21,7 +21,7 @@ export interface ShutterExits {
 
 interface ShutterRowProps {
   shutter: Shutter;
-  trouble: CameraTroubleKind | null;
+  failure: CameraFailureKind | null;
   secondsToWait: number;
   lastPhoto?: Photo;
   /** Absent during a retake. */
@@ -35,21 +35,21 @@ const OBSTACLES = {
 };
 
 /** Why no photo can be taken now, if none can. */
-function obstacleOf(state: ShutterState, trouble: CameraTroubleKind | null): string | null {
+function obstacleOf(state: ShutterState, failure: CameraFailureKind | null): string | null {
   if (takesPress(state)) return null;
-  return state === 'noCamera' ? CAMERA_TROUBLES[trouble ?? 'failed'].title : OBSTACLES[state];
+  return state === 'noCamera' ? CAMERA_FAILURES[failure ?? 'failed'].title : OBSTACLES[state];
 }
 
 export function ShutterRow({
   shutter,
-  trouble,
+  failure,
   secondsToWait,
   lastPhoto,
   exits,
 }: ShutterRowProps): ReactNode {
   const { notify } = useNotices();
   const { state, isBusy } = shutter;
-  const obstacle = obstacleOf(state, trouble);
+  const obstacle = obstacleOf(state, failure);
   const isWaiting = state === 'waiting';
   return (
     <View style={styles.row}>

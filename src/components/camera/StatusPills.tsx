@@ -4,7 +4,7 @@ import { Label } from '@/components/shared/Label';
 import { Pill, type Tone } from '@/components/shared/Pill';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { formatAccuracy } from '@/rules/location/coordinates';
-import { isWeak, UNKNOWN_ACCURACY_TEXT } from '@/rules/review/photoFlags';
+import { isWeak, UNKNOWN_ACCURACY_TEXT } from '@/rules/review/photoWarnings';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
 import type { ShownAddress } from '@/services/location/liveAddress';
 import { GUTTER } from '@/theme/metrics';

@@ -4,7 +4,7 @@ import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { openWarningsText } from '@/rules/review/photoFlags';
+import { openWarningsText } from '@/rules/review/photoWarnings';
 import { livePhotos } from '@/rules/review/slots';
 import { cardStyle, GUTTER, TOUCH_TARGET } from '@/theme/metrics';
 import type { VisitRecord } from '@/types/visit.types';

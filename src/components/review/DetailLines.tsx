@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
-import type { PhotoFlag } from '@/rules/review/photoFlags';
+import type { PhotoWarning } from '@/rules/review/photoWarnings';
 import { textSize } from '@/theme/metrics';
 
 // These lines share their screen with the photo, so they follow large text only part of the way.
@@ -23,22 +23,22 @@ export function SummaryLine({ text, isLead }: { text: string | null; isLead?: bo
   );
 }
 
-interface FlagLineProps {
-  flag: PhotoFlag;
+interface WarningLineProps {
+  warning: PhotoWarning;
   /** How many more warnings there are to see. */
   moreCount?: number;
   note?: string;
 }
 
 /** A warning, and beneath it what to do. */
-export function FlagLine({ flag, moreCount = 0, note }: FlagLineProps): ReactNode {
-  const advice = [note, flag.advice].filter(Boolean).join(' · ');
+export function WarningLine({ warning, moreCount = 0, note }: WarningLineProps): ReactNode {
+  const advice = [note, warning.advice].filter(Boolean).join(' · ');
   return (
-    <View style={styles.flag}>
+    <View style={styles.warning}>
       <Icon name="warning" color="warning" size={16} />
       <View style={styles.words}>
         <Label {...SMALL} bold size={13} color="warning" style={styles.line}>
-          {flag.text + (moreCount > 0 ? `, +${moreCount} more` : '')}
+          {warning.text + (moreCount > 0 ? `, +${moreCount} more` : '')}
         </Label>
         {advice !== '' && (
           <Label {...SMALL} style={styles.line}>
@@ -52,6 +52,6 @@ export function FlagLine({ flag, moreCount = 0, note }: FlagLineProps): ReactNod
 
 const styles = StyleSheet.create({
   line: { lineHeight: textSize(15, MAX_SCALE) },
-  flag: { flexDirection: 'row', gap: 6 },
+  warning: { flexDirection: 'row', gap: 6 },
   words: { flex: 1 },
 });

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { DRAG_HOLD_MS } from '@/constants/review';
-import type { PhotoFlag } from '@/rules/review/photoFlags';
+import type { PhotoWarning } from '@/rules/review/photoWarnings';
 import { GUTTER } from '@/theme/metrics';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, StampFailure } from '@/types/photo.types';
 import { FreeSlot } from './FreeSlot';
 import { PhotoTile } from './PhotoTile';
 
@@ -26,8 +26,8 @@ const cellHeightIn = (height: number): number =>
 
 interface PhotoGridProps {
   photos: Photo[];
-  flagsOf: (photo: Photo) => PhotoFlag[];
-  troubles: Record<string, StampTrouble>;
+  warningsOf: (photo: Photo) => PhotoWarning[];
+  failures: Record<string, StampFailure>;
   onOpen: (photo: Photo) => void;
   /** Absent when the visit is finalized. */
   changes?: {
@@ -38,7 +38,7 @@ interface PhotoGridProps {
 }
 
 /** All six slots share the screen's height, and scroll only when large text needs more. A held tile can be dragged. */
-export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoGridProps): ReactNode {
+export function PhotoGrid({ photos, warningsOf, failures, onOpen, changes }: PhotoGridProps): ReactNode {
   // The guess is usually right, and then measuring draws nothing again.
   const [minHeight, setMinHeight] = useState(cellHeightIn(useWindowDimensions().height - USUAL_CHROME));
 
@@ -62,8 +62,8 @@ export function PhotoGrid({ photos, flagsOf, troubles, onOpen, changes }: PhotoG
       ) : (
         <PhotoTile
           photo={item}
-          flags={flagsOf(item)}
-          trouble={troubles[item.id]}
+          warnings={warningsOf(item)}
+          failure={failures[item.id]}
           onOpen={() => !isDragging.current && onOpen(item)}
           onRetake={changes && (() => changes.onRetake(item))}
         />

@@ -5,27 +5,27 @@ import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import type { PhotoFlag } from '@/rules/review/photoFlags';
-import { isLost, progressText, withTrouble } from '@/rules/stamp/photoStatus';
+import type { PhotoWarning } from '@/rules/review/photoWarnings';
+import { isLost, progressText, withFailure } from '@/rules/stamp/photoStatus';
 import { briefText } from '@/rules/stamp/stampText';
 import { cardStyle } from '@/theme/metrics';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, StampFailure } from '@/types/photo.types';
 import { Thumbnail } from './Thumbnail';
 
 interface PhotoTileProps {
   photo: Photo;
-  flags: PhotoFlag[];
-  trouble?: StampTrouble;
+  warnings: PhotoWarning[];
+  failure?: StampFailure;
   onOpen: () => void;
   /** Absent when the visit is finalized. */
   onRetake?: () => void;
 }
 
-export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTileProps): ReactNode {
-  const warnings = withTrouble(flags, trouble).map(({ text }) => text);
-  const progress = progressText(photo, trouble);
+export function PhotoTile({ photo, warnings, failure, onOpen, onRetake }: PhotoTileProps): ReactNode {
+  const texts = withFailure(warnings, failure).map(({ text }) => text);
+  const progress = progressText(photo, failure);
   const caption = photo.caption ?? (onRetake ? 'Add caption' : 'No caption');
-  const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...warnings]
+  const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...texts]
     .filter(Boolean)
     .join(', ');
   return (
@@ -44,11 +44,8 @@ export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTile
           >
             {caption}
           </Label>
-          {warnings[0] ? (
-            <Warning
-              size={12}
-              text={warnings[0] + (warnings.length > 1 ? `, +${warnings.length - 1} more` : '')}
-            />
+          {texts[0] ? (
+            <Warning size={12} text={texts[0] + (texts.length > 1 ? `, +${texts.length - 1} more` : '')} />
           ) : (
             <Label size={12} color="detail">
               {briefText(photo)}
@@ -56,7 +53,7 @@ export function PhotoTile({ photo, flags, trouble, onOpen, onRetake }: PhotoTile
           )}
         </View>
       </Tappable>
-      {isLost(trouble) && onRetake && (
+      {isLost(failure) && onRetake && (
         <Button label="Retake" kind="main" style={styles.retake} onPress={onRetake} />
       )}
     </View>

@@ -14,7 +14,7 @@ import { progressText } from '@/rules/stamp/photoStatus';
 import { palette } from '@/theme/colors';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, StampFailure } from '@/types/photo.types';
 import { containIn, knownSize } from '@/utils/size';
 import { ViewerTools, type FullScreen } from './ViewerTools';
 
@@ -29,7 +29,7 @@ interface PhotoViewerProps {
   paging?: Paging;
   testID?: string;
   fullScreen?: FullScreen;
-  trouble?: StampTrouble;
+  failure?: StampFailure;
 }
 
 function MissingOriginal(): ReactNode {
@@ -98,7 +98,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
   // The photo that the viewer opened on, until it is drawn or left.
   const [awaitedId, setAwaitedId] = useState<string | null>(props.photo.id);
   if (awaitedId !== null && awaitedId !== props.photo.id) setAwaitedId(null);
-  const progress = progressText(props.photo, props.trouble);
+  const progress = progressText(props.photo, props.failure);
   return (
     <View style={styles.viewer} onLayout={onLayout}>
       {/* The thumbnail needs no measuring and little decoding, so it shows first. */}

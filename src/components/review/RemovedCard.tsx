@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import { removedFlags } from '@/rules/review/removedFlags';
+import { removedWarnings } from '@/rules/review/removedWarnings';
 import { liveTake, takesOf } from '@/rules/review/slots';
-import { withTrouble } from '@/rules/stamp/photoStatus';
+import { withFailure } from '@/rules/stamp/photoStatus';
 import { timeText } from '@/rules/stamp/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { RemovedActions } from './RemovedActions';
 import { Thumbnail } from './Thumbnail';
@@ -32,11 +32,11 @@ function titleOf(photo: Photo, takes: Photo[]): string {
 interface RemovedCardProps {
   photo: Photo;
   record: VisitRecord;
-  trouble?: StampTrouble;
+  failure?: StampFailure;
   onOpen: () => void;
 }
 
-export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps): ReactNode {
+export function RemovedCard({ photo, record, failure, onOpen }: RemovedCardProps): ReactNode {
   const current = liveTake(record.photos, photo.lineageId);
   const takes = takesOf(record.photos, photo.lineageId);
   const isDraft = record.visit.status === 'draft';
@@ -58,7 +58,7 @@ export function RemovedCard({ photo, record, trouble, onOpen }: RemovedCardProps
           <Label size={13} color="detail">
             {timeText(photo)}
           </Label>
-          {withTrouble(removedFlags(photo), trouble).map(({ text }) => (
+          {withFailure(removedWarnings(photo), failure).map(({ text }) => (
             <Warning key={text} size={13} text={text} />
           ))}
           {current && isDraft && (

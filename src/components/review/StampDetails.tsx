@@ -2,21 +2,21 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
-import type { PhotoFlag } from '@/rules/review/photoFlags';
-import { withTrouble } from '@/rules/stamp/photoStatus';
+import type { PhotoWarning } from '@/rules/review/photoWarnings';
+import { withFailure } from '@/rules/stamp/photoStatus';
 import { positionText, timeText } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
 import { GUTTER, TOUCH_TARGET } from '@/theme/metrics';
-import type { Photo, StampTrouble } from '@/types/photo.types';
-import { FlagLine, SummaryLine } from './DetailLines';
-import { FlagButton, hasButton } from './FlagButton';
+import type { Photo, StampFailure } from '@/types/photo.types';
+import { WarningLine, SummaryLine } from './DetailLines';
+import { WarningButton, hasButton } from './WarningButton';
 
 const TALL_SCREEN = 740;
 
 interface StampDetailsProps {
   photo: Photo;
-  flags: PhotoFlag[];
-  trouble?: StampTrouble;
+  warnings: PhotoWarning[];
+  failure?: StampFailure;
   /** Remarks on the photo's place and time that are no warnings. */
   notes?: string[];
   /** Offers the buttons that deal with a warning. */
@@ -29,17 +29,17 @@ interface StampDetailsProps {
  */
 export function StampDetails({
   photo,
-  flags,
-  trouble,
+  warnings,
+  failure,
   notes = [],
   isEditable,
 }: StampDetailsProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const all = withTrouble(flags, trouble);
+  const all = withFailure(warnings, failure);
   const [worst, ...others] = all;
   const withButtons = isEditable ? all.filter(hasButton) : [];
   // While the others are out of sight, the strip lends its place to one of theirs.
-  const offered = withButtons.find((flag) => flag === worst || !isOpen);
+  const offered = withButtons.find((warning) => warning === worst || !isOpen);
   const isTall = useWindowDimensions().height >= TALL_SCREEN;
 
   return (
@@ -47,8 +47,8 @@ export function StampDetails({
       <View style={[styles.strip, isTall && styles.roomy]} testID="preview-status">
         <View style={styles.words}>
           {worst ? (
-            <FlagLine
-              flag={worst}
+            <WarningLine
+              warning={worst}
               moreCount={isOpen ? 0 : others.length}
               note={isOpen || offered ? undefined : notes[0]}
             />
@@ -64,7 +64,7 @@ export function StampDetails({
             </>
           )}
         </View>
-        {offered && <FlagButton key={photo.id} flag={offered} photo={photo} />}
+        {offered && <WarningButton key={photo.id} warning={offered} photo={photo} />}
         <IconButton
           label={isOpen ? 'Fewer details' : 'All details'}
           icon={isOpen ? 'expand-more' : 'info-outline'}
@@ -74,12 +74,12 @@ export function StampDetails({
       </View>
       {isOpen && (
         <ScrollView key={photo.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.lines}>
-          {others.map((flag) => (
-            <View key={flag.kind} style={styles.other}>
+          {others.map((warning) => (
+            <View key={warning.kind} style={styles.other}>
               <View style={styles.words}>
-                <FlagLine flag={flag} />
+                <WarningLine warning={warning} />
               </View>
-              {withButtons.includes(flag) && <FlagButton flag={flag} photo={photo} />}
+              {withButtons.includes(warning) && <WarningButton warning={warning} photo={photo} />}
             </View>
           ))}
           {photo.landmark && (

@@ -4,13 +4,13 @@ import { useIsForeground } from '@/hooks/shared/useIsForeground';
 import { logFailure } from '@/services/shared/errorLog';
 import { keepScreenAwake } from '@/services/shared/system';
 import type { CameraAccess } from '@/types/access.types';
-import type { CameraFeed, CameraSettings, CameraTroubleKind } from '@/types/camera.types';
+import type { CameraFeed, CameraSettings, CameraFailureKind } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
 import { useCameraAccess } from './useCameraAccess';
 
 export interface Camera {
   access: CameraAccess;
-  trouble: CameraTroubleKind | null;
+  failure: CameraFailureKind | null;
   /** Whether there should be a viewfinder. */
   isWanted: boolean;
   feed: CameraFeed | null;
@@ -48,7 +48,7 @@ export function useCamera(retaken?: Photo): Camera {
 
   return {
     access,
-    trouble: access === 'refused' || access === 'missing' ? access : hasFailed ? 'failed' : null,
+    failure: access === 'refused' || access === 'missing' ? access : hasFailed ? 'failed' : null,
     isWanted,
     feed,
     settings,

@@ -1,6 +1,6 @@
 import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { dismissHint, removePhoto, restorePhoto, shiftPhoto } from '@/services/review/photoCommands';
+import { acceptQuality, removePhoto, restorePhoto, shiftPhoto } from '@/services/review/photoCommands';
 import { erasePhoto } from '@/services/storage/erase';
 import type { Photo } from '@/types/photo.types';
 
@@ -55,9 +55,9 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
       }),
     keepAsItIs: (photo) =>
       change('dismiss the warning', async () => {
-        await dismissHint(visits, photo);
+        await acceptQuality(visits, photo);
         notify('Warning dismissed', () =>
-          attempt('bring the warning back', () => dismissHint(visits, photo, false)),
+          attempt('bring the warning back', () => acceptQuality(visits, photo, false)),
         );
       }),
   };

@@ -3,15 +3,15 @@ import { useCallback, useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/shared/useObservable';
 import { useVisitRecord } from '@/hooks/visit/useVisitRecord';
-import { uncheckedTroubles } from '@/rules/stamp/photoStatus';
+import { uncheckedFailures } from '@/rules/stamp/photoStatus';
 import { bestEffort } from '@/services/shared/errorLog';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, StampFailure } from '@/types/photo.types';
 
 // Lets the screen draw first.
 const CHECK_DELAY_MS = 300;
 
 /** Has `photos` stamped and checked where they are not, and tells by id where that failed. */
-export function useStampCheck(visitId: string, photos: Photo[]): Record<string, StampTrouble> {
+export function useStampCheck(visitId: string, photos: Photo[]): Record<string, StampFailure> {
   const { stamps, checks } = useServices();
   const ids = photos.map(({ id }) => id).join();
   useFocusEffect(
@@ -25,13 +25,13 @@ export function useStampCheck(visitId: string, photos: Photo[]): Record<string, 
   );
 
   const record = useVisitRecord(visitId);
-  const troubles = useObservable(stamps.troubles);
+  const failures = useObservable(stamps.failures);
   const failedChecks = useObservable(checks.failedIds);
   return useMemo(
     () =>
       record && !(record instanceof Error)
-        ? { ...uncheckedTroubles(record, failedChecks), ...troubles }
-        : troubles,
-    [record, failedChecks, troubles],
+        ? { ...uncheckedFailures(record, failedChecks), ...failures }
+        : failures,
+    [record, failedChecks, failures],
   );
 }

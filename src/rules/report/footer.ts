@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { formatDay } from '@/rules/shared/time';
 import type { Visit } from '@/types/visit.types';
-import { BODY, INK, SHEET, type Mark } from './page';
+import { BODY, INK, SHEET, type Drawing } from './page';
 import { fitLines, ruleAt, setLines } from './textBlock';
 
 const TOP = BODY.y + BODY.height + 6;
@@ -10,7 +10,7 @@ const NUMBER_WIDTH = 46;
 const TYPE = { size: 9, color: INK.muted };
 
 /** Names the visit on every page, so that a loose sheet can be traced. */
-export function footer(visit: Visit, pageNumber: string): Mark[] {
+export function footer(visit: Visit, pageNumber: string): Drawing[] {
   const account = visit.loanAccountNo && `Account ${visit.loanAccountNo}`;
   const day = formatDay({ at: visit.createdAt, tzOffset: visit.createdOffset });
   const name = visit.borrower || (!account && visit.activity);

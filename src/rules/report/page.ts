@@ -29,10 +29,10 @@ export interface TextLine {
 }
 
 /** One thing drawn on a sheet, in points. A text's `y` is its baseline. */
-export type Mark =
+export type Drawing =
   | ({ kind: 'text'; x: number; y: number } & TextLine)
   | ({ kind: 'box'; color: string } & Box)
   | ({ kind: 'photo'; source: string } & Box)
   | { kind: 'ink'; path: string; x: number; y: number; scale: number };
 
-export type Sheet = Mark[];
+export type Sheet = Drawing[];

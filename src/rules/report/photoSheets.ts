@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import type { Photo } from '@/types/photo.types';
 import type { ReportContent, ReportPhoto } from '@/types/report.types';
 import { containIn } from '@/utils/size';
-import { BODY, type Mark, type Sheet, type TextLine } from './page';
+import { BODY, type Drawing, type Sheet, type TextLine } from './page';
 import { photoText } from './photoText';
 import { signatureBlock, signatureHeight } from './signatureBlock';
 import { fitLines, heightOf, setLines } from './textBlock';
@@ -45,7 +45,7 @@ function heightsOf(blocks: Block[], room: number): number[] {
   });
 }
 
-function marksOf(block: Block, y: number, height: number): Mark[] {
+function drawingsOf(block: Block, y: number, height: number): Drawing[] {
   const { source, lines } = block;
   if (!block.isWide) {
     const size = containIn(block, { width: UPRIGHT_WIDTH, height });
@@ -71,7 +71,7 @@ export function photoSheets(content: ReportContent): Sheet[] {
     const heights = heightsOf(pair, BODY.height - reserved);
     const topOf = (position: number): number => BODY.y + sum(heights.slice(0, position)) + position * GAP;
     return [
-      ...pair.flatMap((block, position) => marksOf(block, topOf(position), heights[position] ?? 0)),
+      ...pair.flatMap((block, position) => drawingsOf(block, topOf(position), heights[position] ?? 0)),
       ...(isLast ? signatureBlock(content, topOf(pair.length)) : []),
     ];
   });

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { pointOf } from '@/rules/location/coordinates';
 import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
-import { placeAndTimeFlags } from '@/rules/review/photoFlags';
+import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { isRightToLeft } from '@/rules/shared/textFit';
 import { positionText, timeText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
@@ -10,13 +10,13 @@ import { INK, type TextLine } from './page';
 const SIZE = 9.5;
 
 /**
- * What the report says of one of the visit's photos. Hints of blur and darkness are for the inspector alone.
+ * What the report says of one of the visit's photos. Warnings of blur and darkness are for the inspector alone.
  * In a wide column, short facts share a line, which leaves the height to the photo.
  */
 export function photoText(photo: Photo, visitPhotos: Photo[], isWide: boolean): TextLine[] {
   const line = (...facts: (string | null | false)[]): string => compact(facts).join(isWide ? ' · ' : '\n');
   const title = compact([`Photo ${photo.slot}`, photo.caption]);
-  const flags = line(...placeAndTimeFlags(photo, visitPhotos).map(({ text }) => `Flagged: ${text}`));
+  const flags = line(...placeAndTimeWarnings(photo, visitPhotos).map(({ text }) => `Flagged: ${text}`));
   const nearest = nearestLocatedNote(photo, visitPhotos);
   // Without a location, the flag has said all there is to say of the place.
   const facts = pointOf(photo)

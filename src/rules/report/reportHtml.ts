@@ -2,7 +2,7 @@ import escape from 'lodash/escape';
 import type { ReportContent } from '@/types/report.types';
 import { detailSheets, REPORT_TITLE } from './detailSheets';
 import { footer } from './footer';
-import { INK, REPORT_FONTS, SHEET, type Mark, type Sheet } from './page';
+import { INK, REPORT_FONTS, SHEET, type Drawing, type Sheet } from './page';
 import { photoSheets } from './photoSheets';
 import { SIGNATURE_STROKE_WIDTH } from './signature';
 
@@ -24,21 +24,21 @@ function element(name: string, attributes: Record<string, string | number>, cont
 }
 
 /** Only text comes from the inspector, and it is escaped. Attributes are the app's own. */
-function markup(mark: Mark): string {
-  const { x, y } = mark;
-  switch (mark.kind) {
+function markup(drawing: Drawing): string {
+  const { x, y } = drawing;
+  switch (drawing.kind) {
     case 'text': {
-      const font = { 'font-size': mark.size, 'font-weight': mark.bold ? 'bold' : 'normal' };
-      return element('text', { x, y, ...font, fill: mark.color }, escape(mark.text));
+      const font = { 'font-size': drawing.size, 'font-weight': drawing.bold ? 'bold' : 'normal' };
+      return element('text', { x, y, ...font, fill: drawing.color }, escape(drawing.text));
     }
     case 'box':
-      return element('rect', { x, y, width: mark.width, height: mark.height, fill: mark.color });
+      return element('rect', { x, y, width: drawing.width, height: drawing.height, fill: drawing.color });
     case 'photo':
-      return element('image', { x, y, width: mark.width, height: mark.height, href: mark.source });
+      return element('image', { x, y, width: drawing.width, height: drawing.height, href: drawing.source });
     case 'ink':
       return element('path', {
-        d: mark.path,
-        transform: `matrix(${mark.scale} 0 0 ${mark.scale} ${x} ${y})`,
+        d: drawing.path,
+        transform: `matrix(${drawing.scale} 0 0 ${drawing.scale} ${x} ${y})`,
         fill: 'none',
         stroke: INK.heading,
         'stroke-width': SIGNATURE_STROKE_WIDTH,

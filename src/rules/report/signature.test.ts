@@ -27,7 +27,7 @@ const visit = sampleVisit({
 });
 
 test.each([
-  [null, {}, [{ ...a, address: 'Found later', isHintDismissed: true }, b]],
+  [null, {}, [{ ...a, address: 'Found later', isQualityAccepted: true }, b]],
   ['Loan type, Remarks', { remarks: 'x', loanType: 'y' }, [a, b]],
   ['the photos', {}, [a, { ...b, id: 'retake' }]],
   [

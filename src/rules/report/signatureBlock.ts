@@ -1,6 +1,6 @@
 import { formatMoment } from '@/rules/shared/time';
 import type { ReportContent } from '@/types/report.types';
-import { BODY, INK, type Mark, type TextLine } from './page';
+import { BODY, INK, type Drawing, type TextLine } from './page';
 import { SIGNATURE_BOX } from './signature';
 import { signerOf } from './signer';
 import { fitLines, ruleAt, setLines } from './textBlock';
@@ -10,7 +10,7 @@ const plain = (text: string): TextLine => ({ text, size: 9.5, color: INK.text })
 
 export const signatureHeight = ({ signature }: ReportContent): number => (signature === null ? 20 : 72);
 
-export function signatureBlock(content: ReportContent, top: number): Mark[] {
+export function signatureBlock(content: ReportContent, top: number): Drawing[] {
   const { signature, visit } = content;
   if (signature === null) return [ruleAt(top), ...setLines([plain('Not signed')], BODY.x, top + GAP)];
 

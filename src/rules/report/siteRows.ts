@@ -1,18 +1,18 @@
 import sortBy from 'lodash/sortBy';
 import { pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
-import { placeAndTimeFlags, type FlagKind } from '@/rules/review/photoFlags';
+import { placeAndTimeWarnings, type WarningKind } from '@/rules/review/photoWarnings';
 import { positionText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
 
 /** What speaks against a photo's place being the site, the gravest first. */
-const DOUBTS: FlagKind[] = ['mocked', 'far', 'unknownAccuracy', 'weak'];
+const DOUBTS: WarningKind[] = ['mocked', 'far', 'unknownAccuracy', 'weak'];
 const NOT_RECORDED = 'Not recorded';
 
 /** The located photo whose place is least in doubt. Of equals, one with an address, then the most accurate. */
 function sitePhoto(photos: Photo[]): Photo | undefined {
-  const has = (doubt: FlagKind) => (photo: Photo) =>
-    placeAndTimeFlags(photo, photos).some(({ kind }) => kind === doubt);
+  const has = (doubt: WarningKind) => (photo: Photo) =>
+    placeAndTimeWarnings(photo, photos).some(({ kind }) => kind === doubt);
   return sortBy(photos.filter(pointOf), [...DOUBTS.map(has), lacksAddress, 'accuracyM'])[0];
 }
 
@@ -24,7 +24,7 @@ function flaggedText(flagged: Photo[]): string {
 
 /** The rows of the details table that sum up the photos. */
 export function siteRows(photos: Photo[]): [label: string, value: string][] {
-  const flagged = photos.filter((photo) => placeAndTimeFlags(photo, photos).length > 0);
+  const flagged = photos.filter((photo) => placeAndTimeWarnings(photo, photos).length > 0);
   const site = sitePhoto(photos);
   const source = site && `From photo ${site.slot}${flagged.includes(site) ? ', which is flagged' : ''}`;
   return [

@@ -1,7 +1,7 @@
 import { wrapText } from '@/rules/shared/textFit';
 import { tidyLines } from '@/rules/shared/typedText';
 import type { Size } from '@/types/geometry.types';
-import { BODY, INK, type Mark, type TextLine } from './page';
+import { BODY, INK, type Drawing, type TextLine } from './page';
 
 const LINE_HEIGHT = 1.4;
 // The printing engine picks the font, so lines keep some slack.
@@ -34,7 +34,7 @@ export function fitLines(paragraphs: TextLine[], room: Size): TextLine[] {
   );
 }
 
-export function setLines(lines: TextLine[], x: number, top: number): Mark[] {
+export function setLines(lines: TextLine[], x: number, top: number): Drawing[] {
   return lines.map((line, index) => ({
     ...line,
     kind: 'text',
@@ -43,6 +43,6 @@ export function setLines(lines: TextLine[], x: number, top: number): Mark[] {
   }));
 }
 
-export function ruleAt(y: number, height = 0.6, color = INK.rule): Mark {
+export function ruleAt(y: number, height = 0.6, color = INK.rule): Drawing {
   return { kind: 'box', color, x: BODY.x, y, width: BODY.width, height };
 }

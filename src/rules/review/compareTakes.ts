@@ -4,7 +4,7 @@ import { lacksAddress } from '@/rules/location/photoAddress';
 import { compareQuality, qualityOf } from '@/rules/stamp/quality';
 import type { Photo } from '@/types/photo.types';
 import { metresFromSite, metresMoved } from './farRule';
-import { isWeak } from './photoFlags';
+import { isWeak } from './photoWarnings';
 
 /** One way in which the new take differs from the previous one, or is no better. */
 export interface Difference {
@@ -33,9 +33,9 @@ function fileChange({ previous, next, lostIds }: Takes): Difference | null {
 function pictureChanges({ previous, next }: Takes): (Difference | null)[] {
   const { sharpness, light } = compareQuality(previous, next);
   const [before, now] = [qualityOf(previous), qualityOf(next)];
-  const fault = now && (now === 'dark' ? 'Too dark' : 'Looks blurred');
+  const warning = now && (now === 'dark' ? 'Too dark' : 'Looks blurred');
   return [
-    fault && (before === now ? still(`${fault}, like the previous photo`) : worse(fault)),
+    warning && (before === now ? still(`${warning}, like the previous photo`) : worse(warning)),
     sharpness === 'better' ? better('Sharper') : sharpness && now !== 'blurred' ? worse('Less sharp') : null,
     light === 'better' ? better('Brighter') : light && now !== 'dark' ? worse('Darker') : null,
   ];

@@ -1,18 +1,18 @@
-import type { PhotoFlag } from '@/rules/review/photoFlags';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { PhotoWarning } from '@/rules/review/photoWarnings';
+import type { Photo, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 
 const STAMPING_TEXT = 'Stamping…';
 const CHECKING_TEXT = 'Checking…';
 
-const LOST_FLAG = {
+const LOST_WARNING = {
   kind: 'lost',
   text: 'Photo file is missing',
   advice: 'It cannot be rebuilt. Retake it.',
   remedy: 'retake',
 } as const;
 
-const failedFlag = (failure: string) =>
+const failedWarning = (failure: string) =>
   ({
     kind: 'stampFailed',
     text: 'Stamp failed',
@@ -20,31 +20,31 @@ const failedFlag = (failure: string) =>
     remedy: null,
   }) as const;
 
-export const isLost = (trouble: StampTrouble | undefined): boolean => trouble === 'lost';
+export const isLost = (failure: StampFailure | undefined): boolean => failure === 'lost';
 
-function isStamping(photo: Photo, trouble: StampTrouble | undefined): boolean {
-  return !photo.stampedPath && (!trouble || trouble === 'unchecked');
+function isStamping(photo: Photo, failure: StampFailure | undefined): boolean {
+  return !photo.stampedPath && (!failure || failure === 'unchecked');
 }
 
 export function progressText(
   photo: Photo,
-  trouble: StampTrouble | undefined,
+  failure: StampFailure | undefined,
 ): typeof STAMPING_TEXT | typeof CHECKING_TEXT | null {
-  if (isStamping(photo, trouble)) return STAMPING_TEXT;
-  return !trouble && photo.brightness === null ? CHECKING_TEXT : null;
+  if (isStamping(photo, failure)) return STAMPING_TEXT;
+  return !failure && photo.brightness === null ? CHECKING_TEXT : null;
 }
 
-/** Trouble with the stamp is worse than any other flag, so it goes first. */
-export function withTrouble(flags: PhotoFlag[], trouble: StampTrouble | undefined): PhotoFlag[] {
-  if (!trouble || trouble === 'unchecked') return flags;
-  return [trouble === 'lost' ? LOST_FLAG : failedFlag(trouble.stampFailure), ...flags];
+/** A failed stamp is worse than any other warning, so it goes first. */
+export function withFailure(warnings: PhotoWarning[], failure: StampFailure | undefined): PhotoWarning[] {
+  if (!failure || failure === 'unchecked') return warnings;
+  return [failure === 'lost' ? LOST_WARNING : failedWarning(failure.stampFailure), ...warnings];
 }
 
 /** The photos for which no check is coming. A finalized visit is not checked: it is too late for a retake. */
-export function uncheckedTroubles(
+export function uncheckedFailures(
   { visit, photos }: VisitRecord,
   failedIds: string[],
-): Record<string, StampTrouble> {
+): Record<string, StampFailure> {
   const unchecked = photos.filter(
     ({ id, brightness }) => brightness === null && (visit.status !== 'draft' || failedIds.includes(id)),
   );

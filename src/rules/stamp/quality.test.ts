@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { compareQuality, qualityFlag, qualityOf } from './quality';
+import { compareQuality, qualityWarning, qualityOf } from './quality';
 
 const take = (brightness: number | null, sharpness: number | null) => ({ brightness, sharpness });
 
@@ -9,7 +9,9 @@ test('darkness comes before blur, and a plain or unchecked photo raises nothing'
 });
 
 test('a dismissed hint is no flag', () => {
-  const flags = [false, true].map((isHintDismissed) => qualityFlag({ ...take(120, 0.2), isHintDismissed }));
+  const flags = [false, true].map((isQualityAccepted) =>
+    qualityWarning({ ...take(120, 0.2), isQualityAccepted }),
+  );
   expect(flags).toMatchObject([{ text: 'Looks blurred', remedy: 'retake' }, null]);
 });
 

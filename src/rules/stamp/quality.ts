@@ -1,4 +1,4 @@
-import type { PhotoFlag } from '@/rules/review/photoFlags';
+import type { PhotoWarning } from '@/rules/review/photoWarnings';
 import type { Photo, PhotoQuality } from '@/types/photo.types';
 
 const DARK_BELOW = 26;
@@ -8,10 +8,10 @@ const SHARPNESS_MARGIN = 0.08;
 const LIGHT_RATIO = 1.5;
 const WELL_LIT = 80;
 
-export type QualityFault = 'blurred' | 'dark';
+export type QualityWarningKind = 'blurred' | 'dark';
 export type QualityChange = 'better' | 'worse' | null;
 
-const FLAGS = {
+const WARNINGS = {
   blurred: {
     kind: 'blurred',
     text: 'Looks blurred',
@@ -27,22 +27,22 @@ const FLAGS = {
 } as const;
 
 /** Darkness comes first: it hides the detail that sharpness is judged by. */
-export function qualityOf({ brightness, sharpness }: PhotoQuality): QualityFault | null {
+export function qualityOf({ brightness, sharpness }: PhotoQuality): QualityWarningKind | null {
   if (brightness !== null && brightness < DARK_BELOW) return 'dark';
   return sharpness !== null && sharpness < BLURRED_BELOW ? 'blurred' : null;
 }
 
-export function qualityFlag(photo: PhotoQuality & Pick<Photo, 'isHintDismissed'>): PhotoFlag | null {
-  const fault = photo.isHintDismissed ? null : qualityOf(photo);
-  return fault && FLAGS[fault];
+export function qualityWarning(photo: PhotoQuality & Pick<Photo, 'isQualityAccepted'>): PhotoWarning | null {
+  const warning = photo.isQualityAccepted ? null : qualityOf(photo);
+  return warning && WARNINGS[warning];
 }
 
 const changeOf = (from: number, to: number): QualityChange => (to > from ? 'better' : 'worse');
 
 function sharpnessChange(previous: PhotoQuality, next: PhotoQuality): QualityChange {
-  const [from, to, faults] = [previous.sharpness, next.sharpness, [previous, next].map(qualityOf)];
-  if (from === null || to === null || faults.includes('dark')) return null;
-  return faults[0] !== faults[1] || Math.abs(to - from) > SHARPNESS_MARGIN ? changeOf(from, to) : null;
+  const [from, to, warnings] = [previous.sharpness, next.sharpness, [previous, next].map(qualityOf)];
+  if (from === null || to === null || warnings.includes('dark')) return null;
+  return warnings[0] !== warnings[1] || Math.abs(to - from) > SHARPNESS_MARGIN ? changeOf(from, to) : null;
 }
 
 function lightChange({ brightness: from }: PhotoQuality, { brightness: to }: PhotoQuality): QualityChange {

@@ -58,7 +58,7 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     height: null,
     brightness: null,
     sharpness: null,
-    isHintDismissed: false,
+    isQualityAccepted: false,
     needsSweep: true,
     galleryAssetId: null,
   };

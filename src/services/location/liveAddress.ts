@@ -91,7 +91,7 @@ export class LiveAddress {
     clearTimeout(this.timer);
     if (!point || isSameCell(this.found?.point, point)) return;
     if (!isSameCell(this.cacheReadAt, point)) this.readCache(point);
-    if (this.isAsking || !this.isOnline || this.isHopeless(point)) return;
+    if (this.isAsking || !this.isOnline || this.wouldMissAgain(point)) return;
     this.timer = setTimeout(() => this.lookUp(point), Math.max(0, this.nextLookupAt - performance.now()));
   }
 
@@ -102,7 +102,7 @@ export class LiveAddress {
   }
 
   /** Asking again would give the same answer. */
-  private isHopeless(point: LatLon): boolean {
+  private wouldMissAgain(point: LatLon): boolean {
     const miss = isSameCell(this.missed?.point, point) && this.missed?.answer;
     return miss === 'nothing' || miss === 'lookupOff';
   }

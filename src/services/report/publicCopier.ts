@@ -27,7 +27,7 @@ export class PublicCopier {
 
   /**
    * Copies what storage does not have yet. A resumed run asks nothing. Resolves to what became of the PDF
-   * and of the photos, in words; trouble with one does not cost the other its copy.
+   * and of the photos, in words; failure with one does not cost the other its copy.
    */
   copy(visitId: string, occasion: 'finalize' | 'resume' | 'request'): Promise<string> {
     return this.oneAtATime(async () => {

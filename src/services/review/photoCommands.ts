@@ -68,11 +68,11 @@ export async function saveCaption(visits: VisitStore, photo: Photo, typed: () =>
   await commit(visits, photo.visitId, (photos) => captionLineage(photos, photo.lineageId, typed()));
 }
 
-/** Accepts a photo that looks blurred or dark. With `isHintDismissed` false, takes that back. */
-export async function dismissHint(
+/** Accepts a photo that looks blurred or dark. With `isQualityAccepted` false, takes that back. */
+export async function acceptQuality(
   visits: VisitStore,
   photo: PhotoKey,
-  isHintDismissed = true,
+  isQualityAccepted = true,
 ): Promise<void> {
-  await commit(visits, photo.visitId, (photos) => patchPhoto(photos, photo.id, { isHintDismissed }));
+  await commit(visits, photo.visitId, (photos) => patchPhoto(photos, photo.id, { isQualityAccepted }));
 }

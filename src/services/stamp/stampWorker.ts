@@ -3,7 +3,7 @@ import { lumaOfRgba } from '@/rules/stamp/luma';
 import { measureQuality, sampleSteps } from '@/rules/stamp/measureQuality';
 import type { Size } from '@/types/geometry.types';
 import type { PhotoQuality } from '@/types/photo.types';
-import { createPen, type Pen } from '@/utils/canvas';
+import { createCanvas, type Canvas } from '@/utils/canvas';
 import { shrinkSteps } from '@/utils/size';
 import type { WorkerCall, WorkerReply } from './workerLine.web';
 
@@ -11,7 +11,7 @@ import type { WorkerCall, WorkerReply } from './workerLine.web';
 // jobs in the order that they were asked for.
 
 interface OpenPhoto {
-  pen: Pen;
+  pen: Canvas;
   /** The decoded original, until the check has taken it. */
   original: ImageBitmap;
 }
@@ -25,13 +25,13 @@ function photoOf(id: string): OpenPhoto {
 }
 
 /** Frees the pixels now rather than at some later collection. */
-function release({ canvas }: Pen): void {
+function release({ canvas }: Canvas): void {
   canvas.width = 0;
 }
 
-function resized(source: ImageBitmap | OffscreenCanvas, steps: Size[]): Pen {
+function resized(source: ImageBitmap | OffscreenCanvas, steps: Size[]): Canvas {
   const [{ width, height } = source, ...further] = steps;
-  const pen = createPen(width, height, { alpha: false });
+  const pen = createCanvas(width, height, { alpha: false });
   pen.drawImage(source, 0, 0, width, height);
   if (further.length === 0) return pen;
   const smaller = resized(pen.canvas, further);
@@ -40,7 +40,7 @@ function resized(source: ImageBitmap | OffscreenCanvas, steps: Size[]): Pen {
 }
 
 /** Uses the bitmap up. */
-function penOf(bitmap: ImageBitmap, steps: Size[]): Pen {
+function penOf(bitmap: ImageBitmap, steps: Size[]): Canvas {
   try {
     return resized(bitmap, steps);
   } finally {
@@ -48,7 +48,7 @@ function penOf(bitmap: ImageBitmap, steps: Size[]): Pen {
   }
 }
 
-async function jpegOf({ canvas }: Pen): Promise<Uint8Array<ArrayBuffer>> {
+async function jpegOf({ canvas }: Canvas): Promise<Uint8Array<ArrayBuffer>> {
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
 }

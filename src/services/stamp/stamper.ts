@@ -7,7 +7,7 @@ import { bestEffort } from '@/services/shared/errorLog';
 import { describeFailure } from '@/services/shared/failures';
 import { files } from '@/services/storage/files';
 import { requireDraft, type VisitStore } from '@/services/storage/visitStore';
-import type { Photo, PhotoKey, StampTrouble } from '@/types/photo.types';
+import type { Photo, PhotoKey, StampFailure } from '@/types/photo.types';
 import type { Sample, WorkingCopy } from '@/types/stamp.types';
 import { createQueue, settled, withDeadline } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
@@ -45,7 +45,7 @@ function addressChanges(answer: AddressAnswer | null): Partial<Photo> {
 /** Makes and remakes stamped images from originals, in the background, and starts each photo's check. */
 export class Stamper {
   /** By photo id. */
-  readonly troubles = createObservable<Record<string, StampTrouble>>({});
+  readonly failures = createObservable<Record<string, StampFailure>>({});
   private readonly jobs = new Map<string, Promise<void>>();
   private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
   // One decoded original in memory, and one photo on the stage.
@@ -64,14 +64,14 @@ export class Stamper {
   async ensure(key: PhotoKey, attempt = 0): Promise<void> {
     try {
       await this.inTurn(key, (photo, isDraft) => this.repair(photo, isDraft));
-      const { [key.id]: solved, ...others } = this.troubles.get();
-      if (solved) this.troubles.set(others);
+      const { [key.id]: solved, ...others } = this.failures.get();
+      if (solved) this.failures.set(others);
     } catch (error) {
       if (await this.isErased(key)) return;
-      const trouble =
+      const failure =
         error instanceof PhotoLost ? 'lost' : { stampFailure: await describeFailure('stamp a photo', error) };
-      this.troubles.set({ ...this.troubles.get(), [key.id]: trouble });
-      if (trouble !== 'lost') this.retryLater(key, attempt);
+      this.failures.set({ ...this.failures.get(), [key.id]: failure });
+      if (failure !== 'lost') this.retryLater(key, attempt);
       throw error;
     }
   }

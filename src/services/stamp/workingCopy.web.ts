@@ -6,7 +6,7 @@ import { storedFile } from '@/services/storage/files.web';
 import { fontFamily } from '@/theme/metrics';
 import type { BandLayout, WorkingCopy } from '@/types/stamp.types';
 import { settled } from '@/utils/async';
-import { createPen } from '@/utils/canvas';
+import { createCanvas } from '@/utils/canvas';
 import { WorkerLine } from './workerLine.web';
 
 // view-shot redraws the page with html2canvas, which blocks it for half a second a photo. Here workers
@@ -16,7 +16,7 @@ import { WorkerLine } from './workerLine.web';
 const [stamping, checking, shrinking] = [new WorkerLine(), new WorkerLine(), new WorkerLine()];
 
 function paintBand(band: BandLayout): ImageBitmap {
-  const pen = createPen(band.width, band.height);
+  const pen = createCanvas(band.width, band.height);
   for (const shape of band.shapes) {
     pen.fillStyle = shape.color;
     pen.beginPath();

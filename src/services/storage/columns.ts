@@ -70,7 +70,7 @@ export const PHOTO_COLUMNS: Columns<Photo> = {
   height: 'value',
   brightness: 'value',
   sharpness: 'value',
-  isHintDismissed: 'flag',
+  isQualityAccepted: 'flag',
   needsSweep: 'flag',
   galleryAssetId: 'value',
 };

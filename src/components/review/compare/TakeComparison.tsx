@@ -3,17 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PHONE_FRAME } from '@/constants/limits';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
-import { positionFlags } from '@/rules/review/photoFlags';
-import { progressText, withTrouble } from '@/rules/stamp/photoStatus';
-import { qualityFlag } from '@/rules/stamp/quality';
+import { positionWarnings } from '@/rules/review/photoWarnings';
+import { progressText, withFailure } from '@/rules/stamp/photoStatus';
+import { qualityWarning } from '@/rules/stamp/quality';
 import type { Size } from '@/types/geometry.types';
-import type { Photo, StampTrouble } from '@/types/photo.types';
+import type { Photo, StampFailure } from '@/types/photo.types';
 import { containIn, knownSize } from '@/utils/size';
 import { TakePane, type TakeName } from './TakePane';
 
 interface TakeComparisonProps {
   takes: Record<TakeName, Photo>;
-  troubles: Record<string, StampTrouble>;
+  failures: Record<string, StampFailure>;
   zoom: LinkedZoom;
   /** The take that fills the screen, if one does. */
   enlarged: TakeName | null;
@@ -34,7 +34,7 @@ function halvesOf(area: Size, shape: Size): { half: Size; isBeside: boolean } {
 /** Both takes in panes of one size, beside or above each other, whichever shows them larger. */
 export function TakeComparison({
   takes,
-  troubles,
+  failures,
   zoom,
   enlarged,
   onEnlarge,
@@ -47,9 +47,12 @@ export function TakeComparison({
 
   const pane = (name: TakeName): ReactNode => {
     const photo = takes[name];
-    const hint = qualityFlag({ ...photo, isHintDismissed: false });
-    const [fault] = withTrouble([...(hint ? [hint] : []), ...positionFlags(photo)], troubles[photo.id]);
-    const text = fault?.text ?? progressText(photo, troubles[photo.id]);
+    const quality = qualityWarning({ ...photo, isQualityAccepted: false });
+    const [warning] = withFailure(
+      [...(quality ? [quality] : []), ...positionWarnings(photo)],
+      failures[photo.id],
+    );
+    const text = warning?.text ?? progressText(photo, failures[photo.id]);
     return (
       <TakePane
         key={name}
@@ -57,7 +60,7 @@ export function TakeComparison({
         photo={photo}
         area={measured && (enlarged ? measured : half)}
         likelyShape={shape}
-        status={text ? { text, tone: fault ? 'warning' : 'detail' } : null}
+        status={text ? { text, tone: warning ? 'warning' : 'detail' } : null}
         zoom={zoom}
         isFullScreen={enlarged !== null}
         onToggleFullScreen={() => onEnlarge(enlarged ? null : name)}

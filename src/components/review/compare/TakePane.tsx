@@ -26,7 +26,7 @@ interface TakePaneProps {
   area: Size | null;
   /** Stands in for the photo's own shape until its stamp tells that. */
   likelyShape: Size;
-  /** Its worst fault in a word or two, or what is still being done to it. */
+  /** Its worst warning in a word or two, or what is still being done to it. */
   status: { text: string; tone: 'warning' | 'detail' } | null;
   zoom: LinkedZoom;
   isFullScreen: boolean;

@@ -1,5 +1,5 @@
 import { REPORT_FONTS, type TextLine } from '@/rules/report/page';
-import { createPen } from '@/utils/canvas';
+import { createCanvas } from '@/utils/canvas';
 
 // Any script, with no font to ship: the browser shapes the line, and the PDF gets it as a stencil, or with
 // emoji as a picture, under invisible text that can be searched and copied.
@@ -21,7 +21,7 @@ function addObject(pdf: Pdf, dictionary: object, stream?: Uint8Array | string): 
 
 function paint({ text, size, bold, color }: TextLine): ImageData {
   const em = size * DOTS_PER_POINT;
-  const pen = createPen(1, 1);
+  const pen = createCanvas(1, 1);
   const font = (pen.font = `${bold ? 'bold ' : ''}${em}px ${REPORT_FONTS}`);
   const width = Math.ceil((pen.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
   const height = Math.ceil(HEIGHT_EM * em);

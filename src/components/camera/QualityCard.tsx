@@ -4,15 +4,15 @@ import { Button, IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useDoubtfulShot } from '@/hooks/camera/useDoubtfulShot';
-import { qualityFlag } from '@/rules/stamp/quality';
-import { dismissHint } from '@/services/review/photoCommands';
+import { useShotToRetake } from '@/hooks/camera/useShotToRetake';
+import { qualityWarning } from '@/rules/stamp/quality';
+import { acceptQuality } from '@/services/review/photoCommands';
 import { palette } from '@/theme/colors';
 import { overlayCardStyle, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 import { ShotThumbnail } from './ShotThumbnail';
 
-interface QualityHintProps {
+interface QualityCardProps {
   /** In the order taken. */
   photos: Photo[];
   isBusy: boolean;
@@ -20,11 +20,11 @@ interface QualityHintProps {
 }
 
 /** Says that a shot looks blurred or dark while it can still be taken again. It blocks nothing. */
-export function QualityHint({ photos, isBusy, onRetake }: QualityHintProps): ReactNode {
+export function QualityCard({ photos, isBusy, onRetake }: QualityCardProps): ReactNode {
   const { visits } = useServices();
   const { attempt } = useNotices();
-  const photo = useDoubtfulShot(photos);
-  const text = photo && qualityFlag(photo)?.text;
+  const photo = useShotToRetake(photos);
+  const text = photo && qualityWarning(photo)?.text;
   const spoken = text && `Photo ${photo.slot}: ${text}`;
   useEffect(() => {
     if (spoken) announce(spoken);
@@ -52,7 +52,7 @@ export function QualityHint({ photos, isBusy, onRetake }: QualityHintProps): Rea
       <IconButton
         label="Dismiss warning"
         icon="close"
-        onPress={() => attempt('dismiss the warning', () => dismissHint(visits, photo))}
+        onPress={() => attempt('dismiss the warning', () => acceptQuality(visits, photo))}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { NO_POSITION, samplePhoto, sampleVisit, spot } from '@test/samples';
-import { openWarningsText, reviewFlags } from './photoFlags';
+import { openWarningsText, reviewWarnings } from './photoWarnings';
 
 const ONLINE = { isOnline: true };
 const visitOf = (...changes: object[]) => ({
@@ -10,13 +10,13 @@ const visitOf = (...changes: object[]) => ({
 });
 const textsOf = (record) =>
   record.photos.map((photo) =>
-    reviewFlags(photo, record, ONLINE)
+    reviewWarnings(photo, record, ONLINE)
       .map(({ text }) => text)
       .join('; '),
   );
 const at = (time: string) => ({ capturedAt: new Date(`2027-01-${time}:00+05:30`).toISOString() });
 
-test('flags come worst first, and 50 m is not yet weak', () => {
+test('warnings come worst first, and 50 m is not yet weak', () => {
   const doubtful = { ...spot(900, 0, 50.2), mocked: true, address: null, brightness: 3, ...at('08T10:00') };
   expect(textsOf(visitOf({ accuracyM: 50 }, {}, doubtful, NO_POSITION, { accuracyM: null }))).toEqual([
     '',
@@ -42,11 +42,11 @@ test.each([{ accuracyM: 72 }, NO_POSITION])('after a retake with %j, another is 
   const [first, retake] = [samplePhoto(signal), samplePhoto({ ...signal, id: 'retake' })];
   const adviceOf = (photo, ...removed) => {
     const photos = [photo, ...removed.map((take) => ({ ...take, state: 'removed', slot: null }))];
-    return reviewFlags(photo, { visit: sampleVisit(), photos }, ONLINE)[0];
+    return reviewWarnings(photo, { visit: sampleVisit(), photos }, ONLINE)[0];
   };
   expect(adviceOf(first)).toMatchObject({ remedy: 'retake' });
-  for (const flag of [adviceOf(retake, first), adviceOf(first, retake)]) {
-    expect(flag).toMatchObject({ remedy: null, advice: expect.stringContaining('It can stay') });
+  for (const warning of [adviceOf(retake, first), adviceOf(first, retake)]) {
+    expect(warning).toMatchObject({ remedy: null, advice: expect.stringContaining('It can stay') });
   }
 });
 
@@ -64,7 +64,7 @@ test('a photo stamped before the clock was found wrong is flagged, and the right
 test('Refresh is advised only when it can work', () => {
   const record = visitOf({ address: null });
   const mentions = (lookup, visit = record.visit) => {
-    const [{ text, advice, remedy }] = reviewFlags(record.photos[0], { ...record, visit }, lookup);
+    const [{ text, advice, remedy }] = reviewWarnings(record.photos[0], { ...record, visit }, lookup);
     return /refresh/i.test(text + advice + remedy);
   };
   expect([
@@ -80,5 +80,5 @@ test('the open warnings are summed up, without those dismissed', () => {
   expect(openWarningsText(visitOf({ address: null }, { address: null }, dark), { 0: 'lost' })).toBe(
     '2 photos have no address, 1 is missing its file, 1 is too dark',
   );
-  expect(openWarningsText(visitOf({}, { ...dark, isHintDismissed: true }), {})).toBeNull();
+  expect(openWarningsText(visitOf({}, { ...dark, isQualityAccepted: true }), {})).toBeNull();
 });

@@ -3,16 +3,16 @@ import { useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsOnline } from '@/hooks/location/useIsOnline';
 import { useObservable } from '@/hooks/shared/useObservable';
-import { reviewFlags, type PhotoFlag } from '@/rules/review/photoFlags';
+import { reviewWarnings, type PhotoWarning } from '@/rules/review/photoWarnings';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 
 /** A photo's warnings as things stand. Each is weighed against all other photos, so that is done once a change. */
-export function useReviewFlags(record: VisitRecord): (photo: Photo) => PhotoFlag[] {
+export function useReviewWarnings(record: VisitRecord): (photo: Photo) => PhotoWarning[] {
   const isLookupOn = useObservable(useServices().profile).onlineLookup;
   const isOnline = useIsOnline();
   return useMemo(
-    () => memoize((photo: Photo) => reviewFlags(photo, record, { isOnline, isLookupOn })),
+    () => memoize((photo: Photo) => reviewWarnings(photo, record, { isOnline, isLookupOn })),
     [record, isOnline, isLookupOn],
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SmallButton } from '@/components/shared/Button';
 import { useAddressRefresh } from '@/hooks/review/useAddressRefresh';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
-import type { FlagKind, PhotoFlag } from '@/rules/review/photoFlags';
+import type { WarningKind, PhotoWarning } from '@/rules/review/photoWarnings';
 import type { Photo } from '@/types/photo.types';
 
 function DismissButton({ photo }: { photo: Photo }): ReactNode {
@@ -31,17 +31,17 @@ function RefreshButton({ photo }: { photo: Photo }): ReactNode {
   );
 }
 
-const BUTTONS: Partial<Record<FlagKind, typeof DismissButton>> = {
+const BUTTONS: Partial<Record<WarningKind, typeof DismissButton>> = {
   dark: DismissButton,
   blurred: DismissButton,
   noAddress: RefreshButton,
 };
 
-export const hasButton = ({ kind }: PhotoFlag): boolean => kind in BUTTONS;
+export const hasButton = ({ kind }: PhotoWarning): boolean => kind in BUTTONS;
 
 /** What can be done about a warning other than Retake, which is always on the screen. */
-export function FlagButton({ flag, photo }: { flag: PhotoFlag; photo: Photo }): ReactNode {
-  const Remedy = BUTTONS[flag.kind];
+export function WarningButton({ warning, photo }: { warning: PhotoWarning; photo: Photo }): ReactNode {
+  const Remedy = BUTTONS[warning.kind];
   return Remedy && <Remedy photo={photo} />;
 }
 

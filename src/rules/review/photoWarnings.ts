@@ -6,10 +6,10 @@ import { stampedTimeError, withLikelyTime } from '@/rules/location/earlierTimes'
 import { lacksAddress } from '@/rules/location/photoAddress';
 import { clockErrorText } from '@/rules/location/photoNotes';
 import { captureMoment, formatDay } from '@/rules/shared/time';
-import { withTrouble } from '@/rules/stamp/photoStatus';
-import { qualityFlag } from '@/rules/stamp/quality';
+import { withFailure } from '@/rules/stamp/photoStatus';
+import { qualityWarning } from '@/rules/stamp/quality';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
-import type { Photo, ShutterFacts, StampTrouble } from '@/types/photo.types';
+import type { Photo, ShutterFacts, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { isFromAnotherDay } from './dayRule';
 import { metresFromSite } from './farRule';
@@ -33,10 +33,10 @@ const KINDS = {
   noAddress: ['has no address', 'have no address'],
 } as const;
 
-export type FlagKind = keyof typeof KINDS;
+export type WarningKind = keyof typeof KINDS;
 
-export interface PhotoFlag {
-  kind: FlagKind;
+export interface PhotoWarning {
+  kind: WarningKind;
   /** Short enough for a tile. */
   text: string;
   advice: string;
@@ -51,7 +51,7 @@ export interface LookupState {
 }
 
 const rankOf = (kind: string): number => Object.keys(KINDS).indexOf(kind);
-const worstFirst = (flags: PhotoFlag[]): PhotoFlag[] => sortBy(flags, ({ kind }) => rankOf(kind));
+const worstFirst = (warnings: PhotoWarning[]): PhotoWarning[] => sortBy(warnings, ({ kind }) => rankOf(kind));
 const othersOf = (photo: Photo, photos: Photo[]): Photo[] =>
   photos.filter(({ lineageId }) => lineageId !== photo.lineageId);
 
@@ -60,7 +60,7 @@ export function isWeak(accuracyM: number | null): boolean {
 }
 
 /** No fix, or one that cannot be relied on. */
-function signalFlag(photo: ShutterFacts): PhotoFlag | null {
+function signalWarning(photo: ShutterFacts): PhotoWarning | null {
   const retake = { advice: 'Retake it under open sky.', remedy: 'retake' } as const;
   if (!pointOf(photo))
     return { ...retake, kind: 'noLocation', text: 'No location', advice: 'Retake it once GPS has a fix.' };
@@ -71,82 +71,91 @@ function signalFlag(photo: ShutterFacts): PhotoFlag | null {
 }
 
 /** Doubts about a photo's own position, worst first. */
-export function positionFlags(photo: ShutterFacts): PhotoFlag[] {
+export function positionWarnings(photo: ShutterFacts): PhotoWarning[] {
   const advice = 'Switch off the mock location app and retake it.';
-  const mocked: PhotoFlag | null = photo.mocked
+  const mocked: PhotoWarning | null = photo.mocked
     ? { kind: 'mocked', text: MOCKED_TEXT, advice, remedy: 'retake' }
     : null;
-  return [mocked, signalFlag(photo)].filter((flag) => flag !== null);
+  return [mocked, signalWarning(photo)].filter((warning) => warning !== null);
 }
 
 /** Every doubt about where and when `photo` was taken, beside the visit's live photos. The report prints them. */
-export function placeAndTimeFlags(photo: Photo, visitPhotos: Photo[]): PhotoFlag[] {
-  const flags = positionFlags(photo);
+export function placeAndTimeWarnings(photo: Photo, visitPhotos: Photo[]): PhotoWarning[] {
+  const warnings = positionWarnings(photo);
   const others = othersOf(photo, visitPhotos);
   const metres = metresFromSite(photo, others);
   if (metres !== null) {
     const text = `${distanceText(metres)} from others`;
-    flags.push({ kind: 'far', text, advice: 'Check that it shows the same site.', remedy: 'retake' });
+    warnings.push({ kind: 'far', text, advice: 'Check that it shows the same site.', remedy: 'retake' });
   }
   const timeError = stampedTimeError(photo, others);
   if (timeError !== null) {
     const advice = "It was stamped before GPS showed that the phone's clock is wrong.";
-    flags.push({ kind: 'wrongTime', text: `Time is ${clockErrorText(timeError)}`, advice, remedy: 'retake' });
+    warnings.push({
+      kind: 'wrongTime',
+      text: `Time is ${clockErrorText(timeError)}`,
+      advice,
+      remedy: 'retake',
+    });
   }
   const likely = (take: Photo): Photo => withLikelyTime(take, [photo, ...others]);
   if (isFromAnotherDay(likely(photo), others.map(likely))) {
     const advice = `It was taken on ${formatDay(captureMoment(photo))}, unlike the others.`;
-    flags.push({ kind: 'anotherDay', text: 'Taken another day', advice, remedy: 'retake' });
+    warnings.push({ kind: 'anotherDay', text: 'Taken another day', advice, remedy: 'retake' });
   }
-  return worstFirst(flags);
+  return worstFirst(warnings);
 }
 
-function addressFlag(photo: Photo, { isOnline, isLookupOn = true }: LookupState): PhotoFlag | null {
+function addressWarning(photo: Photo, { isOnline, isLookupOn = true }: LookupState): PhotoWarning | null {
   // Until the first stamp, the address is still being looked up.
   if (!lacksAddress(photo) || photo.stampedPath === null) return null;
-  const flag = { kind: 'noAddress', text: 'No address', remedy: null } as const;
-  if (!isLookupOn) return { ...flag, advice: 'Address lookup is off in Settings.' };
-  if (!isOnline) return { ...flag, advice: 'It can be added once you are online.' };
-  return { ...flag, advice: 'Refresh looks it up again.', remedy: 'refresh' };
+  const warning = { kind: 'noAddress', text: 'No address', remedy: null } as const;
+  if (!isLookupOn) return { ...warning, advice: 'Address lookup is off in Settings.' };
+  if (!isOnline) return { ...warning, advice: 'It can be added once you are online.' };
+  return { ...warning, advice: 'Refresh looks it up again.', remedy: 'refresh' };
 }
 
 /** Everything about `photo` that deserves a second look, worst first, with advice that can be followed now. */
-export function reviewFlags(photo: Photo, { visit, photos }: VisitRecord, lookup: LookupState): PhotoFlag[] {
+export function reviewWarnings(
+  photo: Photo,
+  { visit, photos }: VisitRecord,
+  lookup: LookupState,
+): PhotoWarning[] {
   const all = [
-    qualityFlag(photo),
-    ...placeAndTimeFlags(photo, livePhotos(photos)),
-    addressFlag(photo, lookup),
+    qualityWarning(photo),
+    ...placeAndTimeWarnings(photo, livePhotos(photos)),
+    addressWarning(photo, lookup),
   ];
   const wasRetriedInVain = photos.some(
-    (take) => take.lineageId === photo.lineageId && take.id !== take.lineageId && signalFlag(take),
+    (take) => take.lineageId === photo.lineageId && take.id !== take.lineageId && signalWarning(take),
   );
-  const signalKind = signalFlag(photo)?.kind;
+  const signalKind = signalWarning(photo)?.kind;
 
-  return worstFirst(all.filter((flag) => flag !== null)).map((flag) => {
+  return worstFirst(all.filter((warning) => warning !== null)).map((warning) => {
     if (visit.status !== 'draft')
-      return { ...flag, advice: 'Reopen the visit as a draft to change it.', remedy: null };
-    return flag.kind === signalKind && wasRetriedInVain
+      return { ...warning, advice: 'Reopen the visit as a draft to change it.', remedy: null };
+    return warning.kind === signalKind && wasRetriedInVain
       ? {
-          ...flag,
+          ...warning,
           advice: 'A retake found no good fix either. It can stay, flagged in the report.',
           remedy: null,
         }
-      : flag;
+      : warning;
   });
 }
 
 /** "2 photos have no address, 1 looks blurred": the most frequent first. Null when nothing is open. */
-export function openWarningsText(record: VisitRecord, troubles: Record<string, StampTrouble>): string | null {
-  const flags = livePhotos(record.photos).flatMap((photo) =>
-    withTrouble(reviewFlags(photo, record, { isOnline: true }), troubles[photo.id]),
+export function openWarningsText(record: VisitRecord, failures: Record<string, StampFailure>): string | null {
+  const warnings = livePhotos(record.photos).flatMap((photo) =>
+    withFailure(reviewWarnings(photo, record, { isOnline: true }), failures[photo.id]),
   );
-  const counts = sortBy(Object.entries(countBy(flags, 'kind')), [
+  const counts = sortBy(Object.entries(countBy(warnings, 'kind')), [
     ([, count]) => -count,
     ([kind]) => rankOf(kind),
   ]);
   const parts = counts.map(([kind, count], index) => {
     const noun = index > 0 ? '' : count === 1 ? ' photo' : ' photos';
-    return `${count}${noun} ${KINDS[kind as FlagKind][count === 1 ? 0 : 1]}`;
+    return `${count}${noun} ${KINDS[kind as WarningKind][count === 1 ? 0 : 1]}`;
   });
   return parts.join(', ') || null;
 }

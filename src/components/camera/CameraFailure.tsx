@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Explanation } from '@/components/shared/Explanation';
 import { SystemSettingsButton } from '@/components/shared/SystemSettingsButton';
-import type { CameraTroubleKind } from '@/types/camera.types';
+import type { CameraFailureKind } from '@/types/camera.types';
 
-export const CAMERA_TROUBLES: Record<CameraTroubleKind, { title: string; text: string }> = {
+export const CAMERA_FAILURES: Record<CameraFailureKind, { title: string; text: string }> = {
   refused: {
     title: 'Camera access is denied',
     text: 'The app needs the camera to photograph the site. Allow it in system settings.',
@@ -16,17 +16,17 @@ export const CAMERA_TROUBLES: Record<CameraTroubleKind, { title: string; text: s
   },
 };
 
-export function CameraTrouble({
-  trouble,
+export function CameraFailure({
+  failure,
   onRetry,
 }: {
-  trouble: CameraTroubleKind;
+  failure: CameraFailureKind;
   onRetry: () => void;
 }): ReactNode {
   return (
-    <Explanation icon="no-photography" {...CAMERA_TROUBLES[trouble]}>
-      {trouble === 'refused' && <SystemSettingsButton />}
-      {trouble === 'failed' && <Button label="Try again" kind="main" onPress={onRetry} />}
+    <Explanation icon="no-photography" {...CAMERA_FAILURES[failure]}>
+      {failure === 'refused' && <SystemSettingsButton />}
+      {failure === 'failed' && <Button label="Try again" kind="main" onPress={onRetry} />}
     </Explanation>
   );
 }

@@ -1,0 +1,1 @@
+export const NAMES = 'ALTER TABLE photos RENAME COLUMN isHintDismissed TO isQualityAccepted';
