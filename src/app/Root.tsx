@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '@/components/shared/Button';
@@ -27,27 +27,25 @@ export function Root(): ReactNode {
   return (
     <GestureHandlerRootView style={styles.ground}>
       <StatusBar style="light" />
-      <View style={styles.column}>
-        <SafeAreaProvider>
-          {startup && 'failure' in startup && (
-            <Explanation
-              icon="error-outline"
-              title={startup.failure}
-              text="Nothing has been changed or deleted."
-            >
-              <Button label="Try again" kind="main" onPress={retry} />
-              <ShareErrorLogButton />
-            </Explanation>
-          )}
-          {startup && 'services' in startup && (
-            <ServicesContext value={startup.services}>
-              <NoticeProvider>
-                <Navigator />
-              </NoticeProvider>
-            </ServicesContext>
-          )}
-        </SafeAreaProvider>
-      </View>
+      <SafeAreaProvider>
+        {startup && 'failure' in startup && (
+          <Explanation
+            icon="error-outline"
+            title={startup.failure}
+            text="Nothing has been changed or deleted."
+          >
+            <Button label="Try again" kind="main" onPress={retry} />
+            <ShareErrorLogButton />
+          </Explanation>
+        )}
+        {startup && 'services' in startup && (
+          <ServicesContext value={startup.services}>
+            <NoticeProvider>
+              <Navigator />
+            </NoticeProvider>
+          </ServicesContext>
+        )}
+      </SafeAreaProvider>
       <StampStage />
       <TapShield />
     </GestureHandlerRootView>
@@ -56,5 +54,4 @@ export function Root(): ReactNode {
 
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: palette.navy },
-  column: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
 });

@@ -25,6 +25,9 @@ export function textWidth(points: number): number {
   return Platform.OS === 'web' ? textSize(points) : points * PixelRatio.getFontScale();
 }
 
+/** Keeps lines of text readable in a window of any width. */
+export const columnStyle: ViewStyle = { width: '100%', maxWidth: 600, alignSelf: 'center' };
+
 export const cardStyle: ViewStyle = {
   backgroundColor: palette.card,
   borderColor: palette.cardEdge,

@@ -11,6 +11,16 @@ export function containIn(shape: Size, frame: Size): Size {
   return { width: shape.width * scale, height: shape.height * scale };
 }
 
+export function onItsSide({ width, height }: Size): Size {
+  return { width: height, height: width };
+}
+
+/** A photo's box in full screen. A landscape one gets a quarter turn where that shows it larger. */
+export function fullScreenFit(shape: Size, frame: Size): { size: Size; turns: 0 | 1 } {
+  const turns = shape.width > shape.height && frame.height > frame.width ? 1 : 0;
+  return { size: containIn(turns ? onItsSide(shape) : shape, frame), turns };
+}
+
 /** Whole pixels with the longest edge at most `edge`, never enlarged. */
 export function shrinkToEdge(size: Size, edge: number): Size {
   const scale = Math.min(1, edge / Math.max(size.width, size.height));

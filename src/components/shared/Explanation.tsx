@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette } from '@/theme/colors';
-import { cardStyle, GUTTER } from '@/theme/metrics';
+import { cardStyle, columnStyle, GUTTER } from '@/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 
@@ -38,7 +38,7 @@ export function Explanation({ icon, title, text, children }: ExplanationProps): 
 const styles = StyleSheet.create({
   ground: { backgroundColor: palette.navy },
   centred: { flexGrow: 1, justifyContent: 'center', padding: 2 * GUTTER },
-  card: { ...cardStyle, padding: 20, gap: GUTTER },
+  card: { ...cardStyle, ...columnStyle, padding: 20, gap: GUTTER },
   words: { alignItems: 'center', gap: 8 },
   line: { textAlign: 'center', maxWidth: '100%' },
 });

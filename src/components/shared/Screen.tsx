@@ -1,14 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { announce } from '@/contexts/NoticeContext';
 import { useBack } from '@/hooks/shared/useBack';
+import { useIsWide } from '@/hooks/shared/useIsWide';
 import { palette } from '@/theme/colors';
-import { GUTTER, TOUCH_TARGET } from '@/theme/metrics';
+import { columnStyle, GUTTER, TOUCH_TARGET } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { Label } from './Label';
 import { NoticeBar } from './NoticeBar';
+
+const PANEL_WIDTH = 280;
+const RAIL_WIDTH = TOUCH_TARGET + 8;
 
 interface ScreenProps {
   title: string;
@@ -18,19 +22,21 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Notices lie over the top of the content, so that nothing moves. For a photo, which has no control there. */
   floatsNotices?: boolean;
+  /**
+   * Photos get the window's whole width. In a wide window they get its whole height instead, with the header
+   * and the footer in a panel beside them. Without a footer, that panel is only as wide as its buttons.
+   */
+  showsPhotos?: boolean;
+  /** Lies between the photos and the footer, from edge to edge. Both scroll when room is short. */
+  details?: ReactNode;
   children: ReactNode;
 }
 
 /** A navy screen: header, content, notices and the main actions. */
-export function Screen({
-  title,
-  onBack,
-  headerEnd,
-  footer,
-  floatsNotices,
-  children,
-}: ScreenProps): ReactNode {
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, onBack, headerEnd, footer, floatsNotices, showsPhotos, details, children } = props;
   const isFocused = useIsFocused();
+  const isBeside = useIsWide() && showsPhotos;
   useBack(onBack);
   useEffect(() => {
     if (isFocused) announce(title);
@@ -38,28 +44,47 @@ export function Screen({
 
   // A phone slides the screen below into view. A browser only hides it, so it is not worth drawing.
   if (Platform.OS === 'web' && !isFocused) return null;
+
+  // Both layouts have the same parts in the same order, so that turning the phone keeps their state.
+  const isRail = isBeside && !footer;
+  const width = isRail ? RAIL_WIDTH : PANEL_WIDTH;
+  const inPanel = isBeside && ({ width, alignSelf: 'flex-end' } as const);
   return (
     <SafeAreaView style={styles.screen} role="main">
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.header, !onBack && styles.headerWithoutBack]}>
-          {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
-          <Label
-            bold
-            size={21}
-            role="heading"
-            aria-live="polite"
-            maxFontSizeMultiplier={1.5}
-            style={styles.fill}
-          >
-            {title}
-          </Label>
-          {headerEnd}
-        </View>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, !showsPhotos && columnStyle]}>
         <View style={styles.fill}>
-          <View style={styles.fill}>{children}</View>
-          <NoticeBar floats={floatsNotices} />
+          <View style={[styles.header, !onBack && styles.headerWithoutBack, inPanel, isRail && styles.rail]}>
+            {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
+            <Label
+              bold
+              size={isBeside ? 18 : 21}
+              role="heading"
+              aria-live="polite"
+              maxFontSizeMultiplier={1.5}
+              style={isRail ? styles.onlyRead : styles.fill}
+            >
+              {title}
+            </Label>
+            {headerEnd}
+          </View>
+          <View style={isBeside ? [StyleSheet.absoluteFill, { right: width }] : styles.content}>
+            <View style={styles.fill}>{children}</View>
+            <NoticeBar floats={floatsNotices} />
+          </View>
+          {showsPhotos && (footer || details) ? (
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              bounces={false}
+              style={[!isBeside && styles.beneath, inPanel]}
+              contentContainerStyle={styles.panel}
+            >
+              {details}
+              {footer && <View style={[styles.footer, columnStyle]}>{footer}</View>}
+            </ScrollView>
+          ) : (
+            footer && <View style={styles.footer}>{footer}</View>
+          )}
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -68,6 +93,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.navy },
   fill: { flex: 1 },
+  content: { flex: 1, minHeight: 2 * TOUCH_TARGET },
   header: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -76,5 +102,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   headerWithoutBack: { paddingLeft: GUTTER + 4 },
+  rail: { flexDirection: 'column' },
+  onlyRead: { width: 1, height: 1, overflow: 'hidden' },
+  beneath: { flexGrow: 0 },
+  panel: { flexGrow: 1, justifyContent: 'flex-end' },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
 });
