@@ -256,8 +256,8 @@ test('Refresh address explains each miss, then uses the stored position and time
   await app.tap('Refresh address');
   await expect(app.text('No address was found')).toBeVisible();
   await context.setOffline(true);
-  await app.tap('Refresh address');
-  await expect(app.text('You are offline')).toBeVisible();
+  await expect(app.text('It can be added once you are online')).toBeVisible();
+  await expect(app.button('Refresh address')).toHaveCount(0);
   await context.setOffline(false);
   await app.scriptGeocoder({ delayMs: 60_000 });
   await app.tap('Refresh address');

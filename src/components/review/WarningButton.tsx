@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { SmallButton } from '@/components/shared/Button';
 import { useAddressRefresh } from '@/hooks/review/useAddressRefresh';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
-import type { WarningKind, PhotoWarning } from '@/rules/review/photoWarnings';
 import type { Photo } from '@/types/photo.types';
+import type { PhotoWarning, WarningKind } from '@/types/warning.types';
 
 function DismissButton({ photo }: { photo: Photo }): ReactNode {
   const { keepAsItIs } = usePhotoActions();
@@ -34,13 +34,13 @@ function RefreshButton({ photo }: { photo: Photo }): ReactNode {
 const BUTTONS: Partial<Record<WarningKind, typeof DismissButton>> = {
   dark: DismissButton,
   blurred: DismissButton,
-  noAddress: RefreshButton,
 };
 
-export const hasButton = ({ kind }: PhotoWarning): boolean => kind in BUTTONS;
+export const hasButton = ({ kind, remedy }: PhotoWarning): boolean => remedy === 'refresh' || kind in BUTTONS;
 
 /** What can be done about a warning other than Retake, which is always on the screen. */
 export function WarningButton({ warning, photo }: { warning: PhotoWarning; photo: Photo }): ReactNode {
+  if (warning.remedy === 'refresh') return <RefreshButton photo={photo} />;
   const Remedy = BUTTONS[warning.kind];
   return Remedy && <Remedy photo={photo} />;
 }

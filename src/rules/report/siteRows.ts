@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
-import { placeAndTimeWarnings, type WarningKind } from '@/rules/review/photoWarnings';
+import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { positionText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
+import type { WarningKind } from '@/types/warning.types';
 
 /** What speaks against a photo's place being the site, the gravest first. */
 const DOUBTS: WarningKind[] = ['mocked', 'far', 'unknownAccuracy', 'weak'];

@@ -82,3 +82,44 @@ test('the open warnings are summed up, without those dismissed', () => {
   );
   expect(openWarningsText(visitOf({}, { ...dark, isQualityAccepted: true }), {})).toBeNull();
 });
+
+describe('the advice on a poor fix', () => {
+  /** `takes` are photo 3's in the order taken, and the one at `liveAt` is in the visit. */
+  const adviceOf = (takes: object[], liveAt: number, locationAccess?) => {
+    const record = visitOf(
+      {},
+      {},
+      ...takes.map((take, index) => ({
+        ...take,
+        lineageId: '2',
+        ...(index === liveAt ? { slot: 3 } : { state: 'removed', slot: null }),
+      })),
+    );
+    const [{ advice, remedy }] = reviewWarnings(record.photos[2 + liveAt], record, {
+      ...ONLINE,
+      locationAccess,
+    });
+    return `${advice} ${remedy}`;
+  };
+  const WEAK = { accuracyM: 150 };
+
+  test.each([
+    [[{}, WEAK], 1, 'The earlier take in Removed has a better fix, ±8 m. null'],
+    [[{ accuracyM: 60 }, NO_POSITION], 1, 'The earlier take in Removed has a better fix, ±60 m. null'],
+    [[{}, { mocked: true }], 1, 'The earlier take in Removed has a better fix, ±8 m. null'],
+    [[WEAK, {}], 0, 'A later take in Removed has a better fix, ±8 m. null'],
+    [[spot(11_000, 0), WEAK], 1, 'Retake it under open sky. retake'],
+    [[{ mocked: true }, WEAK], 1, 'Retake it under open sky. retake'],
+  ])('points to Removed only for a better take of the site: %j', (takes, liveAt, expected) =>
+    expect(adviceOf(takes, liveAt)).toBe(expected),
+  );
+
+  test.each([
+    ['refused', NO_POSITION, 'Location access is denied. Allow it in system settings, then retake. null'],
+    ['off', WEAK, 'Location is switched off. Switch it on, then retake. null'],
+    ['approximate', WEAK, 'Allow precise location in system settings, then retake. null'],
+    ['granted', NO_POSITION, 'Retake it once GPS has a fix. retake'],
+  ])('with location %s is what can be done now', (access, take, expected) =>
+    expect(adviceOf([take], 0, access)).toBe(expected),
+  );
+});

@@ -11,14 +11,18 @@ import { qualityWarning } from '@/rules/stamp/quality';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
 import type { Photo, ShutterFacts, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
+import type { Circumstances, PhotoWarning, WarningKind } from '@/types/warning.types';
 import { isFromAnotherDay } from './dayRule';
 import { metresFromSite } from './farRule';
-import { livePhotos } from './slots';
+import { fixAdvice } from './fixAdvice';
+import { livePhotos, takesOf } from './slots';
+
+export type { PhotoWarning };
 
 export const UNKNOWN_ACCURACY_TEXT = 'Accuracy unknown';
 
 /** Each kind of warning, worst first, with how to say that one photo has it and that several have. */
-const KINDS = {
+const KINDS: Record<WarningKind, [one: string, several: string]> = {
   lost: ['is missing its file', 'are missing their files'],
   stampFailed: ['has no stamp yet', 'have no stamp yet'],
   dark: ['is too dark', 'are too dark'],
@@ -31,24 +35,7 @@ const KINDS = {
   unknownAccuracy: ['has unknown accuracy', 'have unknown accuracy'],
   anotherDay: ['is from another day', 'are from another day'],
   noAddress: ['has no address', 'have no address'],
-} as const;
-
-export type WarningKind = keyof typeof KINDS;
-
-export interface PhotoWarning {
-  kind: WarningKind;
-  /** Short enough for a tile. */
-  text: string;
-  advice: string;
-  /** What the inspector can do about it now. */
-  remedy: 'retake' | 'refresh' | null;
-}
-
-/** Whether an address could be looked up now. */
-export interface LookupState {
-  isOnline: boolean;
-  isLookupOn?: boolean;
-}
+};
 
 const rankOf = (kind: string): number => Object.keys(KINDS).indexOf(kind);
 const worstFirst = (warnings: PhotoWarning[]): PhotoWarning[] => sortBy(warnings, ({ kind }) => rankOf(kind));
@@ -70,7 +57,7 @@ function signalWarning(photo: ShutterFacts): PhotoWarning | null {
     : null;
 }
 
-/** Doubts about a photo's own position, worst first. */
+/** Warnings about a photo's own position, worst first. */
 export function positionWarnings(photo: ShutterFacts): PhotoWarning[] {
   const advice = 'Switch off the mock location app and retake it.';
   const mocked: PhotoWarning | null = photo.mocked
@@ -79,7 +66,7 @@ export function positionWarnings(photo: ShutterFacts): PhotoWarning[] {
   return [mocked, signalWarning(photo)].filter((warning) => warning !== null);
 }
 
-/** Every doubt about where and when `photo` was taken, beside the visit's live photos. The report prints them. */
+/** Every warning about where and when `photo` was taken, beside the visit's live photos. The report prints them. */
 export function placeAndTimeWarnings(photo: Photo, visitPhotos: Photo[]): PhotoWarning[] {
   const warnings = positionWarnings(photo);
   const others = othersOf(photo, visitPhotos);
@@ -106,7 +93,7 @@ export function placeAndTimeWarnings(photo: Photo, visitPhotos: Photo[]): PhotoW
   return worstFirst(warnings);
 }
 
-function addressWarning(photo: Photo, { isOnline, isLookupOn = true }: LookupState): PhotoWarning | null {
+function addressWarning(photo: Photo, { isOnline, isLookupOn = true }: Circumstances): PhotoWarning | null {
   // Until the first stamp, the address is still being looked up.
   if (!lacksAddress(photo) || photo.stampedPath === null) return null;
   const warning = { kind: 'noAddress', text: 'No address', remedy: null } as const;
@@ -119,27 +106,25 @@ function addressWarning(photo: Photo, { isOnline, isLookupOn = true }: LookupSta
 export function reviewWarnings(
   photo: Photo,
   { visit, photos }: VisitRecord,
-  lookup: LookupState,
+  circumstances: Circumstances,
 ): PhotoWarning[] {
   const all = [
     qualityWarning(photo),
     ...placeAndTimeWarnings(photo, livePhotos(photos)),
-    addressWarning(photo, lookup),
+    addressWarning(photo, circumstances),
   ];
-  const wasRetriedInVain = photos.some(
-    (take) => take.lineageId === photo.lineageId && take.id !== take.lineageId && signalWarning(take),
-  );
-  const signalKind = signalWarning(photo)?.kind;
+  const others = othersOf(photo, livePhotos(photos));
+  const takesAtSite = (): Photo[] =>
+    takesOf(photos, photo.lineageId).filter(
+      (take) => take.id === photo.id || metresFromSite(take, others) === null,
+    );
+  const fixKinds = positionWarnings(photo).map(({ kind }) => kind);
 
   return worstFirst(all.filter((warning) => warning !== null)).map((warning) => {
     if (visit.status !== 'draft')
       return { ...warning, advice: 'Reopen the visit as a draft to change it.', remedy: null };
-    return warning.kind === signalKind && wasRetriedInVain
-      ? {
-          ...warning,
-          advice: 'A retake found no good fix either. It can stay, flagged in the report.',
-          remedy: null,
-        }
+    return fixKinds.includes(warning.kind)
+      ? { ...warning, ...fixAdvice(photo, takesAtSite(), circumstances.locationAccess) }
       : warning;
   });
 }

@@ -1,6 +1,6 @@
-import type { PhotoWarning } from '@/rules/review/photoWarnings';
 import type { Photo, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
+import type { PhotoWarning } from '@/types/warning.types';
 
 const STAMPING_TEXT = 'Stamping…';
 const CHECKING_TEXT = 'Checking…';

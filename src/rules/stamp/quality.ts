@@ -1,5 +1,5 @@
-import type { PhotoWarning } from '@/rules/review/photoWarnings';
 import type { Photo, PhotoQuality } from '@/types/photo.types';
+import type { PhotoWarning } from '@/types/warning.types';
 
 const DARK_BELOW = 26;
 const BLURRED_BELOW = 0.42;
