@@ -104,7 +104,7 @@ describe('indoors', () => {
     expect(bandOf(1)).toMatch(/^Location unavailable/);
   });
 
-  test('the consent ends with a fix: the shutter waits, then asks', async () => {
+  test('the consent ends with a good fix: the shutter waits, then asks', async () => {
     await openCamera();
     await wait(20_000);
     await agreeToGoWithout();
@@ -115,6 +115,17 @@ describe('indoors', () => {
     await wait(20_000);
     await tap('Take photo');
     expect([sees(/until GPS has a fix/), count()]).toEqual([true, '1/6']);
+  });
+
+  test.each([2_000, 51, 0])('the consent outlasts a stray fix of ±%i m', async (accuracy) => {
+    await openCamera();
+    await wait(20_000);
+    await agreeToGoWithout();
+    await moveTo({ accuracy });
+    phone.position = null;
+    await wait(31_000);
+    await take('inside');
+    expect(bandOf(2)).toMatch(/^Location unavailable/);
   });
 
   test('the consent ends with the visit', async () => {
@@ -149,9 +160,45 @@ test('a good fix is stamped instead of a coarse one, while it is fresh', async (
   await wait(4_000);
   await take('yard');
   expect(livePhotoRows()).toMatchObject([
-    { lat: 18.5204, accuracyM: 5 },
+    { lat: 18.5204, accuracyM: expect.closeTo(46, -0.7) },
     { lat: 18.5303, accuracyM: 1200 },
   ]);
+});
+
+describe('an aged fix', () => {
+  const north = (metres: number) => PUNE.latitude + metres / 111_195;
+  async function travel(metresPerSecond: number, seconds: number, accuracy: number) {
+    for (let second = 1; second <= seconds; second += 1)
+      await moveTo({ latitude: north(second * metresPerSecond), accuracy });
+  }
+
+  test('is shown and stamped with the walk that it may have missed, under a roof', async () => {
+    phone.position = { ...PUNE, accuracy: 4 };
+    await openCamera();
+    await travel(1.5, 20, 65);
+    expect(sees(/^±3[3-6] m$/)).toBe(true);
+    await take('shed');
+    expect(bandOf(1)).toMatch(/18\.520400° N, 73\.856700° E ±3[4-7] m/);
+  });
+
+  test('and in silence, where the walk can make it weak', async () => {
+    phone.position = { ...PUNE, accuracy: 20 };
+    await openCamera();
+    phone.position = null;
+    await wait(26_000);
+    expect(sees(/^Weak GPS ±(5[89]|6[01]) m$/)).toBe(true);
+    await take('cellar');
+    await tap('Review');
+    expect(sees(/Weak GPS ±(59|6[0-2]) m/)).toBe(true);
+  });
+
+  test('gives way to coarse ones that contradict it, on a ride', async () => {
+    phone.position = { ...PUNE, accuracy: 5 };
+    await openCamera();
+    await travel(15, 20, 65);
+    await take('far gate');
+    expect(livePhotoRows()).toMatchObject([{ lat: north(300), accuracyM: 65 }]);
+  });
 });
 
 test('someone walking always gets the newest fix', async () => {

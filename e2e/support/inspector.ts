@@ -40,7 +40,7 @@ export class Inspector {
     await this.moveTo(this.position);
     // The browser sends one fix for each call, and a real receiver keeps sending.
     // A call fails if another page, such as axe's, closes at that instant. The next one makes up for it.
-    this.gps = setInterval(() => this.moveTo(this.position).catch(() => undefined), 2_000).unref();
+    this.gps = setInterval(() => this.moveTo(this.position).catch(() => undefined), 1_000).unref();
     this.page.on('close', () => clearInterval(this.gps));
     await this.page.goto(this.url);
     await expect(this.button('New Visit')).toBeVisible({ timeout: 30_000 });

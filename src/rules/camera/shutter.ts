@@ -12,7 +12,7 @@ export interface FixSituation {
   fix: Fix | null;
   /** Seconds until going without location is offered. 0 once it is, or when no fix can come. */
   secondsToWait: number;
-  /** The inspector has agreed to photos without location, and there has been no fix since. */
+  /** The inspector has agreed to photos without location, and there has been no good fix since. */
   hasConsent: boolean;
 }
 

@@ -1,7 +1,10 @@
 import clamp from 'lodash/clamp';
-import { FIX_MAX_AGE_MS, FIX_WAIT_MS } from '@/constants/limits';
+import { FIX_MAX_AGE_MS, FIX_WAIT_MS, WEAK_ACCURACY_M } from '@/constants/limits';
 import type { Clocks, Fix } from '@/types/place.types';
+import { metresBetween } from './coordinates';
 import { msSince, receiverTime, type ClockReading } from './gpsTime';
+
+// The promise: the stamped circle holds an inspector on foot, give or take 5 m.
 
 export interface FixReport {
   fix: Fix;
@@ -31,12 +34,18 @@ const REMEMBERED_REPORTS = 300;
 const STEP_TOLERANCE_MS = 1_000;
 const LIVE_RUN_MS = 1_900;
 const WALKING_M_PER_MS = 1.5 / 1000;
+/** The walk of this long is within the promise's 5 m. */
+const UNAGED_MS = 3_000;
 /** An earlier fix must be better by more than this to be preferred. */
 const ACCURACY_MARGIN_M = 20;
 
 /** Exactly 0, 0 is what a receiver says when it has nothing. */
 const isPlace = ({ lat, lon }: Fix): boolean =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+
+/** Both cannot be true of one spot. */
+const contradicts = (a: Fix, b: Fix): boolean =>
+  metresBetween(a, b) > (a.accuracyM ?? WEAK_ACCURACY_M) + (b.accuracyM ?? WEAK_ACCURACY_M);
 
 const stillFresh = (trusted: TrustedFix[], monotonicNow: number): TrustedFix[] =>
   trusted.filter(({ takenAt }) => monotonicNow - takenAt <= FIX_MAX_AGE_MS);
@@ -46,15 +55,15 @@ export function afterPause({ heard, clock }: FixHistory): FixHistory {
   return { ...NO_FIXES, heard, clock };
 }
 
-/** Adds a fix that is `ageMs` old, unless it is stale or behind the latest one. */
-function withFix(history: FixHistory, report: FixReport, ageMs: number, now: Clocks): FixHistory {
+/** Adds a fix that is `ageMs` old, unless it is stale or behind the latest one. Those that it contradicts go. */
+function withFix(history: FixHistory, { fix, timestamp }: FixReport, ageMs: number, now: Clocks): FixHistory {
   const takenAt = now.monotonic - Math.max(0, ageMs);
-  if (Math.abs(ageMs) > FIX_MAX_AGE_MS || takenAt < (history.trusted.at(-1)?.takenAt ?? -Infinity))
-    return history;
-  return {
-    ...history,
-    trusted: [...stillFresh(history.trusted, now.monotonic), { fix: report.fix, takenAt }],
-  };
+  const kept = stillFresh(history.trusted, now.monotonic).filter((earlier) => !contradicts(earlier.fix, fix));
+  if (Math.abs(ageMs) <= FIX_MAX_AGE_MS && takenAt >= (history.trusted.at(-1)?.takenAt ?? -Infinity)) {
+    return { ...history, trusted: [...kept, { fix, takenAt }] };
+  }
+  // Android's stream can switch to the phone's clock. Such a fix is not trusted yet, but it is later.
+  return Math.abs(now.wall - timestamp) <= STEP_TOLERANCE_MS ? { ...history, trusted: kept } : history;
 }
 
 /**
@@ -67,18 +76,21 @@ export function acceptFix(history: FixHistory, report: FixReport, now: Clocks): 
   const ageMs = (receiverTime(history.clock, now) ?? now.wall) - timestamp;
   const first = history.heard.find((earlier) => earlier.timestamp === timestamp);
   if (first) {
-    // A replay can only start a new search off, and only while its age is certain.
-    const isOfUse = history.trusted.length === 0 && receiverTime(first, now) !== null;
+    // A replay of the latest fix can start a new search off, while its age is certain.
+    const isOfUse =
+      history.trusted.length === 0 && first === history.heard.at(-1) && receiverTime(first, now) !== null;
     return isOfUse ? withFix(history, report, Math.max(Math.abs(ageMs), msSince(first, now)), now) : history;
   }
 
   const reading = { ...now, timestamp };
   const run = history.runStart ?? reading;
   const runMs = now.monotonic - run.monotonic;
-  const isInStep = Math.abs(timestamp - run.timestamp - runMs) <= STEP_TOLERANCE_MS;
+  // A run ends when the phone's clock is set, or a fix dated just before that would show a false error.
+  const lateMs = (receiverTime(run, now) ?? Infinity) - timestamp;
+  const isInStep = Math.abs(lateMs) <= STEP_TOLERANCE_MS;
   const isLive = isInStep && runMs >= LIVE_RUN_MS;
   return {
-    ...withFix(history, report, isLive ? 0 : ageMs, now),
+    ...withFix(history, report, isLive ? lateMs : ageMs, now),
     heard: [...history.heard, reading].slice(-REMEMBERED_REPORTS),
     runStart: isInStep ? run : reading,
     clock: isLive && !fix.mocked ? reading : history.clock,
@@ -91,11 +103,17 @@ export function msLeftToWait({ trusted }: FixHistory, searchStart: number, monot
   return clamp(lostAt + FIX_WAIT_MS - monotonicNow, 0, FIX_WAIT_MS);
 }
 
-/** The newest fresh fix, unless an earlier one is clearly better even after the walk that it may have missed. */
+/** Its accuracy grows by the walk that it may have missed. */
+function aged({ fix, takenAt }: TrustedFix, monotonicNow: number): Fix {
+  const ageMs = monotonicNow - takenAt;
+  if (fix.accuracyM === null || ageMs <= UNAGED_MS) return fix;
+  return { ...fix, accuracyM: Math.ceil(fix.accuracyM + ageMs * WALKING_M_PER_MS) };
+}
+
+/** The newest fresh fix, unless an earlier one is clearly better even when aged. */
 export function freshFix({ trusted }: FixHistory, monotonicNow: number): Fix | null {
-  const doubtOf = ({ fix, takenAt }: TrustedFix): number =>
-    (fix.accuracyM ?? Infinity) + (monotonicNow - takenAt) * WALKING_M_PER_MS;
-  const fresh = stillFresh(trusted, monotonicNow);
-  const least = Math.min(...fresh.map(doubtOf));
-  return fresh.filter((candidate) => doubtOf(candidate) <= least + ACCURACY_MARGIN_M).at(-1)?.fix ?? null;
+  const fixes = stillFresh(trusted, monotonicNow).map((candidate) => aged(candidate, monotonicNow));
+  const radiusOf = ({ accuracyM }: Fix): number => accuracyM ?? Infinity;
+  const least = Math.min(...fixes.map(radiusOf));
+  return fixes.filter((fix) => radiusOf(fix) <= least + ACCURACY_MARGIN_M).at(-1) ?? null;
 }

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { FIX_WAIT_MS } from '@/constants/limits';
+import { FIX_WAIT_MS, WEAK_ACCURACY_M } from '@/constants/limits';
 import type { FixSituation } from '@/rules/camera/shutter';
 import { NO_FIXES } from '@/rules/location/fixFreshness';
 import { leadsToPhoto, shouldFollow, type Stage } from '@/rules/location/following';
@@ -24,7 +24,7 @@ export interface LivePosition extends FixSituation {
 }
 
 /** What is remembered until the inspector leaves the visit. */
-interface Stay {
+interface VisitMemory {
   visitId?: string;
   /** When the form or the camera was last in front. */
   lastNeeded?: Clocks;
@@ -37,7 +37,7 @@ const isAllowed = (access: LocationAccess): boolean => access === 'granted' || a
 
 /** The one position of a visit, followed from its form through the camera and the review screens. */
 export class Locator {
-  private stay: Stay = {};
+  private memory: VisitMemory = {};
   private stage: Stage = 'elsewhere';
   private isForeground = true;
   private access: LocationAccess = 'unasked';
@@ -53,9 +53,9 @@ export class Locator {
 
   enter(stage: Stage, visitId?: string): void {
     this.change(() => {
-      if (visitId !== this.stay.visitId) {
+      if (visitId !== this.memory.visitId) {
         this.stop();
-        this.stay = { visitId };
+        this.memory = { visitId };
       }
       // Without the permission nothing was searched for, so the camera's wait starts afresh.
       if (stage !== this.stage && !isAllowed(this.access)) this.endSearch();
@@ -69,54 +69,54 @@ export class Locator {
 
   /** Shows the system's question, once in a visit. */
   async askPermission(): Promise<void> {
-    const { stay } = this;
-    if (stay.prompt) return;
-    stay.prompt = 'shown';
+    const { memory } = this;
+    if (memory.prompt) return;
+    memory.prompt = 'shown';
     const answer = await locationAccess(true);
-    if (answer === 'refused' || answer === 'unasked') stay.prompt = 'declined';
+    if (answer === 'refused' || answer === 'unasked') memory.prompt = 'declined';
     this.tick();
   }
 
-  /** Holds until GPS has a fix. */
+  /** Holds until GPS has a good fix. Indoors, coarse ones come and go. */
   agreeToGoWithout(): void {
-    this.stay.hasConsent = true;
+    this.memory.hasConsent = true;
     this.refresh();
   }
 
   acknowledgeApproximate(): void {
-    this.stay.isApproximateKnown = true;
+    this.memory.isApproximateKnown = true;
     this.refresh();
   }
 
   /** The position at this instant. The shutter must not go by the last render. */
   refresh(): LivePosition {
     const next = this.judge();
-    if (next.fix) this.stay.hasConsent = false;
+    if ((next.fix?.accuracyM ?? Infinity) <= WEAK_ACCURACY_M) this.memory.hasConsent = false;
     if (!isEqual(next, this.position.get())) this.position.set(next);
     return next;
   }
 
   private judge(): LivePosition {
     const { fix = null, msToWait = FIX_WAIT_MS } = this.search?.status() ?? {};
-    const access = this.access === 'unasked' && this.stay.prompt === 'declined' ? 'refused' : this.access;
+    const access = this.access === 'unasked' && this.memory.prompt === 'declined' ? 'refused' : this.access;
     return {
       access,
       fix,
       secondsToWait: access === 'refused' || access === 'off' ? 0 : Math.ceil(msToWait / 1000),
-      hasConsent: !fix && this.stay.hasConsent === true,
+      hasConsent: !fix && this.memory.hasConsent === true,
       clockErrorMs: clockErrorOf(this.history.clock, readClocks()),
-      isApproximateKnown: this.stay.isApproximateKnown === true,
+      isApproximateKnown: this.memory.isApproximateKnown === true,
     };
   }
 
   private change(apply: () => unknown): void {
-    if (this.isForeground && leadsToPhoto(this.stage)) this.stay.lastNeeded = readClocks();
+    if (this.isForeground && leadsToPhoto(this.stage)) this.memory.lastNeeded = readClocks();
     apply();
     this.tick();
   }
 
   private tick(): void {
-    if (this.isForeground && shouldFollow(this.stage, this.stay.lastNeeded ?? null, readClocks())) {
+    if (this.isForeground && shouldFollow(this.stage, this.memory.lastNeeded ?? null, readClocks())) {
       this.timer ??= setInterval(() => this.tick(), CHECK_INTERVAL_MS);
       this.search ??= this.newSearch();
       if (!this.isChecking) bestEffort('follow the position', this.check());
@@ -127,14 +127,14 @@ export class Locator {
   }
 
   private async check(): Promise<void> {
-    const { stay } = this;
+    const { memory } = this;
     this.isChecking = true;
     try {
       const [access, record] = await Promise.all([
         locationAccess(false),
-        this.visits.read(stay.visitId ?? ''),
+        this.visits.read(memory.visitId ?? ''),
       ]);
-      if (!this.search || stay !== this.stay) return;
+      if (!this.search || memory !== this.memory) return;
       const isChanged = isAllowed(access) !== isAllowed(this.access);
       const isFinalized = record?.visit.status === 'finalized';
       this.access = access;
