@@ -5,7 +5,7 @@ import { StoredImage } from '@/components/shared/StoredImage';
 import { bandOf } from './bands';
 import { sensor } from './phone/camera';
 import { wakeLocks } from './phone/keepAwake';
-import { Platform } from 'react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { setOnline } from './phone/network';
 import { pictureIn } from './phone/picture';
 import { phone, storedBytes } from './phone/state';
@@ -282,6 +282,57 @@ test("a retake starts with the old photo's lens and zoom, under a ghost that is 
   expect(ghost.props.path).toBe(livePhotoRows()[0].cleanPath);
 });
 
+test("the light holds through the visit's camera and retakes, and the zoom on return", async () => {
+  await openCamera();
+  await take('gate');
+  await tap('Flash off', 'Flash auto', 'Flash on', 'Zoom in');
+  const { zoom } = lens();
+  await tap('Open last photo', 'Retake');
+  await wait();
+  expect(lens()).toMatchObject({ enableTorch: true, zoom: 0 });
+  await tap('Zoom in', 'Zoom in', 'Cancel retake', 'Back');
+  await wait();
+  expect(lens()).toMatchObject({ enableTorch: true, zoom });
+
+  await tap('Back', 'Back');
+  fireEvent.press(screen.getByTestId('visit-card'));
+  await wait();
+  await tap('Next');
+  await wait();
+  expect(lens()).toMatchObject({ enableTorch: false, zoom: 0 });
+});
+
+test("a retake with the other lens never gets this one's flash", async () => {
+  await openCamera();
+  await take('gate');
+  await tap('Switch to front camera', 'Flash off', 'Open last photo', 'Retake');
+  expect(lens()).toMatchObject({ facing: 'back', flash: 'off' });
+  await tap('Cancel retake', 'Back');
+  expect(lens()).toMatchObject({ facing: 'front', flash: 'screen' });
+});
+
+test('on a tablet that turns, the frame and its band turn with the picture, and the camera runs on', async () => {
+  const upright = { window: Dimensions.get('window'), screen: Dimensions.get('screen') };
+  const turned = { ...upright.window, width: 1280, height: 800 };
+  const shapeOfFrame = () => {
+    const { width, height } = StyleSheet.flatten(screen.getByTestId('camera-frame').props.style);
+    return width / height;
+  };
+  await openCamera();
+  const view = sensor.bound;
+  try {
+    act(() => Dimensions.set({ window: turned, screen: turned }));
+    expect([shapeOfFrame(), sensor.bound === view]).toEqual([4 / 3, true]);
+    await take('gate');
+    expect(count()).toBe('1/6');
+    // Half of a split screen is wide on an upright phone.
+    act(() => Dimensions.set({ window: { ...turned, width: 750, height: 600 }, screen: upright.screen }));
+    expect(shapeOfFrame()).toBe(3 / 4);
+  } finally {
+    act(() => Dimensions.set(upright));
+  }
+});
+
 test('the screen stays awake only while the camera is open', async () => {
   await openCamera();
   expect(wakeLocks.size).toBe(1);
@@ -308,13 +359,24 @@ describe('a blurred or dark shot', () => {
     expect(pictureIn(storedBytes(livePhotoRows()[1].stampedPath)).name).toBe('meter');
   });
 
-  test('stays pointed out after a cancelled retake, until it is dismissed for good', async () => {
+  test('stays pointed out after a cancelled retake, until its card is closed', async () => {
     await openCamera();
     await take('dark shed');
     await tap('Retake', 'Cancel retake');
     expect(sees('Too dark')).toBe(true);
-    await tap('Dismiss warning');
-    expect([sees('Too dark'), livePhotoRows()[0].isQualityAccepted]).toEqual([false, 1]);
+    await tap('Close', 'Open last photo', 'Back');
+    expect(sees('Too dark')).toBe(false);
+    await tap('Review', 'Continue');
+    expect(sees('1 photo is too dark')).toBe(true);
+  });
+
+  test('is followed by an earlier one once it is retaken', async () => {
+    await openCamera();
+    await take('gate', 'dark shed', 'yard', 'blurred meter');
+    await tap('Retake');
+    await take('meter');
+    await tap('Keep new');
+    expect([sees('Too dark'), sees('Photo 2')]).toEqual([true, true]);
   });
 
   test('gives way to the next shot, unless its warning had not come yet', async () => {

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
 import { useNotices } from '@/contexts/NoticeContext';
 import { usePositionFollowing } from '@/hooks/location/usePositionFollowing';
+import { cameraMemory } from '@/services/camera/cameraMemory';
 import { palette } from '@/theme/colors';
 import type { Routes } from '@/types/navigation.types';
 import { browserLinks } from './browserLinks';
@@ -40,6 +41,7 @@ export function Navigator(): ReactNode {
     if (shown.key !== shownKey.current) leaveScreen(UNDO_SCREENS.includes(shown.name));
     shownKey.current = shown.key;
     followPositionOn(shown.name, shown.params?.visitId);
+    cameraMemory.enter(shown.params?.visitId);
   };
   return (
     <NavigationContainer

@@ -4,16 +4,20 @@ import type { Size } from './geometry.types';
 export type Flash = 'off' | 'auto' | 'on' | 'torch' | 'screen';
 export type CameraFailureKind = 'refused' | 'missing' | 'failed';
 
-export interface CameraSettings {
+export interface Lens {
   isFront: boolean;
-  flash: Flash;
   /** From 0 to 1. What it magnifies differs between platforms and phones. */
   zoom: number;
 }
 
+export interface CameraSettings extends Lens {
+  flash: Flash;
+}
+
 /** A camera that is giving frames, and what it can do. */
 export interface CameraFeed {
-  shape: Size;
+  /** A browser tells it. A phone's is 4:3, and turns with its screen. */
+  shape?: Size;
   canZoom: boolean;
   /** In the order in which the flash control steps through them. */
   flashes: Flash[];

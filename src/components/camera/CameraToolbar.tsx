@@ -13,6 +13,8 @@ interface CameraToolbarProps {
   camera: Camera;
   isGhostOn: boolean;
   isBusy: boolean;
+  /** In a panel beside the picture, the tools go under the title. */
+  isNarrow: boolean;
   onGhost: (isOn: boolean) => void;
   onClose: () => void;
 }
@@ -23,6 +25,7 @@ export function CameraToolbar({
   camera,
   isGhostOn,
   isBusy,
+  isNarrow,
   onGhost,
   onClose,
 }: CameraToolbarProps): ReactNode {
@@ -32,7 +35,7 @@ export function CameraToolbar({
       <Label size={12} color="detail" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.strip}>
         {`${visit.activity} · ${visit.branchCode}`}
       </Label>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isNarrow && styles.wrapped]}>
         <IconButton
           {...tool}
           label={retakenSlot ? 'Cancel retake' : 'Back'}
@@ -42,34 +45,39 @@ export function CameraToolbar({
         <Label bold size={16} color="navy" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
           {retakenSlot ? `Retaking photo ${retakenSlot}` : 'Camera'}
         </Label>
-        {retakenSlot && (
+        <View style={[styles.tools, isNarrow && styles.ownRow]}>
+          {retakenSlot && (
+            <IconButton
+              {...tool}
+              repeatable
+              label={isGhostOn ? 'Hide ghost' : 'Show ghost'}
+              icon={isGhostOn ? 'layers' : 'layers-clear'}
+              onPress={() => onGhost(!isGhostOn)}
+            />
+          )}
+          <FlashButton
+            flash={camera.settings.flash}
+            choices={camera.feed?.flashes}
+            disabled={isBusy}
+            onChange={(flash) => camera.adjust({ flash })}
+          />
           <IconButton
             {...tool}
-            repeatable
-            label={isGhostOn ? 'Hide ghost' : 'Show ghost'}
-            icon={isGhostOn ? 'layers' : 'layers-clear'}
-            onPress={() => onGhost(!isGhostOn)}
+            label={camera.settings.isFront ? 'Switch to rear camera' : 'Switch to front camera'}
+            icon="cameraswitch"
+            onPress={camera.switchLens}
           />
-        )}
-        <FlashButton
-          flash={camera.settings.flash}
-          choices={camera.feed?.flashes}
-          disabled={isBusy}
-          onChange={(flash) => camera.adjust({ flash })}
-        />
-        <IconButton
-          {...tool}
-          label={camera.settings.isFront ? 'Switch to rear camera' : 'Switch to front camera'}
-          icon="cameraswitch"
-          onPress={camera.switchLens}
-        />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: 12, paddingVertical: 3 },
+  strip: { paddingHorizontal: 12, paddingVertical: 3, backgroundColor: palette.navy },
   toolbar: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.paper },
+  wrapped: { flexWrap: 'wrap' },
+  tools: { flexDirection: 'row' },
+  ownRow: { width: '100%', justifyContent: 'space-evenly' },
   title: { flex: 1 },
 });

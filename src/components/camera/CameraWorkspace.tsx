@@ -1,24 +1,22 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { LowSpaceWarning } from '@/components/shared/LowSpaceWarning';
 import { NoticeBar } from '@/components/shared/NoticeBar';
-import { MAX_PHOTOS, PHONE_FRAME } from '@/constants/limits';
+import { MAX_PHOTOS } from '@/constants/limits';
 import { useCamera } from '@/hooks/camera/useCamera';
+import { useCameraLayout } from '@/hooks/camera/useCameraLayout';
 import { useLivePlace } from '@/hooks/camera/useLivePlace';
 import { useShutter } from '@/hooks/camera/useShutter';
 import { useBack } from '@/hooks/shared/useBack';
-import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
 import { metresFromSite } from '@/rules/review/farRule';
 import { livePhotos } from '@/rules/review/slots';
-import { BAND_SHARE } from '@/rules/stamp/stampBand';
 import { NO_LOCATION_TEXT } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
 import type { ViewfinderHandle } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
-import { containIn } from '@/utils/size';
 import { CameraToolbar } from './CameraToolbar';
 import { CameraFailure } from './CameraFailure';
 import { Ghost } from './Ghost';
@@ -31,8 +29,7 @@ import { StatusPills } from './StatusPills';
 import { Viewfinder } from './Viewfinder';
 import { PinchArea, ZoomButtons } from './Zoom';
 
-// The strip, the toolbar and a footer with labelled pills.
-const FULL_CHROME_HEIGHT = 210;
+const PANEL_WIDTH = 180;
 const NO_PAGE_ZOOM = Platform.OS === 'web' && ({ touchAction: 'pan-y' } as ViewStyle);
 
 interface CameraWorkspaceProps {
@@ -76,15 +73,8 @@ export function CameraWorkspace({
   useBack(() => void (isBusy || onClose()));
   const hasViewfinder = camera.isWanted || isBusy;
 
-  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [area, onLayout] = useMeasuredSize();
-  const shape = feed?.shape ?? PHONE_FRAME;
-  const frame = area && containIn(shape, area);
-  const spareHeight =
-    window.height - insets.top - insets.bottom - (window.width * shape.height) / shape.width;
-  const arePillsBelow = spareHeight >= FULL_CHROME_HEIGHT;
-  const bandTop = frame ? (area.height - frame.height) / 2 + frame.height * BAND_SHARE : 0;
+  const { isWide, arePillsBelow, frame, cardsBottom, onAreaLayout } = useCameraLayout(feed?.shape);
 
   const others = photos.filter((photo) => photo !== retaken);
   const metresAway = position.fix && metresFromSite(position.fix, others);
@@ -103,18 +93,45 @@ export function CameraWorkspace({
     />
   );
 
+  const toolbar = (
+    <CameraToolbar
+      visit={record.visit}
+      retakenSlot={retaken?.slot}
+      camera={camera}
+      isGhostOn={isGhostOn}
+      isBusy={isBusy}
+      isNarrow={isWide}
+      onGhost={setIsGhostOn}
+      onClose={onClose}
+    />
+  );
+  const zoomButtons = feed?.canZoom && <ZoomButtons {...zooming} />;
+  const shutterRow = (
+    <ShutterRow
+      shutter={shutter}
+      failure={failure}
+      secondsToWait={position.secondsToWait}
+      lastPhoto={photos.at(-1)}
+      exits={exits}
+      isNarrow={isWide}
+    />
+  );
+  const clearOfInsets = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  // The picture has one place in both layouts, so that turning the phone does not restart the camera.
   return (
-    <View style={[styles.screen, NO_PAGE_ZOOM, { paddingTop: insets.top }]} role="main">
-      <CameraToolbar
-        visit={record.visit}
-        retakenSlot={retaken?.slot}
-        camera={camera}
-        isGhostOn={isGhostOn}
-        isBusy={isBusy}
-        onGhost={setIsGhostOn}
-        onClose={onClose}
-      />
-      <View style={styles.area} onLayout={onLayout}>
+    <View
+      style={[
+        styles.screen,
+        isWide && styles.wide,
+        NO_PAGE_ZOOM,
+        clearOfInsets,
+        isWide && { paddingBottom: insets.bottom },
+      ]}
+      role="main"
+    >
+      {!isWide && toolbar}
+      <View style={styles.area} onLayout={onAreaLayout}>
         {failure && <CameraFailure failure={failure} onRetry={camera.retry} />}
         {!failure && frame && (
           <View style={[styles.frame, frame]} testID="camera-frame">
@@ -135,7 +152,7 @@ export function CameraWorkspace({
             <PinchArea {...zooming} />
           </View>
         )}
-        <View style={[styles.overlay, { bottom: bandTop }]}>
+        <View style={[styles.overlay, { bottom: cardsBottom }]}>
           <LowSpaceWarning />
           {!arePillsBelow && pills}
           <ScrollView style={styles.cards}>
@@ -154,19 +171,21 @@ export function CameraWorkspace({
               </>
             )}
           </ScrollView>
-          <View style={styles.zoom}>{feed?.canZoom && <ZoomButtons {...zooming} />}</View>
+          {!isWide && <View style={styles.zoom}>{zoomButtons}</View>}
         </View>
       </View>
-      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        {arePillsBelow && pills}
-        <ShutterRow
-          shutter={shutter}
-          failure={failure}
-          secondsToWait={position.secondsToWait}
-          lastPhoto={photos.at(-1)}
-          exits={exits}
-        />
-      </View>
+      {isWide ? (
+        <ScrollView bounces={false} style={styles.panel} contentContainerStyle={styles.panelParts}>
+          <View>{toolbar}</View>
+          {shutterRow}
+          <View style={styles.zoomInPanel}>{zoomButtons}</View>
+        </ScrollView>
+      ) : (
+        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+          {arePillsBelow && pills}
+          {shutterRow}
+        </View>
+      )}
       {shutter.isAsking && (
         <ConfirmDialog
           title="No location"
@@ -181,10 +200,15 @@ export function CameraWorkspace({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.navy },
+  wide: { flexDirection: 'row' },
   area: { flex: 1, justifyContent: 'center', backgroundColor: palette.black },
   frame: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   cards: { flexGrow: 0 },
   zoom: { marginTop: 'auto', pointerEvents: 'box-none' },
+  panel: { width: PANEL_WIDTH, flexGrow: 0, backgroundColor: palette.paper },
+  panelParts: { flexGrow: 1, justifyContent: 'space-between' },
+  // Kept free while the camera starts, so that the shutter does not move.
+  zoomInPanel: { minHeight: 60 },
   footer: { backgroundColor: palette.paper, borderTopWidth: 2, borderColor: palette.navy },
 });

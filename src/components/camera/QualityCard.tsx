@@ -2,11 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
-import { announce, useNotices } from '@/contexts/NoticeContext';
-import { useServices } from '@/contexts/ServicesContext';
+import { announce } from '@/contexts/NoticeContext';
 import { useShotToRetake } from '@/hooks/camera/useShotToRetake';
 import { qualityWarning } from '@/rules/stamp/quality';
-import { acceptQuality } from '@/services/review/photoCommands';
 import { palette } from '@/theme/colors';
 import { overlayCardStyle, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
@@ -21,9 +19,7 @@ interface QualityCardProps {
 
 /** Says that a shot looks blurred or dark while it can still be taken again. It blocks nothing. */
 export function QualityCard({ photos, isBusy, onRetake }: QualityCardProps): ReactNode {
-  const { visits } = useServices();
-  const { attempt } = useNotices();
-  const photo = useShotToRetake(photos);
+  const { photo, close } = useShotToRetake(photos);
   const text = photo && qualityWarning(photo)?.text;
   const spoken = text && `Photo ${photo.slot}: ${text}`;
   useEffect(() => {
@@ -49,11 +45,7 @@ export function QualityCard({ photos, isBusy, onRetake }: QualityCardProps): Rea
         style={styles.retake}
         onPress={() => onRetake(photo)}
       />
-      <IconButton
-        label="Dismiss warning"
-        icon="close"
-        onPress={() => attempt('dismiss the warning', () => acceptQuality(visits, photo))}
-      />
+      <IconButton label="Close" icon="close" onPress={() => close(photo)} />
     </View>
   );
 }

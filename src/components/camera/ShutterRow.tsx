@@ -26,6 +26,8 @@ interface ShutterRowProps {
   lastPhoto?: Photo;
   /** Absent during a retake. */
   exits?: ShutterExits;
+  /** In a panel beside the picture, the ways out go under the shutter. */
+  isNarrow: boolean;
 }
 
 const OBSTACLES = {
@@ -46,74 +48,87 @@ export function ShutterRow({
   secondsToWait,
   lastPhoto,
   exits,
+  isNarrow,
 }: ShutterRowProps): ReactNode {
   const { notify } = useNotices();
   const { state, isBusy } = shutter;
   const obstacle = obstacleOf(state, failure);
   const isWaiting = state === 'waiting';
-  return (
-    <View style={styles.row}>
-      <View style={styles.side}>
-        {exits && lastPhoto && (
-          <Tappable
-            aria-label="Open last photo"
-            disabled={isBusy}
-            style={styles.thumbnail}
-            onPress={() => exits.onOpenPhoto(lastPhoto)}
-          >
-            <ShotThumbnail photo={lastPhoto} size={56} />
-          </Tappable>
-        )}
-      </View>
-      <View>
-        <Tappable
-          aria-label="Take photo"
-          accessibilityHint={obstacle ?? undefined}
-          repeatable={exits !== undefined}
-          disabled={obstacle !== null || isBusy}
-          onPress={shutter.press}
-          style={[styles.shutter, isWaiting && styles.waiting]}
+  const thumbnail = exits && lastPhoto && (
+    <Tappable
+      aria-label="Open last photo"
+      disabled={isBusy}
+      style={styles.thumbnail}
+      onPress={() => exits.onOpenPhoto(lastPhoto)}
+    >
+      <ShotThumbnail photo={lastPhoto} size={isNarrow ? TOUCH_TARGET : 56} />
+    </Tappable>
+  );
+  const button = (
+    <View>
+      <Tappable
+        aria-label="Take photo"
+        accessibilityHint={obstacle ?? undefined}
+        repeatable={exits !== undefined}
+        disabled={obstacle !== null || isBusy}
+        onPress={shutter.press}
+        style={[styles.shutter, isWaiting && styles.waiting]}
+      >
+        {!isWaiting && <Icon name="photo-camera" size={32} />}
+      </Tappable>
+      {obstacle && (
+        // A disabled button hears no taps, and a tap deserves the reason.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          testID="shutter-obstacle"
+          style={styles.cover}
+          onPress={() => notify(obstacle)}
         >
-          {!isWaiting && <Icon name="photo-camera" size={32} />}
-        </Tappable>
-        {obstacle && (
-          // A disabled button hears no taps, and a tap deserves the reason.
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            testID="shutter-obstacle"
-            style={styles.cover}
-            onPress={() => notify(obstacle)}
-          >
-            {isWaiting && (
-              <>
-                <Label bold size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
-                  {obstacle}
-                </Label>
-                <Label size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
-                  {`${secondsToWait} s`}
-                </Label>
-              </>
-            )}
-          </Pressable>
-        )}
+          {isWaiting && (
+            <>
+              <Label bold size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
+                {obstacle}
+              </Label>
+              <Label size={12} color="navy" maxFontSizeMultiplier={1} style={styles.waitingText}>
+                {`${secondsToWait} s`}
+              </Label>
+            </>
+          )}
+        </Pressable>
+      )}
+    </View>
+  );
+  const review = exits && (
+    <Tappable aria-label="Review" disabled={isBusy} style={styles.review} onPress={exits.onReview}>
+      <Label bold size={16} maxFontSizeMultiplier={1.2}>
+        Review
+      </Label>
+      <Icon name="arrow-forward" size={20} />
+    </Tappable>
+  );
+
+  return isNarrow ? (
+    <View style={styles.stack}>
+      {button}
+      <View style={styles.exits}>
+        <View>{thumbnail}</View>
+        {review}
       </View>
-      <View style={[styles.side, styles.end]}>
-        {exits && (
-          <Tappable aria-label="Review" disabled={isBusy} style={styles.review} onPress={exits.onReview}>
-            <Label bold size={16} maxFontSizeMultiplier={1.2}>
-              Review
-            </Label>
-            <Icon name="arrow-forward" size={20} />
-          </Tappable>
-        )}
-      </View>
+    </View>
+  ) : (
+    <View style={styles.row}>
+      <View style={styles.side}>{thumbnail}</View>
+      {button}
+      <View style={[styles.side, styles.end]}>{review}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER, paddingVertical: 6 },
+  stack: { alignItems: 'center', gap: GUTTER, paddingHorizontal: 6, paddingTop: 6 },
+  exits: { alignSelf: 'stretch', flexDirection: 'row', justifyContent: 'space-between' },
   side: { flex: 1 },
   end: { alignItems: 'flex-end' },
   thumbnail: { alignSelf: 'flex-start' },

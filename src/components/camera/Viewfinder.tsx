@@ -2,11 +2,10 @@ import { CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PICTURE_QUALITY, PICTURE_SIZE } from '@/constants/camera';
-import { PHONE_FRAME } from '@/constants/limits';
 import type { CameraFeed, ViewfinderProps } from '@/types/camera.types';
 
 const isAndroid = Platform.OS === 'android';
-const REAR: CameraFeed = { shape: PHONE_FRAME, canZoom: true, flashes: ['off', 'auto', 'on', 'torch'] };
+const REAR: CameraFeed = { canZoom: true, flashes: ['off', 'auto', 'on', 'torch'] };
 const FRONT: CameraFeed = { ...REAR, flashes: ['off', 'screen'] };
 
 /** The camera itself. */
@@ -14,6 +13,7 @@ export function Viewfinder({ ref, isFront, flash, zoom, onFeed, onFailure }: Vie
   const camera = useRef<CameraView>(null);
   const [readyLens, setReadyLens] = useState<string>();
   const facing = isFront ? 'front' : 'back';
+  const isReady = readyLens === facing;
 
   useEffect(() => () => onFeed(null), [onFeed, facing]);
   useImperativeHandle(ref, () => ({
@@ -38,9 +38,9 @@ export function Viewfinder({ ref, isFront, flash, zoom, onFeed, onFailure }: Vie
         style={StyleSheet.absoluteFill}
         facing={facing}
         flash={flash === 'torch' ? 'off' : flash}
-        enableTorch={flash === 'torch'}
-        // iOS changes its format after taking the first zoom, which can reset it.
-        zoom={readyLens === facing ? zoom : 0}
+        // iOS changes its format after taking the first settings, which can reset the torch and the zoom.
+        enableTorch={isReady && flash === 'torch'}
+        zoom={isReady ? zoom : 0}
         ratio="4:3"
         pictureSize={isAndroid ? `${PICTURE_SIZE.width}x${PICTURE_SIZE.height}` : undefined}
         responsiveOrientationWhenOrientationLocked

@@ -7,6 +7,7 @@ import type { CameraAccess } from '@/types/access.types';
 import type { CameraFeed, CameraSettings, CameraFailureKind } from '@/types/camera.types';
 import type { Photo } from '@/types/photo.types';
 import { useCameraAccess } from './useCameraAccess';
+import { useCameraSettings } from './useCameraSettings';
 
 export interface Camera {
   access: CameraAccess;
@@ -22,12 +23,10 @@ export interface Camera {
   onFailure: (cause: unknown) => void;
 }
 
-/** A retake starts with the lens and zoom of `retaken`, so that its ghost lines up. */
 export function useCamera(retaken?: Photo): Camera {
   const isForeground = useIsForeground();
   const access = useCameraAccess(isForeground);
-  const { isFront = false, zoom = 0 } = retaken ?? {};
-  const [settings, setSettings] = useState<CameraSettings>({ isFront, zoom, flash: 'off' });
+  const [settings, adjust] = useCameraSettings(retaken);
   const [feed, onFeed] = useState<CameraFeed | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const isWanted = access === 'granted' && isForeground && !hasFailed;
@@ -52,10 +51,10 @@ export function useCamera(retaken?: Photo): Camera {
     isWanted,
     feed,
     settings,
-    adjust: (changes) => setSettings((current) => ({ ...current, ...changes })),
+    adjust,
     switchLens() {
       // The flash starts over too: Android throws if a screen flash reaches the rear camera.
-      setSettings({ isFront: !settings.isFront, zoom: 0, flash: 'off' });
+      adjust({ isFront: !settings.isFront, zoom: 0, flash: 'off' });
       setHasFailed(false);
     },
     retry: () => setHasFailed(false),
