@@ -2,6 +2,7 @@ import type { SQLiteBindValue } from 'expo-sqlite';
 import mapValues from 'lodash/mapValues';
 import { searchTextOf } from '@/rules/visit/search';
 import type { Photo } from '@/types/photo.types';
+import type { DeletionTarget, PhotoPaths } from '@/types/storage.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { PHOTO_COLUMNS, VISIT_COLUMNS, type Columns } from './columns';
 import type { Sql } from './database';
@@ -24,6 +25,22 @@ export async function selectRecord(sql: Sql, visitId: string): Promise<VisitReco
       visit: fromRow(VISIT_COLUMNS, visit),
       photos: photos.map((row) => fromRow(PHOTO_COLUMNS, row)),
     }
+  );
+}
+
+export async function isDeletedId(sql: Sql, visitId: string): Promise<boolean> {
+  return (await sql.getFirstAsync('SELECT 1 FROM deletedVisits WHERE id = ?', [visitId])) !== null;
+}
+
+// Their thumbnails alone outweigh the reserve.
+const MAX_PICTURED_PHOTOS = 500;
+
+/** Those of `target` come first, then its visit's, then removed ones. A report's come last. */
+export function selectLeastMissedPictures(sql: Sql, { visitId, id }: DeletionTarget): Promise<PhotoPaths[]> {
+  return sql.getAllAsync<PhotoPaths>(
+    `SELECT originalPath, cleanPath, stampedPath, thumbPath FROM photos JOIN visits ON visits.id = visitId
+     ORDER BY photos.id IS NOT ?, visitId != ?, state = 'live', status = 'finalized', photos.seq DESC LIMIT ?`,
+    [id ?? null, visitId, MAX_PICTURED_PHOTOS],
   );
 }
 
