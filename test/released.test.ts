@@ -143,6 +143,23 @@ test('a draft signed in 0.1.0 is still signed, for as long as its content is the
   expect(phone.printed[0].html).toContain(await readSignature(record.visit));
 });
 
+test.each(['0.1.0', '0.2.0'])(
+  'a signature of %s keeps its typed signer and its addresses',
+  async (version) => {
+    await install(version);
+    rows(`UPDATE visits SET status = 'draft', pdfPath = NULL, signerName = 'Branch Manager'
+        ${version === '0.1.0' ? '' : ', isSignerTyped = 1'} WHERE status = 'finalized'`);
+    await resetDatabase(databaseBytes());
+    const app = await restart();
+    const [, { id }] = await listVisits(app.database, 9);
+    const record = await app.visits.require(id);
+    const photos = record.photos.map((photo) => ({ ...photo, address: 'Found later' }));
+    expect(signatureHolds({ ...record, photos })).toBe(false);
+    await app.reports.finalize(id);
+    expect(phone.printed[0].html).toMatch(/>Signed by<[^\n]*\n[^\n]*>Branch Manager</);
+  },
+);
+
 test('a report of 0.1.0 is shared byte for byte, and its preview says that it looks different', async () => {
   await install('0.1.0');
   const stored = Buffer.from(storedBytes(storedPaths().find((name) => name.endsWith('.pdf'))!));

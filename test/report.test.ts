@@ -10,6 +10,7 @@ import { listVisits } from '@/services/storage/queries';
 import {
   atEveryStep,
   fillIn,
+  FIX,
   live,
   pass,
   restart,
@@ -45,7 +46,8 @@ test('finalizing waits for stamps, prints A4 without removed photos, and makes t
   const [first] = await live(app);
   await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, first.id));
   phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
-  await shoot(app, 'c');
+  phone.isOnline = false;
+  await shoot(app, 'c', { fix: { ...FIX, lat: 18.5207 } });
   await app.signatures.save(VISIT, INK, ' Test Signer ');
   await Promise.all([app.reports.finalize(VISIT), app.reports.finalize(VISIT), pass(3_000)]);
 
@@ -178,6 +180,18 @@ test('a change while stamps finish leaves a draft, and no signature outlives a c
   await Promise.all([finalizing, pass(3_000)]);
   expect([await visitOf(app), phone.printed]).toMatchObject([{ status: 'draft' }, []]);
   expect(signatureHolds(await app.visits.require(VISIT))).toBe(false);
+});
+
+test.each([
+  ['signed', INK, 'draft'],
+  ['unsigned', '', 'finalized'],
+])('an address that arrives while a %s report waits for its stamps', async (_, ink, status) => {
+  const app = await startWithVisit();
+  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 3_000));
+  await shoot(app, 'a');
+  await app.signatures.save(VISIT, ink);
+  await Promise.all([app.reports.finalize(VISIT), pass(3_000)]);
+  expect([await visitOf(app), await live(app)]).toMatchObject([{ status }, [{ landmark: 'City Hall' }]]);
 });
 
 test('a finalized visit refuses changes, in the services and in SQLite itself', async () => {

@@ -56,13 +56,13 @@ test('no sheet or dialog can be opened while the copies may still prompt', async
 
 test('Back from the progress screen calls the report off, and unsaved strokes survive Back', async () => {
   await openCamera();
-  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 8_000));
+  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 9_000));
   await take('a');
   await tap('Review', 'Continue');
   sign();
   await tap('Back', 'Continue');
   expect(screen.getByLabelText('Signature pad, signed')).toBeOnTheScreen();
-  await tap('Generate PDF');
+  await tap('Generate PDF', 'Skip', 'Skip');
   expect(sees('Step 1 of 2: finishing the stamps')).toBe(true);
   await tap('Back');
   await wait(10_000);

@@ -40,7 +40,7 @@ test.each([
   expect(printedSigner()).toBe(expected);
 });
 
-test('a wobbling tap counts as an empty pad', async () => {
+test('ink too small to count is no signature, and Generate PDF asks first', async () => {
   await openPad();
   const wobble = [
     { state: State.BEGAN, x: 39, y: 52 },
@@ -51,6 +51,8 @@ test('a wobbling tap counts as an empty pad', async () => {
   await fill({ 'Signer name': '' });
   expect(isPadSigned()).toBe(false);
   await tap('Generate PDF');
+  expect([sees(/too small to count as a signature/), phone.printed]).toEqual([true, []]);
+  await tap('Skip');
   expect(phone.printed[0].html).toContain('Not signed');
 });
 
@@ -105,4 +107,71 @@ test('open warnings are summed up, lead back to Review, and keep the ink', async
   sign();
   await tap(/2 photos have no address/, 'Continue');
   expect(isPadSigned()).toBe(true);
+});
+
+async function inPreview(work: () => Promise<unknown>) {
+  await tap('Back');
+  fireEvent.press(screen.getByTestId('photo-tile-1'));
+  await wait();
+  await work();
+  await tap('Back', 'Continue');
+}
+
+async function signWithNoAddress() {
+  phone.geocoder = 'nothing';
+  await openPad();
+  sign();
+  phone.geocoder = 'answer';
+}
+
+test('an address found after signing ends the signature, and the warning goes with fresh ink', async () => {
+  await signWithNoAddress();
+  await inPreview(() => tap('Refresh address'));
+  expect([isPadSigned(), sees(/no longer holds.*an address\. Sign again\.$/)]).toEqual([false, true]);
+  sign();
+  expect(sees(/no longer holds/)).toBe(false);
+  await tap('Generate PDF');
+  expect(phone.printed[0].html).toMatch(/Main Rd.*Signed by/s);
+});
+
+test('an address that arrives while the pad shows the saved ink takes that ink away', async () => {
+  await signWithNoAddress();
+  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 6_000));
+  await inPreview(() => tap('Refresh address'));
+  expect(isPadSigned()).toBe(true);
+  await wait(6_000);
+  expect([isPadSigned(), sees(/no longer holds.*an address/)]).toEqual([false, true]);
+  await tap('Generate PDF');
+  expect(phone.printed[0].html).toMatch(/Main Rd.*Not signed/s);
+});
+
+test('signing waits for a first stamp, which can bring an address', async () => {
+  phone.geocoder = 'nothing';
+  await openCamera();
+  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 5_000));
+  phone.geocoder = 'answer';
+  await take('a');
+  await tap('Review', 'Continue');
+  sign();
+  await tap('Generate PDF');
+  expect(sees(/Finishing the stamps/)).toBe(true);
+  await wait(5_000);
+  expect(phone.printed[0].html).toMatch(/Main Rd.*Signed by/s);
+});
+
+test('ink that comes back brings its own name, not one typed beside the empty pad', async () => {
+  await openPad();
+  await fill({ 'Signer name': 'Branch Manager' });
+  sign();
+  await inPreview(() => fill({ Caption: 'Gate' }));
+  await fill({ 'Signer name': 'Someone Else' });
+  await tap('Back', 'Continue');
+  expect([isPadSigned(), signer()]).toEqual([false, 'Someone Else']);
+  await inPreview(() => fill({ Caption: '' }));
+  expect([isPadSigned(), signer()]).toEqual([true, 'Branch Manager']);
+  await tap('Generate PDF');
+  expect([printedSigner(), rows('SELECT signerName FROM visits')]).toEqual([
+    'Branch Manager',
+    [{ signerName: 'Branch Manager' }],
+  ]);
 });

@@ -11,7 +11,10 @@ import { Warning } from '@/components/shared/Warning';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useAfterStamps } from '@/hooks/report/useAfterStamps';
 import { useSignature } from '@/hooks/report/useSignature';
+
+const TOO_SMALL = 'The ink is too small to count as a signature.';
 
 function Signature({ navigation, record }: VisitScreenProps<'Signature'>): ReactNode {
   const { reports } = useServices();
@@ -27,7 +30,7 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
     return false;
   };
   const save = async (): Promise<void> => {
-    if (!signature.hasInk) notify('The pad is empty. Sign first, or Skip.');
+    if (!signature.hasInk) notify(`${signature.ink ? TOO_SMALL : 'The pad is empty.'} Sign first, or Skip.`);
     else if (await saveIfNamed()) notify('Signature saved');
   };
   const generateAfter = async (step: () => Promise<boolean>): Promise<void> => {
@@ -39,6 +42,19 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
     setIsAsking(false);
     if (isConfirmed) generateAfter(signature.clear);
   };
+  const generate = (): void =>
+    void (signature.ink && !signature.hasInk ? setIsAsking(true) : generateAfter(saveIfNamed));
+  // A photo's address comes with its first stamp, and is part of what is signed.
+  const stamped = useAfterStamps(record, signature.hasInk, { save, generate });
+  const skip = (): void => {
+    stamped.cancel();
+    if (signature.hasInk) setIsAsking(true);
+    else answerSkip(true);
+  };
+  const clear = (): void => {
+    stamped.cancel();
+    signature.clear();
+  };
 
   return (
     <Screen
@@ -46,23 +62,21 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
       onBack={navigation.goBack}
       footer={
         <ButtonRow>
-          <Button label="Skip" onPress={() => (signature.hasInk ? setIsAsking(true) : answerSkip(true))} />
-          <Button label="Generate PDF" kind="main" onPress={() => generateAfter(saveIfNamed)} />
+          <Button label="Skip" onPress={skip} />
+          <Button label="Generate PDF" kind="main" onPress={() => stamped.run('generate')} />
         </ButtonRow>
       }
     >
       <ScrollingBody>
-        {signature.whyEmpty ? (
-          <Warning text={signature.whyEmpty} />
-        ) : (
-          <Label color="muted">Sign in the box with a finger.</Label>
-        )}
+        <Label color="muted">Sign in the box with a finger.</Label>
         <SignaturePad ink={signature.ink} onDraw={signature.draw} />
+        {/* Below the pad, so that words which come or go in mid-stroke do not move it. */}
+        {signature.whyEmpty && <Warning text={signature.whyEmpty} />}
+        {stamped.isWaiting && <Label role="status">Finishing the stamps, which are signed too…</Label>}
         <ButtonRow>
-          <Button label="Clear" onPress={signature.clear} />
-          <Button label="Save" onPress={save} />
+          <Button label="Clear" onPress={clear} />
+          <Button label="Save" onPress={() => stamped.run('save')} />
         </ButtonRow>
-        {/* Below the pad, so that a check which ends in mid-stroke does not move it. */}
         <OpenWarnings record={record} onOpen={() => navigation.popTo('Review', { visitId })} />
         <Field
           ref={signerField}
@@ -77,7 +91,11 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
       {isAsking && (
         <ConfirmDialog
           title="Skip the signature?"
-          text="The signature on the pad will be cleared, and the report will say “Not signed”."
+          text={
+            signature.hasInk
+              ? 'The signature on the pad will be cleared, and the report will say “Not signed”.'
+              : `${TOO_SMALL} The report will say “Not signed”.`
+          }
           confirmLabel="Skip"
           isDestructive
           onAnswer={answerSkip}

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { isSigned } from '@/rules/report/signature';
-import { lapseText, signatureHolds } from '@/rules/report/signedContent';
-import { signerOf, signerProblem } from '@/rules/report/signer';
+import { lapseText, signatureHolds, signerOf } from '@/rules/report/signedContent';
+import { signerProblem } from '@/rules/report/signer';
 import { logFailure } from '@/services/shared/errorLog';
 import type { VisitRecord } from '@/types/visit.types';
 
@@ -14,7 +14,7 @@ export interface SignatureDraft {
   ink: string;
   /** Also while the stored ink is still on its way to the pad. */
   hasInk: boolean;
-  /** Why the pad did not come with the signature that was saved. */
+  /** Why the pad lacks the signature that was saved. Null once it is signed anew. */
   whyEmpty: string | null;
   signer: string;
   signerProblem: string | null;
@@ -30,10 +30,12 @@ export function useSignature(record: VisitRecord): SignatureDraft {
   const { attempt } = useNotices();
   const navigation = useNavigation();
   const visitId = record.visit.id;
+  const lapse = lapseText(record);
   const [ink, setInk] = useState('');
   const [typedSigner, setTypedSigner] = useState<string>();
   const [unreadablePath, setUnreadablePath] = useState<string | null>();
   const latestInk = useRef('');
+  const savedInk = useRef('');
   // Counted, so that leaving stores only what is new, and never signs content that changed meanwhile.
   const latestEdit = useRef(0);
   const storedEdit = useRef(0);
@@ -44,8 +46,9 @@ export function useSignature(record: VisitRecord): SignatureDraft {
     setInk(latestInk.current);
   };
   const showStored = useEffectEvent((stored: string | null | void) => {
-    if (typeof stored === 'string') show((drawn) => stored + drawn);
-    else setUnreadablePath(record.visit.signaturePath);
+    if (typeof stored !== 'string') return setUnreadablePath(record.visit.signaturePath);
+    savedInk.current = lapse ? '' : stored;
+    show((drawn) => savedInk.current + drawn);
   });
   useEffect(() => {
     loading.current = signatures
@@ -54,13 +57,21 @@ export function useSignature(record: VisitRecord): SignatureDraft {
       .then((stored) => showStored(stored));
   }, [signatures, visitId]);
 
+  // An address can arrive while the pad is open. Left there, the saved ink would be stored again, and sign it.
+  const takeBackSaved = useEffectEvent(() => {
+    show((drawn) => drawn.replace(savedInk.current, ''));
+    savedInk.current = '';
+  });
+  useEffect(() => void (lapse && takeBackSaved()), [lapse]);
+
   // Until the stored ink is on the pad, an empty pad must not be taken for a cleared one.
   const store = (change: (ink: string) => string = (drawn) => drawn): Promise<boolean> =>
     attempt('save the signature', async () => {
       await loading.current;
       show(change);
-      const edit = latestEdit.current;
-      await signatures.save(visitId, latestInk.current, typedSigner);
+      const [edit, shown] = [latestEdit.current, latestInk.current];
+      await signatures.save(visitId, shown, typedSigner);
+      savedInk.current = shown;
       storedEdit.current = edit;
     });
   const keepChanges = useEffectEvent(() => void (latestEdit.current !== storedEdit.current && store()));
@@ -68,11 +79,11 @@ export function useSignature(record: VisitRecord): SignatureDraft {
 
   const isUnreadable = unreadablePath !== null && unreadablePath === record.visit.signaturePath;
   const hasInk = isSigned(ink) || (signatureHolds(record) && !isUnreadable);
-  const signer = typedSigner ?? signerOf(record.visit);
+  const signer = typedSigner ?? signerOf(record);
   return {
     ink,
     hasInk,
-    whyEmpty: isUnreadable ? UNREADABLE : lapseText(record),
+    whyEmpty: hasInk ? null : isUnreadable ? UNREADABLE : lapse,
     signer,
     signerProblem: hasInk ? signerProblem(signer) : null,
     draw(change) {

@@ -27,7 +27,8 @@ const visit = sampleVisit({
 });
 
 test.each([
-  [null, {}, [{ ...a, address: 'Found later', isQualityAccepted: true }, b]],
+  [null, {}, [{ ...a, stampedPath: 'again.jpg', isQualityAccepted: true }, b]],
+  ['an address', {}, [{ ...a, address: 'Found later', landmark: null }, b]],
   ['Loan type, Remarks', { remarks: 'x', loanType: 'y' }, [a, b]],
   ['the photos', {}, [a, { ...b, id: 'retake' }]],
   [

@@ -1,40 +1,72 @@
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 import xor from 'lodash/xor';
 import { livePhotos } from '@/rules/review/slots';
 import { FIELD_NAMES, fieldsOf, tidyField, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
-import type { VisitRecord } from '@/types/visit.types';
+import type { Photo } from '@/types/photo.types';
+import type { Visit, VisitRecord } from '@/types/visit.types';
+
+// The promise: ink is printed only with the content and the signer's name that it was given for.
+
+const ADDRESS = 'an address';
 
 /**
- * What the inspector vouches for. Stamping and addresses come later by themselves. It is stored with the
- * signature, so its shape is part of the data format.
+ * What is signed of each photo, with how to name a change to it. The keys and values are stored. Signatures
+ * from before a part existed count it as null, so a part must be null for a photo that has none of it.
  */
-export function signedContent({ visit, photos }: VisitRecord): string {
-  const fields = fieldsOf(visit);
-  return JSON.stringify({ fields, photos: livePhotos(photos).map(({ id, caption }) => [id, caption]) });
-}
+const PHOTO_PARTS: Record<string, { label: string; of: (photo: Photo) => unknown }> = {
+  caption: { label: 'a caption', of: ({ caption }) => caption },
+  landmark: { label: ADDRESS, of: ({ landmark }) => landmark },
+  address: { label: ADDRESS, of: ({ address }) => address },
+};
 
+/** Stored as JSON with the signature, so its shape is part of the data format. */
 interface Content {
   /** Without those that were added to the form since. They count as empty. */
   fields: Partial<Record<FieldName, string | null>>;
-  photos: [id: string, caption: string | null][];
+  /** The name that stood beside the ink. Null for the inspector. */
+  signer: string | null;
+  photos: ({ id: string } & Record<string, unknown>)[];
 }
 
-function photoChange(before: Content['photos'], now: Content['photos']): string | null {
-  const [idsBefore, idsNow] = [before.map(([id]) => id), now.map(([id]) => id)];
-  if (xor(idsBefore, idsNow).length > 0) return 'the photos';
-  if (!isEqual(idsBefore, idsNow)) return 'the order of the photos';
-  return isEqual(before, now) ? null : 'a caption';
+const typedSignerOf = ({ isSignerTyped, signerName }: Visit): string | null =>
+  isSignerTyped ? signerName : null;
+
+export function signedContent({ visit, photos }: VisitRecord): string {
+  const content: Content = {
+    fields: fieldsOf(visit),
+    signer: typedSignerOf(visit),
+    photos: livePhotos(photos).map((photo) => ({
+      id: photo.id,
+      ...mapValues(PHOTO_PARTS, ({ of }) => of(photo)),
+    })),
+  };
+  return JSON.stringify(content);
+}
+
+const parsed = (stored: string): Content => JSON.parse(stored) as Content;
+
+function photoChanges(before: Content['photos'], now: Content['photos']): string[] {
+  const [idsBefore, idsNow] = [before.map(({ id }) => id), now.map(({ id }) => id)];
+  if (xor(idsBefore, idsNow).length > 0) return ['the photos'];
+  if (!isEqual(idsBefore, idsNow)) return ['the order of the photos'];
+  const valuesOf = (photos: Content['photos'], key: string): unknown[] =>
+    photos.map((photo) => photo[key] ?? null);
+  return Object.entries(PHOTO_PARTS)
+    .filter(([key]) => !isEqual(valuesOf(before, key), valuesOf(now, key)))
+    .map(([, { label }]) => label);
 }
 
 /** Names what differs from the content that was signed. */
-function changesSince(signed: string, record: VisitRecord): string[] {
-  const before = JSON.parse(signed) as Content;
-  const now = JSON.parse(signedContent(record)) as Content;
+function changesSince(signed: string | null, record: VisitRecord): string[] {
+  if (signed === null) return [];
+  const [before, now] = [parsed(signed), parsed(signedContent(record))];
   // The form tidies what an earlier release stored, and that is no change by the inspector.
   const textOf = (content: Content, name: FieldName): string => tidyField(name, content.fields[name] ?? '');
   const fields = FIELD_NAMES.filter((name) => textOf(before, name) !== textOf(now, name));
-  return compact([...fields.map((name) => VISIT_FIELDS[name].label), photoChange(before.photos, now.photos)]);
+  const labels = fields.map((name) => VISIT_FIELDS[name].label);
+  return [...new Set([...labels, ...photoChanges(before.photos, now.photos)])];
 }
 
 /** A signature counts only for the content that was signed, and counts again when a change is taken back. */
@@ -43,10 +75,26 @@ export function signatureHolds(record: VisitRecord): boolean {
   return signaturePath !== null && signed !== null && changesSince(signed, record).length === 0;
 }
 
+/** Whether a report that was asked for `asked` may print `now`. Unsigned, it may take addresses found since. */
+export function isStillAsAsked(asked: VisitRecord, now: VisitRecord): boolean {
+  const changes = changesSince(signedContent(asked), now);
+  return signatureHolds(asked) === signatureHolds(now) && changes.every((change) => change === ADDRESS);
+}
+
+/**
+ * Whose name goes beside the pad. Ink that holds brings its own, whatever was typed while it did not.
+ * Otherwise it is the inspector, under their present name, unless another was typed.
+ */
+export function signerOf(record: VisitRecord): string {
+  const { signedContent: signed, inspectorName } = record.visit;
+  const typed = signed && signatureHolds(record) ? parsed(signed).signer : typedSignerOf(record.visit);
+  return typed ?? inspectorName;
+}
+
 /** Why a stored signature no longer holds. Null if it does, or there is none. */
 export function lapseText(record: VisitRecord): string | null {
-  const { signedContent: signed } = record.visit;
-  const changes = signed === null ? [] : changesSince(signed, record);
+  const changes = changesSince(record.visit.signedContent, record);
   if (changes.length === 0) return null;
-  return `The signature no longer holds. Changed after signing: ${changes.join(', ')}. Sign again, or undo the change.`;
+  const ways = compact(['Sign again', !changes.includes(ADDRESS) && 'or undo the change']);
+  return `The signature no longer holds. Changed after signing: ${changes.join(', ')}. ${ways.join(', ')}.`;
 }

@@ -1,6 +1,6 @@
 import { REPORT_LAYOUT } from '@/rules/report/page';
-import { lapseText, signatureHolds, signedContent } from '@/rules/report/signedContent';
-import { signerOf, signerProblem } from '@/rules/report/signer';
+import { isStillAsAsked, lapseText, signatureHolds, signerOf } from '@/rules/report/signedContent';
+import { signerProblem, storedSigner } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
 import { reportPathOf } from '@/rules/shared/paths';
 import { UNSIGNED } from '@/rules/visit/draftState';
@@ -52,7 +52,7 @@ function requireReportable(record: VisitRecord): void {
   const invalid = firstProblem(fieldsOf(record.visit));
   if (invalid) throw new Refusal(`Check the visit's details: ${invalid}`);
   if (livePhotos(record.photos).length === 0) throw new Refusal('A report needs at least one photo');
-  const problem = signatureHolds(record) && signerProblem(signerOf(record.visit));
+  const problem = signatureHolds(record) && signerProblem(signerOf(record));
   if (problem) throw new Refusal(problem);
 }
 
@@ -65,7 +65,7 @@ async function signatureToPrint(record: VisitRecord): Promise<string | null> {
 /** A signature that no longer holds is not in the PDF, and no change can be taken back any more. */
 function finalizing(record: VisitRecord, pdfPath: string, generated: Moment): Partial<Visit> {
   return {
-    ...(signatureHolds(record) ? {} : UNSIGNED),
+    ...(signatureHolds(record) ? storedSigner(record.visit, signerOf(record)) : UNSIGNED),
     status: 'finalized',
     pdfPath,
     pendingPdfPath: null,
@@ -100,15 +100,11 @@ export class Reporter {
     const report = (progress?: ReportProgress): void => void (isWanted() && this.report(visitId, progress));
     try {
       report({ step: 'stamping' });
-      const signed = await this.visits.require(visitId);
-      requireReportable(signed);
-      const [signature] = await Promise.all([signatureToPrint(signed), this.finishStamps(signed)]);
+      const asked = await this.visits.require(visitId);
+      requireReportable(asked);
+      const [signature] = await Promise.all([signatureToPrint(asked), this.finishStamps(asked)]);
       report({ step: 'printing' });
-      await this.printAndCommit(
-        visitId,
-        signature,
-        (record) => isWanted() && signedContent(record) === signedContent(signed),
-      );
+      await this.printAndCommit(visitId, signature, (record) => isWanted() && isStillAsAsked(asked, record));
       report();
     } catch (error) {
       const photoId = error instanceof UnstampablePhoto ? error.photo.id : undefined;

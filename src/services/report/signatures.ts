@@ -1,5 +1,5 @@
 import { inkOf, isSigned, signatureSvg } from '@/rules/report/signature';
-import { signatureHolds, signedContent } from '@/rules/report/signedContent';
+import { signatureHolds, signedContent, signerOf } from '@/rules/report/signedContent';
 import { storedSigner } from '@/rules/report/signer';
 import { signaturePathOf, visitFolder } from '@/rules/shared/paths';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
@@ -54,8 +54,12 @@ export class SignatureStore {
         if (path) await files.write(path, signatureSvg(ink));
         await this.visits.edit(visitId, (record) => {
           requireDraft(record);
-          const signature = path ? signing(record, path) : isCleared ? UNSIGNED : {};
-          return patchVisit(record, { ...signature, ...storedSigner(record.visit, typedSigner) });
+          const signer = storedSigner(record.visit, typedSigner ?? signerOf(record));
+          const named = patchVisit(record, isCleared ? { ...UNSIGNED, ...signer } : signer);
+          if (path) return patchVisit(named, signing(named, path));
+          // Only a name that was typed beside the ink becomes the ink's.
+          const isRenamed = isSigned(ink) && signatureHolds(named);
+          return isRenamed ? patchVisit(named, { signedContent: signedContent(named) }) : named;
         });
       } finally {
         this.sweep(visitId);
