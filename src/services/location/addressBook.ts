@@ -4,6 +4,7 @@ import { isVague } from '@/rules/location/photoAddress';
 import { bestEffort, logFailure } from '@/services/shared/errorLog';
 import type { Database } from '@/services/storage/database';
 import type { ProfileStore } from '@/services/storage/profileStore';
+import type { VisitStore } from '@/services/storage/visitStore';
 import type { LatLon, Place } from '@/types/place.types';
 import { isOnline } from './connection';
 import { cachePlace, findCachedPlace } from './placeCache';
@@ -16,15 +17,18 @@ export type AddressAnswer = FoundAddress | { outcome: AddressMiss };
 export class AddressBook {
   private readonly underway = new Map<string, Promise<AddressAnswer>>();
   private readonly foundByThisCamera = new Set<string>();
+  private deletionsBeforeThisCamera = 0;
 
   constructor(
     private readonly database: Database,
     private readonly profile: ProfileStore,
+    private readonly visits: VisitStore,
   ) {}
 
   /** What was known before this moment counts as coming from the cache. */
   cameraOpened(): void {
     this.foundByThisCamera.clear();
+    this.deletionsBeforeThisCamera = this.visits.deletions;
   }
 
   async cached(point: LatLon): Promise<FoundAddress | null> {
@@ -45,6 +49,9 @@ export class AddressBook {
   }
 
   private async lookUp(point: LatLon, key: string): Promise<AddressAnswer> {
+    // A photo's lookup can also begin after its visit is deleted, so deletions count from the camera's opening.
+    const deletions = this.deletionsBeforeThisCamera;
+    const mayBeOfDeletedVisit = (): boolean => this.visits.deletions > deletions;
     const known = await this.cached(point);
     if (known) return known;
     if (!this.profile.get().onlineLookup) return { outcome: 'lookupOff' };
@@ -55,7 +62,7 @@ export class AddressBook {
     const place = await reverseGeocode(point.lat, point.lon, { timeoutMs: ADDRESS_TIMEOUT_MS, onFailure });
     if (!place || isVague(place)) return { outcome: miss };
     this.foundByThisCamera.add(key);
-    await bestEffort('cache an address', cachePlace(this.database, key, place));
+    await bestEffort('cache an address', cachePlace(this.database, key, place, mayBeOfDeletedVisit));
     return { outcome: 'found', place, source: 'online' };
   }
 }

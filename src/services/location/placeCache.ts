@@ -1,4 +1,5 @@
-import type { Database } from '@/services/storage/database';
+import { inTransaction, type Database } from '@/services/storage/database';
+import { dropUnusedPlaces } from '@/services/storage/dropVisitRows';
 import type { Place } from '@/types/place.types';
 
 export function findCachedPlace(database: Database, key: string): Promise<Place | null> {
@@ -7,7 +8,18 @@ export function findCachedPlace(database: Database, key: string): Promise<Place 
   );
 }
 
-export async function cachePlace(database: Database, key: string, place: Place): Promise<void> {
+/** If `mayBeOfDeletedVisit` when its turn comes, the place is judged as a deletion judges those before it. */
+export function cachePlace(
+  database: Database,
+  key: string,
+  place: Place,
+  mayBeOfDeletedVisit: () => boolean,
+): Promise<void> {
   const row = [key, place.landmark, place.address, new Date().toISOString()];
-  await database((sql) => sql.runAsync('REPLACE INTO geoCache VALUES (?, ?, ?, ?)', row));
+  return database(async (sql) => {
+    const store = (): Promise<unknown> => sql.runAsync('REPLACE INTO geoCache VALUES (?, ?, ?, ?)', row);
+    await (mayBeOfDeletedVisit()
+      ? inTransaction(sql, () => store().then(() => dropUnusedPlaces(sql)))
+      : store());
+  });
 }

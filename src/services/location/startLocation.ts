@@ -10,7 +10,7 @@ export interface LocationServices {
 }
 
 export function startLocation({ database, profile, visits }: StorageServices): LocationServices {
-  const addresses = new AddressBook(database, profile);
+  const addresses = new AddressBook(database, profile, visits);
   const locator = new Locator(visits);
   return { addresses, locator, liveAddress: new LiveAddress(addresses, locator) };
 }

@@ -6,7 +6,8 @@ import {
   patchPhoto,
   placePhoto,
 } from '@/rules/review/slots';
-import { despiteFullDisk } from '@/services/storage/reserve';
+import { despiteFullDisk } from '@/services/storage/fullDisk';
+import { withReserve } from '@/services/storage/reserve';
 import type { VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey } from '@/types/photo.types';
 
@@ -33,7 +34,7 @@ const slotIn = (photos: Photo[], { id }: PhotoKey): number | null =>
 
 /** Sends a photo to Removed. Resolves to the slot that it left, or to null if it had none. */
 export async function removePhoto(visits: VisitStore, photo: PhotoKey): Promise<number | null> {
-  const { before } = await despiteFullDisk(() =>
+  const { before } = await despiteFullDisk(visits, photo, () =>
     commit(visits, photo.visitId, (photos) => deletePhoto(photos, photo.id)),
   );
   return slotIn(before, photo);
@@ -46,7 +47,10 @@ export interface Restored {
 }
 
 export async function restorePhoto(visits: VisitStore, photo: Photo): Promise<Restored> {
-  const { before, after } = await commit(visits, photo.visitId, (photos) => placePhoto(photos, photo.id));
+  // Undo must work wherever Delete did.
+  const { before, after } = await withReserve(() =>
+    commit(visits, photo.visitId, (photos) => placePhoto(photos, photo.id)),
+  );
   const earlier = liveTake(before, photo.lineageId);
   return { slot: slotIn(after, photo), replaced: earlier?.id === photo.id ? undefined : earlier };
 }

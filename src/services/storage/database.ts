@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createQueue, settled } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 import { MIGRATIONS, type Migration } from './migrations';
+import { withReserve } from './reserve';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
 
@@ -43,7 +44,8 @@ export async function openDatabase(): Promise<Database> {
   const sql = await openDatabaseAsync('inspections.db', { useNewConnection: true });
   // secure_delete: a deleted visit's loan details do not linger in free pages.
   await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-  await migrate(sql, MIGRATIONS);
+  // An update must open on a full phone too, or nothing could be deleted from it.
+  await withReserve(() => migrate(sql, MIGRATIONS));
   const queue = createQueue();
   return (task) => queue(() => task(sql));
 }

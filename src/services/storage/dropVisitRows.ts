@@ -1,4 +1,4 @@
-import { inTransaction, type Database } from './database';
+import type { Sql } from './database';
 
 const LAT = "CAST(substr(key, 1, instr(key, ',') - 1) AS REAL)";
 const LON = "CAST(substr(key, instr(key, ',') + 1) AS REAL)";
@@ -12,12 +12,10 @@ const UNUSED_PLACES = `DELETE FROM geoCache WHERE NOT EXISTS (
 
 const UNUSED_ACTIVITIES = 'DELETE FROM recentActivities WHERE label NOT IN (SELECT activity FROM visits)';
 
-/** Drops a visit that is marked as erasing, with all that no other visit uses. */
-export function dropVisitRows(database: Database, visitId: string): Promise<void> {
-  return database((sql) =>
-    inTransaction(sql, async () => {
-      await sql.runAsync("DELETE FROM visits WHERE id = ? AND status = 'erasing'", [visitId]);
-      await sql.execAsync(`${UNUSED_PLACES}; ${UNUSED_ACTIVITIES}`);
-    }),
-  );
+export const dropUnusedPlaces = (sql: Sql): Promise<void> => sql.execAsync(UNUSED_PLACES);
+
+/** Drops a visit's rows, with all that no other visit uses. Call it inside a transaction. */
+export async function dropVisitRows(sql: Sql, visitId: string): Promise<void> {
+  await sql.runAsync('DELETE FROM visits WHERE id = ?', [visitId]);
+  await sql.execAsync(`${UNUSED_PLACES}; ${UNUSED_ACTIVITIES}`);
 }

@@ -3,14 +3,17 @@ import { markErasing } from '@/rules/review/slots';
 import { visitFolder } from '@/rules/shared/paths';
 import { dropPhoto } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
-import { bestEffort, logFailure } from '@/services/shared/errorLog';
+import { logFailure } from '@/services/shared/errorLog';
 import { describeFailure } from '@/services/shared/failures';
 import type { Photo, PhotoKey } from '@/types/photo.types';
+import type { DeletionTarget } from '@/types/storage.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { Refusal } from '@/utils/refusal';
+import { inTransaction } from './database';
 import { dropVisitRows } from './dropVisitRows';
 import { files } from './files';
-import { despiteFullDisk, holdReserve } from './reserve';
+import { despiteFullDisk } from './fullDisk';
+import { holdReserve } from './reserve';
 import { patchVisit, requireDraft } from './visitStore';
 
 // Mark, then delete the files, then the rows: an original is erased only while a row says that the
@@ -18,10 +21,14 @@ import { patchVisit, requireDraft } from './visitStore';
 
 const FINISHED_LATER = 'The app tries again at its next start.';
 
-function finishErasing({ fileLock }: Services, work: () => Promise<void>): Promise<void> {
+function finishErasing(
+  { fileLock, visits }: Services,
+  target: DeletionTarget,
+  work: () => Promise<void>,
+): Promise<void> {
   return fileLock(async () => {
-    await despiteFullDisk(work);
-    await bestEffort('set room aside', holdReserve());
+    await despiteFullDisk(visits, target, work);
+    await holdReserve();
   });
 }
 
@@ -34,7 +41,7 @@ async function finishOrSay(message: string, finishing: Promise<unknown>): Promis
 }
 
 export function finishErasingPhoto(services: Services, photo: Photo): Promise<void> {
-  return finishErasing(services, () => dropPhoto(services, photo));
+  return finishErasing(services, photo, () => dropPhoto(services, photo));
 }
 
 /** Marks those of `ids` that are still removed, if `isAllowed`. Resolves to the photos being erased. */
@@ -46,7 +53,7 @@ async function markPhotos(
 ): Promise<Photo[]> {
   const mark = (record: VisitRecord): VisitRecord =>
     isAllowed(record) ? { ...record, photos: ids.reduce(markErasing, record.photos) } : record;
-  const { photos } = await despiteFullDisk(() => visits.edit(visitId, mark));
+  const { photos } = await despiteFullDisk(visits, { visitId, id: ids[0] }, () => visits.edit(visitId, mark));
   return photos.filter(({ id, state }) => ids.includes(id) && state === 'erasing');
 }
 
@@ -85,14 +92,14 @@ export async function eraseRemovedPhotos(services: Services, keys: PhotoKey[]): 
 }
 
 export function finishErasingVisit(services: Services, visitId: string): Promise<void> {
-  return finishErasing(services, async () => {
+  return finishErasing(services, { visitId }, async () => {
     await files.removeFolder(visitFolder(visitId));
-    await dropVisitRows(services.database, visitId);
+    await services.database((sql) => inTransaction(sql, () => dropVisitRows(sql, visitId)));
   });
 }
 
 export async function eraseVisit(services: Services, visitId: string): Promise<void> {
-  await despiteFullDisk(() =>
+  await despiteFullDisk(services.visits, { visitId }, () =>
     services.visits.edit(visitId, (record) => patchVisit(record, { status: 'erasing' })),
   );
   await finishOrSay(

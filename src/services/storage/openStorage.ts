@@ -19,6 +19,6 @@ export async function openStorage(): Promise<StorageServices> {
   await claimStorage();
   await bestEffort('empty the caches', files.discardAll());
   const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
-  bestEffort('set room aside', holdReserve());
+  holdReserve();
   return { database, profile, visits: new VisitStore(database), fileLock: createFileLock() };
 }

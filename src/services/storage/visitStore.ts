@@ -1,10 +1,12 @@
 import { logFailure } from '@/services/shared/errorLog';
 import type { Photo } from '@/types/photo.types';
+import type { DeletionTarget, PhotoPaths } from '@/types/storage.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable, type Observable, type Writable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
 import { inTransaction, type Database, type Sql } from './database';
-import { selectRecord, writeChanges } from './visitRows';
+import { dropVisitRows } from './dropVisitRows';
+import { isDeletedId, selectLeastMissedPictures, selectRecord, writeChanges } from './visitRows';
 
 /** Undefined while loading, null for a visit that does not exist, or the reason it could not be read. */
 export type WatchedRecord = VisitRecord | null | undefined | Error;
@@ -30,6 +32,8 @@ const isSame = (a: VisitRecord, b: VisitRecord): boolean =>
 export class VisitStore {
   /** Counts committed changes, for lists to refresh by. */
   readonly revision = createObservable(0);
+  /** Counts the visits deleted since the start. */
+  deletions = 0;
   private readonly watched = new Map<string, { state: Writable<WatchedRecord>; watchers: number }>();
 
   constructor(private readonly database: Database) {}
@@ -65,9 +69,32 @@ export class VisitStore {
     return record;
   }
 
-  /** With `orCreate`, a visit that does not exist yet starts from that. */
-  edit(visitId: string, change: Change, orCreate?: () => Visit): Promise<VisitRecord> {
-    return this.apply(visitId, change, { orCreate });
+  wasDeleted(visitId: string): Promise<boolean> {
+    return this.database((sql) => isDeletedId(sql, visitId));
+  }
+
+  leastMissedPictures(target: DeletionTarget): Promise<PhotoPaths[]> {
+    return this.database((sql) => selectLeastMissedPictures(sql, target));
+  }
+
+  edit(visitId: string, change: Change): Promise<VisitRecord> {
+    return this.apply(visitId, change, { showEarly: false });
+  }
+
+  /**
+   * For the form, whose visit may not exist yet and then starts from `create`. A `change` to null withdraws a
+   * visit that has no files. That is no deletion: its id can be used again.
+   */
+  editOrCreate(
+    visitId: string,
+    change: (record: VisitRecord) => VisitRecord | null,
+    create: () => Visit,
+  ): Promise<void> {
+    return this.database(async (sql) => {
+      const before = await this.current(sql, visitId);
+      if (!before && (await isDeletedId(sql, visitId))) throw new Refusal(VISIT_GONE);
+      await this.commit(sql, visitId, before, change(before ?? { visit: create(), photos: [] }));
+    });
   }
 
   /** For the app's own bookkeeping, which a finalized visit needs too. */
@@ -87,25 +114,38 @@ export class VisitStore {
   private apply(
     visitId: string,
     change: Change,
-    { orCreate, showEarly }: { orCreate?: () => Visit; showEarly?: boolean },
+    { showEarly }: { showEarly: boolean },
   ): Promise<VisitRecord> {
     return this.database(async (sql) => {
       const before = await this.current(sql, visitId);
-      const base = before ?? (orCreate && { visit: orCreate(), photos: [] });
-      if (!base) throw new Refusal(VISIT_GONE);
-      const after = change(base);
-      if (before && isSame(before, after)) return before;
+      if (!before) throw new Refusal(VISIT_GONE);
+      const after = change(before);
+      if (isSame(before, after)) return before;
       if (showEarly) this.show(visitId, after);
-      try {
-        await inTransaction(sql, () => writeChanges(sql, before, after));
-      } catch (error) {
-        this.show(visitId, before);
-        throw error;
-      }
-      this.show(visitId, after.visit.status === 'erasing' ? null : after);
-      this.revision.set(this.revision.get() + 1);
+      await this.commit(sql, visitId, before, after);
       return after;
     });
+  }
+
+  private async commit(
+    sql: Sql,
+    visitId: string,
+    before: VisitRecord | null,
+    after: VisitRecord | null,
+  ): Promise<void> {
+    if (after === before) return;
+    try {
+      await inTransaction(sql, () =>
+        after ? writeChanges(sql, before, after) : dropVisitRows(sql, visitId),
+      );
+    } catch (error) {
+      this.show(visitId, before);
+      throw error;
+    }
+    const isDeleted = after?.visit.status === 'erasing';
+    if (isDeleted) this.deletions += 1;
+    this.show(visitId, isDeleted ? null : after);
+    this.revision.set(this.revision.get() + 1);
   }
 
   private startWatching(visitId: string): { state: Writable<WatchedRecord>; watchers: number } {

@@ -2,7 +2,6 @@ import { holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
 import { FIELD_NAMES, fieldsOf, storedFields } from '@/rules/visit/visitFields';
 import { currentMoment } from '@/services/shared/clock';
-import { dropVisitRows } from '@/services/storage/dropVisitRows';
 import type { StorageServices } from '@/services/storage/openStorage';
 import { patchVisit, requireDraft } from '@/services/storage/visitStore';
 import type { Visit, VisitFields } from '@/types/visit.types';
@@ -25,26 +24,22 @@ export interface FormEntries {
  * comes, so a burst of keystrokes costs few writes.
  */
 export async function saveFields(
-  { visits, profile, database }: StorageServices,
+  { visits, profile }: StorageServices,
   visitId: string,
   latest: () => FormEntries,
 ): Promise<void> {
   const prefilled = prefilledFields(profile.get());
-  const { visit } = await visits.edit(
+  await visits.editOrCreate(
     visitId,
     (record) => {
       requireDraft(record);
       const { typed, isProvisional } = latest();
       const entered = { ...fieldsOf(record.visit), ...typed };
-      if (isProvisional && record.photos.length === 0 && holdsNothingTyped(entered, prefilled)) {
-        return patchVisit(record, { status: 'erasing' });
-      }
+      if (isProvisional && record.photos.length === 0 && holdsNothingTyped(entered, prefilled)) return null;
       const fields = storedFields(entered);
       const isSame = FIELD_NAMES.every((name) => fields[name] === record.visit[name]);
       return isSame ? record : patchVisit(record, { ...fields, updatedAt: new Date().toISOString() });
     },
     () => newVisit(visitId, prefilled),
   );
-  // It has no files. Its folder is left alone, because the next keystroke brings the same visit back.
-  if (visit.status === 'erasing') await dropVisitRows(database, visitId);
 }
