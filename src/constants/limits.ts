@@ -8,6 +8,7 @@ export const WEAK_ACCURACY_M = 50;
 export const FAR_DISTANCE_M = 100;
 /** Groups of photos further apart than this are different sites. */
 export const OTHER_SITE_M = 500;
+export const MAX_SITE_WIDTH_M = 1_000;
 export const ADDRESS_TIMEOUT_MS = 5_000;
 
 /** iOS crops a photo to the camera's view and Android does not; at 3:4 both save what is shown. */

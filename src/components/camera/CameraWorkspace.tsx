@@ -10,7 +10,7 @@ import { useCameraLayout } from '@/hooks/camera/useCameraLayout';
 import { useLivePlace } from '@/hooks/camera/useLivePlace';
 import { useShutter } from '@/hooks/camera/useShutter';
 import { useBack } from '@/hooks/shared/useBack';
-import { metresFromSite } from '@/rules/review/farRule';
+import { metresToFarPhotos } from '@/rules/review/farRule';
 import { livePhotos } from '@/rules/review/slots';
 import { NO_LOCATION_TEXT } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
@@ -77,7 +77,7 @@ export function CameraWorkspace({
   const { isWide, arePillsBelow, frame, cardsBottom, onAreaLayout } = useCameraLayout(feed?.shape);
 
   const others = photos.filter((photo) => photo !== retaken);
-  const metresAway = position.fix && metresFromSite(position.fix, others);
+  const metresAway = position.fix && metresToFarPhotos(position.fix, others);
   const zooming = {
     zoom: settings.zoom,
     disabled: isBusy || !feed?.canZoom,

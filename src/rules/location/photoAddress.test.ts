@@ -1,13 +1,14 @@
 import { isVague } from './photoAddress';
 
-test.each(['India', 'Maharashtra', 'MH, India', 'Unnamed Road, Goa, India', 'Rift Valley, Kenya'])(
-  '%s is vague',
-  (address) => expect(isVague({ landmark: null, address })).toBe(true),
+test.each(['India', 'Maharashtra', 'MH, India', 'Unnamed Road, Goa, India'])('%s is vague', (address) =>
+  expect(isVague({ landmark: null, address })).toBe(true),
 );
 
 test.each([
   'Kasba Peth, Pune',
   'Wadgaon, India',
+  'Kumasi, Ghana',
+  'Orchard Road, Singapore',
   'Wagholi, Maharashtra, India',
   'Goa 403001, India',
   '中国北京市东城区东长安街',

@@ -62,7 +62,25 @@ test("Android's own line is used without its plus code, and an empty answer is n
 
 test.each([
   { country: 'India' },
+  { region: 'Rift Valley', country: 'Kenya' },
+  { formattedAddress: 'Nevada, USA', region: 'Nevada', country: 'United States' },
   { name: 'Bayern', region: 'Bayern', country: 'Deutschland' },
   { formattedAddress: '7JCM+2X, महाराष्ट्र, भारत', region: 'महाराष्ट्र', country: 'भारत' },
   { street: 'Unnamed Road', region: 'Goa', country: 'India' },
 ])('%j is too wide to be an address', (found) => expect(placeFromAddress(found)).toBeNull());
+
+test.each([
+  [{ name: 'Sitapur', city: 'Rampur', subregion: 'Sitapur', region: 'UP' }, 'Rampur, Sitapur, UP'],
+  [{ name: 'Kasba Peth', district: 'Kasba Peth', city: 'Pune', subregion: 'Pune' }, 'Kasba Peth, Pune'],
+  [{ city: 'Kumasi', country: 'Ghana' }, 'Kumasi, Ghana'],
+  [{ street: 'Orchard Road', city: 'Singapore', country: 'Singapore' }, 'Orchard Road, Singapore'],
+  [{ formattedAddress: 'Wadgaon, Goa, India', region: 'Goa', country: 'India' }, 'Wadgaon, Goa, India'],
+  [{ formattedAddress: 'Shanti Niwas, C2HX+7M, Wadgaon' }, 'Shanti Niwas, Wadgaon'],
+  [{ formattedAddress: 'Shanti Niwas C2HX+7M, Wadgaon' }, 'Shanti Niwas, Wadgaon'],
+  [{ formattedAddress: 'Kasba Peth, C2HX+7M Pune, 7JCM+2X' }, 'Kasba Peth, Pune'],
+  [{ formattedAddress: 'C2HX+7M، العليا، الرياض' }, 'العليا، الرياض'],
+  [{ formattedAddress: 'C2HX+7M - Al Quoz - Dubai' }, 'Al Quoz - Dubai'],
+  [{ name: 'C2HX+7M Wadgaon', street: 'C2HX+7M', city: 'Wadgaon' }, 'Wadgaon'],
+])('%j is the address %s, with no landmark', (found, address) =>
+  expect(placeFromAddress(found)).toEqual({ landmark: null, address }),
+);

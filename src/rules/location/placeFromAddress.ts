@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import { tidyLine } from '@/rules/shared/typedText';
 import type { Place } from '@/types/place.types';
@@ -16,7 +18,9 @@ type Part =
 /** A phone geocoder's answer. Only Android fills `formattedAddress`. */
 export type GeocodedAddress = Partial<Record<Part | 'formattedAddress', string | null>>;
 
-const PLUS_CODE = /^[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b[,\s]*/;
+const PLUS_CODE = /\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b/g;
+/** Latin, Arabic and Chinese commas, and the dash of the Gulf's addresses. */
+const BETWEEN_PARTS = /(\s*[,،，、]\s*|\s+-\s+)/;
 /** Words that only say what a number counts: `D.No. 4-7-210`, `Gat No. 214`, `1st Floor`. */
 const NUMBER_WORDS = new Set(
   `no nos num number house hno dno door plot flat shop survey sy sr cts gat gut khasra khata kh khewat milkat
@@ -40,27 +44,41 @@ function isDoorNumber(name: string): boolean {
 const joined = (parts: (string | null | undefined)[], separator: string): string =>
   uniq(parts.filter(Boolean)).join(separator);
 
+/** A part that held nothing but a plus code goes with its comma. */
+function withoutPlusCodes(text: string): string {
+  const pieces = tidyLine(text).split(BETWEEN_PARTS);
+  return chunk(['', ...pieces], 2)
+    .map(([comma, part = '']) => ({ comma, part: part.replace(PLUS_CODE, '').replace(/ +/g, ' ').trim() }))
+    .filter(({ part }) => part !== '')
+    .map(({ comma, part }, index) => (index === 0 ? part : comma + part))
+    .join('');
+}
+
+/** Says no more than the geocoder's own region and country, in whatever spelling. */
+function isWide(address: string, found: GeocodedAddress): boolean {
+  const wide = compact([found.region, found.country]);
+  const isLocal = (part?: string | null): boolean => !!part && ![...wide, UNNAMED_ROAD].includes(part);
+  const parts = address
+    .split(BETWEEN_PARTS)
+    .filter((part, index) => index % 2 === 0 && part !== UNNAMED_ROAD);
+  const hasLocalField = [found.street, found.district, found.city, found.subregion, found.postalCode].some(
+    isLocal,
+  );
+  return !parts.some(isLocal) || (!hasLocalField && parts.length <= wide.length);
+}
+
 export function placeFromAddress(found: GeocodedAddress): Place | null {
   const street = joined([found.streetNumber, found.street], ' ');
+  // A town's name is not unique in its state, so the district (`subregion`) stays.
+  const areas = [found.district, found.city, found.subregion];
   const region = joined([found.region, found.postalCode], ' ');
-  const composed = joined(
-    [street, found.district, found.city ?? found.subregion, region, found.country],
-    ', ',
-  );
-  const address = tidyLine(found.formattedAddress || composed).replace(PLUS_CODE, '');
+  const composed = joined([street, ...areas, region, found.country], ', ');
+  const address = withoutPlusCodes(found.formattedAddress || composed);
   // `name` is often only a house number, a plus code or a part of the address.
-  const name = tidyLine(found.name ?? '');
-  const repeats = [
-    street,
-    found.street,
-    joined([found.street, found.streetNumber], ' '),
-    found.city,
-    found.region,
-    found.country,
-    UNNAMED_ROAD,
-  ];
-  const isLandmark = !PLUS_CODE.test(name) && !isDoorNumber(name) && !repeats.includes(name);
-  const wideParts = ['', found.region, found.country, UNNAMED_ROAD];
-  const isWide = address.split(/\s*[,،]\s*|\s-\s/).every((part) => wideParts.includes(part));
-  return address === '' || (isWide && !isLandmark) ? null : { landmark: isLandmark ? name : null, address };
+  const name = withoutPlusCodes(found.name ?? '');
+  const streets = [street, found.street, joined([found.street, found.streetNumber], ' '), UNNAMED_ROAD];
+  const isLandmark =
+    !isDoorNumber(name) && ![...streets, ...areas, found.region, found.country].includes(name);
+  if (address === '' || (isWide(address, found) && !isLandmark)) return null;
+  return { landmark: isLandmark ? name : null, address };
 }

@@ -1,37 +1,53 @@
 import sortBy from 'lodash/sortBy';
-import { pointOf } from '@/rules/location/coordinates';
+import { distanceText, metresBetween, pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
+import { realSpots } from '@/rules/location/spots';
 import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { positionText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
 import type { WarningKind } from '@/types/warning.types';
 
 /** What speaks against a photo's place being the site, the gravest first. */
-const DOUBTS: WarningKind[] = ['mocked', 'far', 'unknownAccuracy', 'weak'];
+const AGAINST_THE_PLACE: WarningKind[] = ['mocked', 'far', 'unknownAccuracy', 'weak'];
 const NOT_RECORDED = 'Not recorded';
 
-/** The located photo whose place is least in doubt. Of equals, one with an address, then the most accurate. */
-function sitePhoto(photos: Photo[]): Photo | undefined {
-  const has = (doubt: WarningKind) => (photo: Photo) =>
-    placeAndTimeWarnings(photo, photos).some(({ kind }) => kind === doubt);
-  return sortBy(photos.filter(pointOf), [...DOUBTS.map(has), lacksAddress, 'accuracyM'])[0];
+type Row = [label: string, value: string];
+
+/** An unflagged photo, or else the one whose place is surest. Of equals, one with an address, then the most accurate. */
+function sitePhoto(photos: Photo[], flagged: Photo[]): Photo | undefined {
+  const has = (warning: WarningKind) => (photo: Photo) =>
+    placeAndTimeWarnings(photo, photos).some(({ kind }) => kind === warning);
+  const isFlagged = (photo: Photo): boolean => flagged.includes(photo);
+  return sortBy(photos.filter(pointOf), [
+    isFlagged,
+    ...AGAINST_THE_PLACE.map(has),
+    lacksAddress,
+    'accuracyM',
+  ])[0];
 }
 
-function flaggedText(flagged: Photo[]): string {
-  if (flagged.length === 0) return 'None';
-  const slots = flagged.map(({ slot }) => slot).join(', ');
-  return `${flagged.length} (${flagged.length === 1 ? 'photo' : 'photos'} ${slots})`;
+const slotsText = (photos: Photo[]): string =>
+  `${photos.length === 1 ? 'photo' : 'photos'} ${photos.map(({ slot }) => slot).join(', ')}`;
+
+function spreadRows(photos: Photo[]): Row[] {
+  const spots = realSpots(photos);
+  if (spots.length < 2) return [];
+  const metres = Math.max(1, ...spots.flatMap((a) => spots.map((b) => metresBetween(a, b))));
+  const unplaced = photos.filter((photo) => realSpots([photo]).length === 0);
+  const exception = unplaced.length > 0 ? `, not counting ${slotsText(unplaced)}` : '';
+  return [['Spread', `Photos lie within ${distanceText(metres)} of each other${exception}`]];
 }
 
 /** The rows of the details table that sum up the photos. */
-export function siteRows(photos: Photo[]): [label: string, value: string][] {
+export function siteRows(photos: Photo[]): Row[] {
   const flagged = photos.filter((photo) => placeAndTimeWarnings(photo, photos).length > 0);
-  const site = sitePhoto(photos);
+  const site = sitePhoto(photos, flagged);
   const source = site && `From photo ${site.slot}${flagged.includes(site) ? ', which is flagged' : ''}`;
   return [
     ['Site address', site?.address ?? NOT_RECORDED],
     ['Site coordinates', site ? `${positionText(site)}\n${source}` : NOT_RECORDED],
     ['Photos', String(photos.length)],
-    ['Flagged photos', flaggedText(flagged)],
+    ...spreadRows(photos),
+    ['Flagged photos', flagged.length > 0 ? `${flagged.length} (${slotsText(flagged)})` : 'None'],
   ];
 }

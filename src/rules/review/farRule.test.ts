@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { NO_POSITION, spot } from '@test/samples';
-import { farDistances, metresFromSite, metresMoved } from './farRule';
+import { farDistances, metresFromSite, metresMoved, metresToFarPhotos } from './farRule';
 
 const together = (count: number, east = 0, accuracyM = 8) =>
   Array.from({ length: count }, (_, index) => spot(east, 2 * index, accuracyM));
 const GATE_AND_SHED = [...together(3), ...together(2, 130)];
 const CORNERS = [spot(0, 0), spot(120, 0), spot(120, 120), spot(0, 120)];
+const mocked = (place) => ({ ...place, mocked: true });
 const farOnes = (places) => farDistances(places).flatMap((metres, index) => (metres === null ? [] : [index]));
 
 test.each([
@@ -30,6 +31,15 @@ test.each([
   ['two strays in a row', [...together(4), spot(450, 0), spot(900, 0)], [4, 5]],
   ['one within its own accuracy', [...together(3), spot(140, 0, 45)], []],
   ['a walk along a road', [0, 150, 300, 450, 600, 750].map((east) => spot(east, 0)), []],
+  [
+    'three together and a trail',
+    [...together(3), ...[450, 900, 1_350].map((east) => spot(east, 0))],
+    [3, 4, 5],
+  ],
+  ['two mocked and one real', [spot(0, 0), ...together(2, 5_000).map(mocked)], [1, 2]],
+  ['a mocked one at the site', [spot(0, 0), mocked(spot(300, 0, 500))], []],
+  ['only mocked ones', [spot(0, 0), spot(5_000, 0)].map(mocked), []],
+  ['an unknown accuracy counts as 50 m', [...together(3), spot(150, 0, null), spot(-170, 0, null)], [4]],
   ['photos without location', [NO_POSITION, NO_POSITION, spot(0, 0)], []],
 ])('%s', (_, places, far) => expect(farOnes(places)).toEqual(far));
 
@@ -38,6 +48,18 @@ test('the distance is to the nearest photo of the site', () => {
   expect(metresFromSite(spot(1_130, 0), GATE_AND_SHED)).toBeCloseTo(1_000, -1);
   expect(metresFromSite(spot(0, 0), [])).toBeNull();
 });
+
+test.each([
+  ['before a far shot', [spot(0, 0)], 16_700, 16_700],
+  ['after it', [spot(0, 0), spot(16_700, 0)], 16_700, 16_700],
+  ['after two', [spot(0, 0), ...together(2, 16_700)], 16_700, 16_700],
+  ['back at the site', [...together(3), spot(16_700, 0)], 0, 16_700],
+  ['beside a stray', [...together(3), spot(300, 0)], 300, 300],
+  ['at the shed', GATE_AND_SHED, 130, null],
+  ['with a mocked photo elsewhere', [spot(0, 0), mocked(spot(16_700, 0))], 0, null],
+])("the camera's warning %s", (_, photos, east, metres) =>
+  expect(metresToFarPhotos(spot(east, 0), photos)).toEqual(metres && expect.closeTo(metres, -1)),
+);
 
 test('both accuracies count in a move', () => {
   expect(metresMoved(spot(0, 0, 500), spot(300, 0))).toBeNull();

@@ -1,95 +1,81 @@
+import difference from 'lodash/difference';
+import maxBy from 'lodash/maxBy';
+import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
-import { FAR_DISTANCE_M, OTHER_SITE_M, WEAK_ACCURACY_M } from '@/constants/limits';
-import { metresBetween, pointOf } from '@/rules/location/coordinates';
-import type { ShutterFacts } from '@/types/photo.types';
-import type { LatLon } from '@/types/place.types';
+import sumBy from 'lodash/sumBy';
+import { FAR_DISTANCE_M, MAX_SITE_WIDTH_M, OTHER_SITE_M } from '@/constants/limits';
+import { metresBetween } from '@/rules/location/coordinates';
+import { gap, spotOf, type Located, type Spot } from '@/rules/location/spots';
 
-// The one rule for "far", in the camera, Review, the comparison and the report.
+// The promise: the photos that are not far form one site, at most 1 km wide, with all that lies within 100 m
+// of them. The order of the photos and mocked positions play no part in finding it.
 
-export type Located = Pick<ShutterFacts, 'lat' | 'lon' | 'accuracyM'>;
-
-interface Spot extends LatLon {
-  radius: number;
-}
-
-/** How many times the site's own longest step a lone photo must be away. */
+/** On a spread-out site, a lone photo must be this many times as far away as the others are from each other. */
 const STRAY_FACTOR = 1.5;
-
 /** A fix can be off by this many times its stated accuracy. */
 const WORST_ERROR = 3;
 
-function spotOf(place: Located): Spot | null {
-  const point = pointOf(place);
-  return point && { ...point, radius: place.accuracyM ?? WEAK_ACCURACY_M };
-}
+const isAccurate = ({ radius }: Spot): boolean => radius <= FAR_DISTANCE_M;
+const nearest = (spot: Spot, others: Spot[], measure = gap): number =>
+  Math.min(...others.map((other) => measure(spot, other)));
 
-/** The least distance that both accuracies allow. */
-const gap = (a: Spot, b: Spot): number => Math.max(0, metresBetween(a, b) - a.radius - b.radius);
-const gapTo = (spot: Spot, others: Spot[]): number => Math.min(...others.map((other) => gap(spot, other)));
-
-/** A coarse fix lies near everything, so it neither joins two sites nor vouches for another photo. */
-const isWitness = ({ radius }: Spot): boolean => radius <= FAR_DISTANCE_M;
-
-function sitesOf(spots: Spot[]): Spot[][] {
-  return sortBy(spots, 'radius').reduce<Spot[][]>((sites, spot) => {
-    const near = sortBy(
-      sites.filter((site) => gapTo(spot, site) <= OTHER_SITE_M),
-      ({ length }) => -length,
-    );
-    const joined = isWitness(spot) ? near : near.slice(0, 1);
-    return [...sites.filter((site) => !joined.includes(site)), [...joined.flat(), spot]];
+/** Groups whose members are linked by steps of at most `step`. A coarse fix is near all, so it joins only one. */
+function groupsOf(spots: Spot[], step: number, measure = gap): Spot[][] {
+  return sortBy(spots, 'radius', 'lat', 'lon').reduce<Spot[][]>((groups, spot) => {
+    const near = groups.filter((group) => nearest(spot, group, measure) <= step);
+    const joined = isAccurate(spot) ? near : sortBy(near, ({ length }) => -length).slice(0, 1);
+    return [...difference(groups, joined), [...joined.flat(), spot]];
   }, []);
 }
 
-/** A site counts its photos, but for coarse ones that could well have been taken at an accurate one elsewhere. */
-function votesFor(site: Spot[], sites: Spot[][]): number {
-  const witnesses = sites.flatMap((other) => (other === site ? [] : other.filter(isWitness)));
-  return site.filter(
-    (spot) => !witnesses.some((other) => metresBetween(spot, other) <= WORST_ERROR * spot.radius),
-  ).length;
+/** The group with the most photos, or none on a tie. A fix that may belong to an accurate one elsewhere is not counted. */
+function largest(groups: Spot[][]): Spot[] | undefined {
+  const counts = groups.map((group) => {
+    const elsewhere = difference(groups.flat(), group).filter(isAccurate);
+    return group.filter((spot) => nearest(spot, elsewhere, metresBetween) > WORST_ERROR * spot.radius).length;
+  });
+  const leaders = groups.filter((_, index) => counts[index] === Math.max(...counts));
+  return leaders.length === 1 ? leaders[0] : undefined;
 }
 
-/** The longest step that a walk to all of `spots` cannot avoid. */
-function longestStep(waiting: Spot[], reached = waiting.slice(0, 1)): number {
-  const [next] = sortBy(
-    waiting.filter((spot) => !reached.includes(spot)),
-    (spot) => gapTo(spot, reached),
-  );
-  return next ? Math.max(gapTo(next, reached), longestStep(waiting, [...reached, next])) : 0;
+/** Over 100 m from the rest, which are either mostly at one spot or much closer to each other than to it. */
+function isStray(spot: Spot, site: Spot[]): boolean {
+  const accurate = site.filter(isAccurate);
+  const rest = difference(accurate, [spot]);
+  const away = nearest(spot, rest);
+  if (rest.length < 2 || away <= FAR_DISTANCE_M) return false;
+  const hasMostAround = (centre: Spot): boolean =>
+    2 * accurate.filter((other) => gap(centre, other) <= FAR_DISTANCE_M).length > accurate.length;
+  return accurate.some(hasMostAround) || groupsOf(rest, away / STRAY_FACTOR).length === 1;
 }
 
-/** Whether most of `spots` were taken at one place. */
-const hasCore = (spots: Spot[]): boolean =>
-  spots.some(
-    (centre) => 2 * spots.filter((spot) => gap(centre, spot) <= FAR_DISTANCE_M).length > spots.length,
-  );
-
-/** Leaves out each photo that stands alone. On a spread-out site, that takes more than the site's own steps. */
-function withoutStrays(site: Spot[]): Spot[] {
-  const witnesses = site.filter(isWitness);
-  const isStray = (spot: Spot): boolean => {
-    const rest = witnesses.filter((other) => other !== spot);
-    const step = hasCore(witnesses) ? 0 : longestStep(rest);
-    return rest.length >= 2 && gapTo(spot, rest) > Math.max(FAR_DISTANCE_M, STRAY_FACTOR * step);
-  };
-  const kept = site.filter((spot) => !isStray(spot));
-  return kept.length === site.length ? site : withoutStrays(kept);
+/** Drops the strays, and then the outermost photos for as long as the site is too wide. */
+function trimmed(site: Spot[]): Spot[] {
+  const strays = site.filter((spot) => isStray(spot, site));
+  if (strays.length > 0) return trimmed(difference(site, strays));
+  if (site.every((a) => site.every((b) => gap(a, b) <= MAX_SITE_WIDTH_M))) return site;
+  const outermost = maxBy(site, (spot) => sumBy(site, (other) => gap(spot, other)));
+  const neighbours = groupsOf(site, FAR_DISTANCE_M, metresBetween);
+  return trimmed(neighbours.filter((group) => !group.some((spot) => spot === outermost)).flat());
 }
 
-/** For each place, its distance from the site if it is far, or else null. With no main site, all are far. */
+/** For each place, its distance from the site if it is far, or else null. With no largest site, all are far. */
 export function farDistances(places: Located[]): (number | null)[] {
   const spots = places.map(spotOf);
-  const sites = sitesOf(spots.filter((spot) => spot !== null));
-  const votes = sites.map((site) => votesFor(site, sites));
-  const leaders = sites.filter((_, index) => votes[index] === Math.max(...votes));
-  const isTied = leaders.length > 1;
-  const main = isTied ? [] : withoutStrays(leaders.flat());
+  const groups = groupsOf(
+    spots.filter((spot): spot is Spot => spot !== null && !spot.mocked),
+    OTHER_SITE_M,
+  );
+  const main = largest(groups);
+  const site = main && trimmed(main);
 
   return spots.map((spot) => {
-    if (!spot || main.includes(spot)) return null;
-    const others = isTied ? sites.filter((site) => !site.includes(spot)).flat() : main;
-    const measured = others.some(isWitness) ? others.filter(isWitness) : others;
-    return Math.min(...measured.map((other) => metresBetween(spot, other)));
+    if (!spot || site?.includes(spot)) return null;
+    const others = site ?? groups.filter((group) => !group.includes(spot)).flat();
+    const measured = others.some(isAccurate) ? others.filter(isAccurate) : others;
+    const metres = nearest(spot, measured, metresBetween);
+    const isNear = (spot.mocked ? nearest(spot, measured) : metres) <= FAR_DISTANCE_M;
+    return isNear || others.length === 0 ? null : metres;
   });
 }
 
@@ -102,4 +88,15 @@ export function metresFromSite(place: Located, others: Located[]): number | null
 export function metresMoved(from: Located, to: Located): number | null {
   const [a, b] = [spotOf(from), spotOf(to)];
   return a && b && gap(a, b) > FAR_DISTANCE_M ? metresBetween(a, b) : null;
+}
+
+/** The camera's warning: a shot from `here` would be far, or the visit has a far photo, before or after it. */
+export function metresToFarPhotos(here: Located, photos: Located[]): number | null {
+  const real = photos.filter(({ mocked }) => !mocked);
+  const [before, after] = [farDistances(real), farDistances([...real, here])];
+  const toFarOnes = real.map((photo, index) => {
+    const fromSite = after[index] ?? before[index];
+    return fromSite && (metresMoved(here, photo) ?? fromSite);
+  });
+  return after.at(-1) ?? min(toFarOnes) ?? null;
 }

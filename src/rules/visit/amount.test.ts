@@ -38,9 +38,20 @@ test.each([
   ['1,200 Cr.', 12000000000],
   ['२ करोड़', 20000000],
   ['50k', 50000],
+  ['Rs.5 lakh', 500000],
+  ['Rs. .5 lakh', 50000],
+  ['₹ 0.75 crore', 7500000],
+  ['₹. 5 lakh', 500000],
+  ['Rs .5000', 5000],
+  ['Rs .1,50,000', 150000],
 ])('reads %s', (typed, value) => expect(readAmount(typed)).toEqual({ value }));
 
 test.each([
+  ['Rs .5 lakh', 'Write 0.5 or 5'],
+  ['₹ .75 crore', 'Write 0.75 or 75'],
+  ['₹.5 lakh', 'Write 0.5 or 5'],
+  ['INR.5L', 'Write 0.5 or 5'],
+  ['Rs .50', 'Write 0.50 or 50'],
   ['1,5', 'comma'],
   ['1,50', 'comma'],
   ['0,500', 'comma'],

@@ -21,6 +21,8 @@ const AMOUNT = new RegExp(
   `^${OPENING}(\\.?\\d[\\d\\s,.]*?)\\s*(?:${UNITS.map(({ words }) => `(${words})`).join('|')})?${CLOSING}$`,
   'iu',
 );
+/** A point that touches the digits, after a space or after a currency that is no abbreviation. */
+const LOOSE_POINT = new RegExp(`^(?:(?:${CURRENCY})(\\s+)|₹|₨|inr|rupees?)\\.(\\d+)(?![\\d,.])`, 'iu');
 const NEGATIVE = new RegExp(`^${OPENING}[\\p{Pd}−(]`, 'iu');
 /** Only where the comma cannot be a group cut short, as it can in `1,50`. */
 const DECIMAL_COMMA = /^(\d{4,}|\d[\d\s]*\s\d{3}),(\d{1,2})$/;
@@ -51,8 +53,15 @@ export function readAmount(typed: string): AmountReading {
     return refuse('“Cr” can mean credit or crore. Leave it out, or write “crore”');
   }
 
-  // The point is moved in the text, since 1.1 × 100000 is not 110000 in a double.
   const zeros = UNITS.find((_unit, index) => unitWords[index])?.zeros ?? 0;
+  const [, space, digits] = LOOSE_POINT.exec(text) ?? [];
+  if (digits && digits.length <= zeros + 2 && (space || zeros > 0)) {
+    return refuse(
+      `The point before ${digits} may or may not be a decimal point. Write 0.${digits} or ${digits}`,
+    );
+  }
+
+  // The point is moved in the text, since 1.1 × 100000 is not 110000 in a double.
   const rupees = (whole + fraction.slice(0, zeros).padEnd(zeros, '0')).replace(/^0+/, '');
   const paise = fraction.slice(zeros);
   if (paise.length > 2) return refuse('Loan amount can have at most 2 decimals');
