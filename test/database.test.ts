@@ -9,7 +9,7 @@ import {
   listVisits,
   rememberActivity,
 } from '@/services/storage/queries';
-import { atEveryStep, FIX, live, restart, shoot, shootAll, startWithVisit } from './field';
+import { atEveryStep, FIX, live, restart, settle, shoot, shootAll, startWithVisit } from './field';
 import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { phone } from './phone/state';
 
@@ -38,6 +38,7 @@ test('a database from a newer version is refused and left as it is', async () =>
 
 test('a damaged database is reported and left as it is', async () => {
   await startWithVisit();
+  await settle();
   await resetDatabase(databaseBytes().fill(7, 100, 4096));
   phone.steps = [];
   await expect(startServices()).rejects.toThrow('malformed');

@@ -2,6 +2,7 @@ import { removePhoto, restorePhoto } from '@/services/review/photoCommands';
 import { erasePhoto, eraseVisit } from '@/services/storage/erase';
 import { listVisits } from '@/services/storage/queries';
 import { atEveryStep, fillIn, live, pass, restart, shootAll, shown, startWithVisit, VISIT } from './field';
+import { storeAsFormat1 } from './model/format1';
 import { rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
 import { FIELDS } from './samples';
@@ -24,6 +25,14 @@ test('a deletion takes the reserve back, and its Undo works too', async () => {
   expect([await live(app), reserveBytes()]).toEqual([[], held]);
   await restorePhoto(app.visits, photo);
   expect([(await live(app)).length, reserveBytes()]).toEqual([1, held]);
+});
+
+test('data of an earlier format opens on a full disk, and can be deleted', async () => {
+  await shootAll(await startWithVisit(), 'a');
+  await storeAsFormat1();
+  phone.freeBytes = 0;
+  await eraseVisit(await restart(), VISIT);
+  expect(storedPaths()).toEqual([]);
 });
 
 describe('with no room and no reserve', () => {

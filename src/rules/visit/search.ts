@@ -3,7 +3,9 @@ import { livePhotos } from '@/rules/review/slots';
 import { tidyCode } from '@/rules/shared/typedText';
 import type { VisitRecord } from '@/types/visit.types';
 
-// Each visit stores its folded text, so a change to the folding needs a migration that stores it anew.
+/** Raise it with any change to what `searchText` gives or is given. Each visit's stored text is then written anew. */
+export const FOLDING_VERSION = 1;
+export const SEARCHED_FIELDS = ['borrower', 'loanAccountNo', 'activity'] as const;
 
 // A draft keeps a paste of any length.
 const MAX_VALUE_LENGTH = 500;
@@ -33,7 +35,7 @@ export function searchText(values: (string | null)[]): string {
 
 export function searchTextOf({ visit, photos }: VisitRecord): string {
   const places = livePhotos(photos).flatMap(({ landmark, address }) => [landmark, address]);
-  return searchText([visit.borrower, visit.loanAccountNo, visit.activity, ...places]);
+  return searchText([...SEARCHED_FIELDS.map((name) => visit[name]), ...places]);
 }
 
 /** A visit matches if its text holds every term. */

@@ -5,6 +5,7 @@ import { createFileLock, type FileLock } from './fileLock';
 import { files } from './files';
 import { openProfileStore, type ProfileStore } from './profileStore';
 import { holdReserve } from './reserve';
+import { renewSearchTexts } from './searchTexts';
 import { VisitStore } from './visitStore';
 
 export interface StorageServices {
@@ -19,6 +20,9 @@ export async function openStorage(): Promise<StorageServices> {
   await claimStorage();
   await bestEffort('empty the caches', files.discardAll());
   const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
+  const visits = new VisitStore(database);
   holdReserve();
-  return { database, profile, visits: new VisitStore(database), fileLock: createFileLock() };
+  const renewed = renewSearchTexts(database).then((wasDue) => wasDue && visits.refreshLists());
+  bestEffort('renew the search texts', renewed);
+  return { database, profile, visits, fileLock: createFileLock() };
 }

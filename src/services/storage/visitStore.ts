@@ -69,6 +69,10 @@ export class VisitStore {
     return record;
   }
 
+  refreshLists(): void {
+    this.revision.set(this.revision.get() + 1);
+  }
+
   wasDeleted(visitId: string): Promise<boolean> {
     return this.database((sql) => isDeletedId(sql, visitId));
   }
@@ -145,7 +149,7 @@ export class VisitStore {
     const isDeleted = after?.visit.status === 'erasing';
     if (isDeleted) this.deletions += 1;
     this.show(visitId, isDeleted ? null : after);
-    this.revision.set(this.revision.get() + 1);
+    this.refreshLists();
   }
 
   private startWatching(visitId: string): { state: Writable<WatchedRecord>; watchers: number } {

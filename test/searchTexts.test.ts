@@ -1,0 +1,99 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { deletePhoto } from '@/rules/review/slots';
+import { FOLDING_VERSION, searchText } from '@/rules/visit/search';
+import { startServices } from '@/services/start';
+import { migrate } from '@/services/storage/database';
+import { MIGRATIONS } from '@/services/storage/migrations';
+import { listVisits } from '@/services/storage/queries';
+import { atEveryStep, fillIn, FIX, restart, settle, shoot, shootAll, startWithVisit, VISIT } from './field';
+import { storeAsFormat1 } from './model/format1';
+import { rows } from './phone/sqlite';
+import { phone } from './phone/state';
+import { FIELDS } from './samples';
+
+const texts = () => rows('SELECT searchText FROM visits ORDER BY seq').map((row) => row.searchText);
+const found = async (app, query: string) => (await listVisits(app.database, 9, query)).map(({ id }) => id);
+
+/** Photos at 4 and 7 Main Rd, and a removed one at 9 Main Rd. */
+async function withRemovedPhoto() {
+  const app = await startWithVisit();
+  await shoot(app, 'removed', { fix: { ...FIX, lat: 19.0769 } });
+  await shoot(app, 'first', { fix: { ...FIX, lat: 19.0767 } });
+  const [removed] = await shootAll(app, 'second');
+  await app.visits.changeDraftPhotos(VISIT, (photos) => deletePhoto(photos, removed.id));
+  await settle();
+  return app;
+}
+
+function foldOtherwise() {
+  rows("UPDATE visits SET searchText = 'stale'");
+  rows('UPDATE searchFolding SET version = version - 1');
+}
+
+test('a change to the folding comes with a new FOLDING_VERSION', () => {
+  const sample = [
+    'JOSÉ D’Souza & Sons',
+    'CC/00 12-३४',
+    'श्री गणेश\u200c ज़मीन ट्रेडर्स',
+    'ΟΔΥΣΣΕΑΣ Straße',
+    'ＡＢ (x)',
+  ];
+  expect([FOLDING_VERSION, searchText(sample).normalize()]).toEqual([
+    1,
+    'jose dsouza & sons\ncc001234\nश्री गणेश ज़मीन ट्रेडर्स\nοδυσσεασ strasse\nab (x)'.normalize(),
+  ]);
+});
+
+test("opening 0.1.0's data does not make a removed photo searchable, at any stage", async () => {
+  await withRemovedPhoto();
+  await storeAsFormat1();
+  await migrate(await openDatabaseAsync(''), MIGRATIONS.slice(0, 2));
+  expect(texts()).toEqual([expect.stringContaining('4main')]);
+  expect(texts()[0]).not.toContain('9main');
+  const app = await restart();
+  expect([await found(app, '4main'), await found(app, '9main')]).toEqual([[VISIT], []]);
+});
+
+test('texts of another folding become those that editing gives, despite a kill or a failure at any step', () =>
+  atEveryStep(async (arm) => {
+    await fillIn(
+      await withRemovedPhoto(),
+      { ...FIELDS, borrower: 'श्री "José"', loanAccountNo: '00 12' },
+      'b',
+    );
+    const edited = texts();
+    foldOtherwise();
+    arm();
+    await startServices().then(settle, () => {});
+    await restart();
+    expect(texts()).toEqual(edited);
+  }));
+
+test('a full disk opens all the same, and the texts are written at a later start', async () => {
+  await withRemovedPhoto();
+  foldOtherwise();
+  phone.freeBytes = 0;
+  phone.capacity -= 4e6;
+  expect(await found(await restart(), '')).toEqual([VISIT]);
+  phone.freeBytes = 8e9;
+  expect(await found(await restart(), '4main')).toEqual([VISIT]);
+});
+
+test('many visits take few statements, an edit meanwhile stands, and the next start does nothing', async () => {
+  await startWithVisit();
+  const columns = rows('PRAGMA table_info(visits)')
+    .map(({ name }) => name)
+    .filter((name) => name !== 'seq' && name !== 'id');
+  rows(`WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 2000)
+        INSERT INTO visits (id, ${columns}) SELECT 'copy-' || i, ${columns} FROM n, visits`);
+  foldOtherwise();
+  phone.steps = [];
+  const app = await startServices();
+  await fillIn(app, { borrower: 'Suresh' }, 'copy-1500');
+  await settle();
+  expect([texts().includes('stale'), await found(app, 'suresh')]).toEqual([false, ['copy-1500']]);
+  expect(phone.steps.length).toBeLessThan(20);
+  phone.steps = [];
+  await restart();
+  expect(phone.steps).toEqual(['PRAGMA']);
+});
