@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { APP_VERSION } from '@/constants/version';
-import { withoutPrivateText } from '@/rules/shared/errorCause';
+import { causeOf } from '@/rules/shared/errorCause';
 import { createQueue, settled } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 
@@ -35,10 +35,8 @@ async function flush(): Promise<void> {
 /** `action` ("save the photo") is the app's own text. A refusal is an answer, not a fault, and is left out. */
 export function logFailure(action: string, error: unknown): void {
   if (error instanceof Refusal) return;
-  const { name = 'Error', code, message = error } = Object(error) as Record<string, unknown>;
-  const cause = withoutPrivateText(`${name}${typeof code === 'string' ? ` ${code}` : ''}: ${message}`);
   const system = Platform.OS === 'web' ? 'web' : `${Platform.OS} ${Platform.Version}`;
-  const line = `${new Date().toISOString()} | app ${APP_VERSION} | ${system} | ${action} | ${cause}`;
+  const line = `${new Date().toISOString()} | app ${APP_VERSION} | ${system} | ${action} | ${causeOf(error)}`;
   unwritten = merged(unwritten, [line]);
   settled(inOrder(flush));
 }
