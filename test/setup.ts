@@ -4,6 +4,7 @@ import { resetDatabase } from './phone/sqlite';
 jest.mock('@/services/startOnce', () => jest.requireActual('./phone/runtime'));
 jest.mock('expo-camera', () => jest.requireActual('./phone/camera'));
 jest.mock('expo-file-system', () => jest.requireActual('./phone/fileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./phone/fileSystem'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./phone/imaging'));
 jest.mock('react-native-view-shot', () => jest.requireActual('./phone/imaging'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./phone/keepAwake'));

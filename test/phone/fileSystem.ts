@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
-import { picker } from './folderPicker';
+import { behindThePicker, picker } from './folderPicker';
 import { CACHE, DOCUMENTS, lacksRoomFor, phone, requireAlive, storageStep } from './state';
 
 export const FileMode = { ReadOnly: 'r' };
@@ -27,8 +27,8 @@ export class Directory extends Entry {
   }
   static async pickDirectoryAsync(initialUri?: string) {
     phone.folderPicks += 1;
-    picker().events.push(`picker at ${initialUri}`);
-    await phone.pickerGate;
+    picker().events.push('picker');
+    await behindThePicker(initialUri);
     if (phone.picksFolder) {
       phone.folders.add(picker().folder);
       return new Directory(picker().folder);
@@ -142,7 +142,14 @@ export const Paths = {
   get cache() {
     return new Directory(CACHE);
   },
+  /** Android counts the blocks that only the system may use. iOS leaves out what it would purge for the app. */
   get availableDiskSpace() {
-    return phone.freeBytes;
+    return Platform.OS === 'android' ? phone.freeBytes + 134e6 : Math.min(phone.freeBytes, 50e6);
   },
 };
+
+/** From `expo-file-system/legacy`. */
+export async function getFreeDiskStorageAsync() {
+  await phone.moduleThread;
+  return phone.freeBytes;
+}

@@ -11,9 +11,11 @@ export const folderUri = (path: string) =>
 
 const fresh = () => ({
   folder: PICKED_FOLDER,
-  alertAnswer: 'Choose folder' as 'Choose folder' | 'Cancel' | 'dismiss',
+  alertAnswer: 'Choose folder' as 'Choose folder' | 'Cancel' | 'dismiss' | 'none',
   /** What the system showed, in order. */
   events: [] as string[],
+  /** The pick that is open. */
+  open: null as null | { initialUri?: string },
 });
 
 // Each reset of the phone gives it a new disk, and so a new picker.
@@ -23,8 +25,24 @@ export function picker() {
   return pickers.get(phone.disk)!;
 }
 
+/** Resolves when the picker closes, unless the Activity that waits for it is gone. */
+export async function behindThePicker(initialUri?: string) {
+  const pick = (picker().open = { initialUri });
+  await phone.pickerGate;
+  if (picker().open !== pick) await new Promise(() => {});
+  picker().open = null;
+}
+
+/** Expo serializes an open pick's options, which a `Uri` cannot survive, and drops its callback. */
+export function destroyActivity() {
+  if (picker().open?.initialUri)
+    throw new Error('java.io.NotSerializableException: android.net.Uri$StringUri');
+  picker().open = null;
+}
+
 Alert.alert = (_title, message, buttons, options) => {
   picker().events.push(`alert: ${message}`);
+  if (picker().alertAnswer === 'none') return;
   const answer = buttons?.find(({ text }) => text === picker().alertAnswer)?.onPress ?? options?.onDismiss;
   answer?.();
 };

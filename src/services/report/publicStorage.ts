@@ -1,6 +1,7 @@
 import { File, type Directory } from 'expo-file-system';
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
+import { unlessRemounted } from '@/services/shared/appMount';
 import { accessOf } from '@/services/shared/permissions';
 import { files } from '@/services/storage/files';
 import type { PublicStorage } from './publicStorage.types';
@@ -42,8 +43,10 @@ export const publicStorage: PublicStorage = {
   isAutomatic: true,
   remembersFolder: REMEMBERS_FOLDER,
   // Write-only: the app never reads the gallery.
-  galleryAccess: async (ask) =>
-    accessOf(await (ask ? requestPermissionsAsync : getPermissionsAsync)(true, [])),
+  async galleryAccess(ask) {
+    const answer = ask ? await unlessRemounted(requestPermissionsAsync(true, [])) : null;
+    return accessOf(answer ?? (await getPermissionsAsync(true, [])));
+  },
   savePhoto: async (path) => (await Asset.create(await files.uri(path))).id,
   async savePdf(path, prompt, mayBeThere) {
     const folder = await reportFolder(prompt);

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory } from 'expo-file-system';
 import { Alert, AppState, Platform } from 'react-native';
+import { unlessRemounted } from '@/services/shared/appMount';
 import type { FolderPrompt } from './publicStorage.types';
 
 const FOLDER_KEY = 'reportFolder';
 const PHONE_STORAGE = 'content://com.android.externalstorage.documents/';
-const ANDROID_DOCUMENTS = `${PHONE_STORAGE}document/primary%3ADocuments`;
 const GUIDANCE = 'Pick Documents or a folder in it: Android refuses the top folder and Download.';
 
 /** Android keeps the grant to a picked folder; iOS asks each time. */
@@ -27,8 +27,9 @@ function agreesToPick(): Promise<boolean> {
 
 async function pickFolder(): Promise<Directory | null> {
   try {
-    if (Platform.OS === 'ios') return await Directory.pickDirectoryAsync();
-    return (await agreesToPick()) ? await Directory.pickDirectoryAsync(ANDROID_DOCUMENTS) : null;
+    if (Platform.OS === 'android' && !(await unlessRemounted(agreesToPick()))) return null;
+    // No folder to start at: Expo crashes on one if Android destroys the Activity behind the picker.
+    return await unlessRemounted(Directory.pickDirectoryAsync());
   } catch (error) {
     if (/cancelled/i.test(String(error))) return null;
     throw error;

@@ -1,11 +1,15 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import sumBy from 'lodash/sumBy';
 import { visitFolder, VISITS_FOLDER } from '@/rules/shared/paths';
 import type { ByteSource } from '@/rules/stamp/jpeg';
+import { withDeadline } from '@/utils/async';
 import { createPacer } from '@/utils/pacer';
 import type { FileStore } from './files.types';
 
 const LIBRARY_CACHES = ['Camera', 'ImageManipulator', 'Print'];
+// On Android the answer queues behind the geocoder.
+const FREE_SPACE_TIMEOUT_MS = 1_500;
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
@@ -36,6 +40,10 @@ async function usedBytes(): Promise<number> {
   }
   return bytes;
 }
+
+/** `Paths.availableDiskSpace` counts blocks that Android keeps for itself, and not what iOS would purge. */
+const freeBytes = (): Promise<number> =>
+  withDeadline(getFreeDiskStorageAsync(), FREE_SPACE_TIMEOUT_MS, new Error('the phone did not answer'));
 
 function newFileAt(path: string): File {
   const file = fileAt(toChange(path));
@@ -82,6 +90,6 @@ export const files: FileStore = {
   // The print engines cannot read the app's files.
   htmlSource: async (path) => `data:image/jpeg;base64,${await fileAt(path).base64()}`,
   sizeOf: async (folder) => sizeOf(folder),
-  space: async () => ({ usedBytes: await usedBytes(), freeBytes: Paths.availableDiskSpace }),
-  hasFreeSpace: async (bytes) => Paths.availableDiskSpace >= bytes,
+  space: async () => ({ usedBytes: await usedBytes(), freeBytes: await freeBytes() }),
+  hasFreeSpace: async (bytes) => (await freeBytes()) >= bytes,
 };
