@@ -1,3 +1,5 @@
+import { NO_MARKS } from '@/rules/stamp/marks';
+import { stampInputsOf } from '@/rules/stamp/photoNeeds';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
 import type { Photo } from '@/types/photo.types';
 import type { Visit } from '@/types/visit.types';
@@ -29,7 +31,7 @@ export const FACTS = {
 
 export const NO_POSITION = { lat: null, lon: null, accuracyM: null, altitudeM: null };
 
-export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
+const PHOTO: Photo = {
   ...FACTS,
   id: 'photo',
   visitId: 'visit',
@@ -45,7 +47,9 @@ export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
   address: '1 Main Rd, Pune 411001',
   addressSource: 'online',
   originalPath: 'original.jpg',
+  marks: NO_MARKS,
   stampedPath: 'stamped.jpg',
+  stampedFrom: null,
   thumbPath: 'thumb.jpg',
   cleanPath: null,
   width: 1536,
@@ -57,6 +61,12 @@ export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
   isQualityAccepted: false,
   needsSweep: false,
   galleryAssetId: null,
+};
+
+/** With an up-to-date stamp, unless `changes` say otherwise. */
+export const samplePhoto = (changes: Partial<Photo> = {}): Photo => ({
+  ...PHOTO,
+  stampedFrom: stampInputsOf({ ...PHOTO, ...changes }),
   ...changes,
 });
 

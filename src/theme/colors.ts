@@ -12,6 +12,7 @@ export const palette = {
   warning: '#FFB603',
   error: '#FF9A91',
   marker: '#C41414',
+  markRing: '#FFE600',
   card: 'rgba(255, 255, 255, 0.1)',
   cardEdge: 'rgba(255, 255, 255, 0.15)',
   outline: 'rgba(255, 255, 255, 0.45)',

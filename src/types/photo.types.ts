@@ -1,3 +1,4 @@
+import type { Marks } from './marks.types';
 import type { CoordFormat } from './place.types';
 
 /** What the shutter freezes. It never changes afterwards. */
@@ -18,7 +19,12 @@ export interface ShutterFacts {
 export interface StampFacts extends ShutterFacts {
   landmark: string | null;
   address: string | null;
+  /** The camera's live band has none. */
+  marks?: Marks;
 }
+
+/** What a stamp shows that can change after the shutter. */
+export type StampInputs = Required<Pick<StampFacts, 'landmark' | 'address' | 'marks'>>;
 
 export interface Photo extends StampFacts {
   id: string;
@@ -38,12 +44,15 @@ export interface Photo extends StampFacts {
   zoom: number;
   isFront: boolean;
   addressSource: 'online' | 'cache' | 'none';
+  marks: Marks;
   originalPath: string;
   stampedPath: string | null;
+  /** What that file was drawn from. It is out of date when this differs from the row. */
+  stampedFrom: StampInputs | null;
   thumbPath: string | null;
   /** A screen-size copy without the band. Phones only, and only of an original larger than a stamp. */
   cleanPath: string | null;
-  /** Upright size of the stamped image. */
+  /** Size of the stamped image, turned as that is. */
   width: number | null;
   height: number | null;
   /** Null until the photo has been checked. */

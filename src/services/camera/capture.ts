@@ -3,6 +3,7 @@ import { withTrueStart } from '@/rules/location/earlierTimes';
 import { addPending, hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
+import { NO_MARKS } from '@/rules/stamp/marks';
 import { shutterFacts } from '@/rules/stamp/stampText';
 import type { FoundAddress } from '@/services/location/addressBook';
 import type { Services } from '@/services/services.types';
@@ -51,7 +52,9 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     zoom: shot.lens?.zoom ?? 0,
     isFront: shot.lens?.isFront ?? false,
     originalPath: originalPathOf(key),
+    marks: NO_MARKS,
     stampedPath: null,
+    stampedFrom: null,
     thumbPath: null,
     cleanPath: null,
     width: null,

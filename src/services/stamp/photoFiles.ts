@@ -2,6 +2,7 @@ import { patchPhoto } from '@/rules/review/slots';
 import { cleanPathOf, photoFolder, stampPaths } from '@/rules/shared/paths';
 import { withExif } from '@/rules/stamp/exif';
 import { sourceOf, wholeJpegSize } from '@/rules/stamp/jpeg';
+import { stampInputsOf } from '@/rules/stamp/photoNeeds';
 import { bestEffort } from '@/services/shared/errorLog';
 import { newId } from '@/services/shared/ids';
 import type { FileLock } from '@/services/storage/fileLock';
@@ -60,7 +61,13 @@ export class PhotoFiles {
       const needsSweep = names.some((name) =>
         isStray({ ...photo, ...paths }, `${photoFolder(photo)}/${name}`),
       );
-      return { ...address, ...paths, ...size, needsSweep };
+      return {
+        ...address,
+        ...paths,
+        stampedFrom: stampInputsOf({ ...photo, ...address }),
+        ...size,
+        needsSweep,
+      };
     });
   }
 

@@ -2,7 +2,13 @@ import type { Photo } from '@/types/photo.types';
 import type { Visit } from '@/types/visit.types';
 
 /** Every stored field, so that a new one does not compile until it is listed. SQLite keeps a flag as 0 or 1. */
-export type Columns<Row> = { [Name in keyof Row]-?: Row[Name] extends boolean ? 'flag' : 'value' };
+export type Columns<Row> = {
+  [Name in keyof Row]-?: Row[Name] extends boolean
+    ? 'flag'
+    : NonNullable<Row[Name]> extends object
+      ? 'json'
+      : 'value';
+};
 
 export const VISIT_COLUMNS: Columns<Visit> = {
   id: 'value',
@@ -63,7 +69,9 @@ export const PHOTO_COLUMNS: Columns<Photo> = {
   address: 'value',
   addressSource: 'value',
   originalPath: 'value',
+  marks: 'json',
   stampedPath: 'value',
+  stampedFrom: 'json',
   thumbPath: 'value',
   cleanPath: 'value',
   width: 'value',

@@ -8,8 +8,15 @@ import { PHOTO_COLUMNS, VISIT_COLUMNS, type Columns } from './columns';
 import type { Sql } from './database';
 
 function fromRow<Row>(columns: Columns<Row>, row: Record<string, unknown>): Row {
-  return mapValues(columns, (kind, name) => (kind === 'flag' ? Boolean(row[name]) : row[name])) as Row;
+  return mapValues(columns, (kind, name) => {
+    const value = row[name];
+    if (kind === 'json') return value === null ? null : JSON.parse(value as string);
+    return kind === 'flag' ? Boolean(value) : value;
+  }) as Row;
 }
+
+const toStored = (value: unknown): SQLiteBindValue =>
+  value !== null && typeof value === 'object' ? JSON.stringify(value) : (value as SQLiteBindValue);
 
 export async function selectRecord(sql: Sql, visitId: string): Promise<VisitRecord | null> {
   const [visit, photos] = await Promise.all([
@@ -52,7 +59,7 @@ async function upsert<Row>(sql: Sql, table: string, fields: Columns<Row>, rows: 
   await sql.runAsync(
     `INSERT INTO ${table} (${columns.join()}) VALUES ${rows.map(() => `(${placeholders(columns.length)})`).join()}
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
-    rows.flatMap((row) => columns.map((column) => row[column as keyof Row] as SQLiteBindValue)),
+    rows.flatMap((row) => columns.map((column) => toStored(row[column as keyof Row]))),
   );
 }
 
