@@ -1,19 +1,20 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TakeComparison } from '@/components/review/compare/TakeComparison';
-import { TakeDifferences } from '@/components/review/compare/TakeDifferences';
-import type { TakeName } from '@/components/review/compare/TakePane';
+import type { PairSide } from '@/components/review/compare/PairPane';
+import { PairZoomButton } from '@/components/review/compare/PairZoomButton';
+import { PhotoPair } from '@/components/review/compare/PhotoPair';
+import { TakeChoice } from '@/components/review/compare/TakeChoice';
 import { PhotoGone } from '@/components/review/PhotoGone';
-import { Button, ButtonRow, IconButton } from '@/components/shared/Button';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { compareTakes, nearbyText } from '@/rules/review/compareTakes';
-import { livePhotos, takesOf } from '@/rules/review/slots';
-import { isLost, progressText } from '@/rules/stamp/photoStatus';
+import { areOfOneDay, compareTakes, takeWarnings } from '@/rules/review/compareTakes';
+import { takesOf } from '@/rules/review/slots';
+import { captureMoment, formatDay, formatMinute, wallClock } from '@/rules/shared/time';
+import { progressText } from '@/rules/stamp/photoStatus';
+import { briefText } from '@/rules/stamp/stampText';
 import { restorePhoto } from '@/services/review/photoCommands';
 import type { Photo } from '@/types/photo.types';
 
@@ -25,7 +26,7 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   const { visits } = useServices();
   const { attempt, notify, notifyAhead } = useNotices();
   const zoom = useLinkedZoom();
-  const [enlarged, setEnlarged] = useState<TakeName | null>(null);
+  const [enlarged, setEnlarged] = useState<string | null>(null);
   const takes = takesOf(record.photos, lineageId);
   const [previous, next] = [takes.find(({ id }) => id === previousId), takes.at(-1)];
   const failures = useStampCheck(visitId, previous && next ? [previous, next] : []);
@@ -40,16 +41,22 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
   const slot = previous?.slot ?? next?.slot;
   if (!previous || !next || !slot) return <PhotoGone visitId={visitId} />;
 
-  const differences = compareTakes({
-    previous,
-    next,
-    others: livePhotos(record.photos).filter((photo) => photo.lineageId !== lineageId),
-    lostIds: [previous.id, next.id].filter((id) => isLost(failures[id])),
-  });
-  const isAlike = differences.length === 0 && !progressText(next, failures[next.id]);
-  const note = [isAlike && 'No clear difference found.', differences.length < 2 && nearbyText(previous, next)]
-    .filter(Boolean)
-    .join(' ');
+  const compared = { previous, next, record, failures };
+  const sideOf = (name: string, photo: Photo): PairSide => {
+    const [warning] = takeWarnings(photo, compared);
+    const text = warning?.text ?? progressText(photo, failures[photo.id]);
+    const moment = captureMoment(photo);
+    const when = areOfOneDay(previous, next)
+      ? wallClock(moment).time
+      : `${formatDay(moment)} ${formatMinute(moment)}`;
+    return {
+      name,
+      photo,
+      label: `${name} take`,
+      brief: briefText(photo, when),
+      status: text ? { text, tone: warning ? 'warning' : 'detail' } : undefined,
+    };
+  };
 
   const keep = (take: Photo, message: string): void => {
     isRejected.current = take !== next;
@@ -66,39 +73,23 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
 
   return (
     <Screen
+      showsPhotos
       title={`Retake of photo ${slot}`}
       onBack={enlarged ? () => setEnlarged(null) : navigation.goBack}
-      headerEnd={
-        <IconButton
-          label={zoom.isZoomed ? 'Zoom out' : 'Zoom in'}
-          icon={zoom.isZoomed ? 'zoom-out' : 'zoom-in'}
-          onPress={zoom.toggle}
-        />
-      }
+      headerEnd={<PairZoomButton zoom={zoom} />}
       footer={
         !enlarged && (
-          <>
-            <ButtonRow>
-              <Button label="Keep previous" onPress={() => keep(previous, PREVIOUS_KEPT)} />
-              <Button label="Keep new" kind="main" onPress={() => keep(next, NEW_KEPT)} />
-            </ButtonRow>
-            {/* Only words lie where the shutter was, under a finger that may press again. */}
-            <View style={styles.bottom}>
-              <TakeDifferences differences={differences} note={note} />
-              <Button
-                aria-label="Retake again"
-                label={'Retake\nagain'}
-                style={styles.again}
-                onPress={retakeAgain}
-              />
-            </View>
-          </>
+          <TakeChoice
+            differences={compareTakes(compared)}
+            onKeepPrevious={() => keep(previous, PREVIOUS_KEPT)}
+            onKeepNew={() => keep(next, NEW_KEPT)}
+            onRetakeAgain={retakeAgain}
+          />
         )
       }
     >
-      <TakeComparison
-        takes={{ Previous: previous, New: next }}
-        failures={failures}
+      <PhotoPair
+        sides={[sideOf('Previous', previous), sideOf('New', next)]}
         zoom={zoom}
         enlarged={enlarged}
         onEnlarge={setEnlarged}
@@ -108,8 +99,3 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
 }
 
 export const CompareScreen = visitScreen(Compare, { needsDraft: true });
-
-const styles = StyleSheet.create({
-  bottom: { minHeight: 84, flexDirection: 'row', gap: 8 },
-  again: { flexGrow: 0, minWidth: 0, paddingHorizontal: 16 },
-});

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import { removedWarnings } from '@/rules/review/removedWarnings';
 import { liveTake, takesOf } from '@/rules/review/slots';
+import { warningsIfKept } from '@/rules/review/warningsIfKept';
 import { withFailure } from '@/rules/stamp/photoStatus';
 import { timeText } from '@/rules/stamp/stampText';
 import { cardStyle, GUTTER } from '@/theme/metrics';
@@ -58,7 +58,7 @@ export function RemovedCard({ photo, record, failure, onOpen }: RemovedCardProps
           <Label size={13} color="detail">
             {timeText(photo)}
           </Label>
-          {withFailure(removedWarnings(photo), failure).map(({ text }) => (
+          {withFailure(warningsIfKept(photo, record), failure).map(({ text }) => (
             <Warning key={text} size={13} text={text} />
           ))}
           {current && isDraft && (

@@ -1,55 +1,45 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
 import type { Difference } from '@/rules/review/compareTakes';
 import { cardStyle } from '@/theme/metrics';
 
 const LOOKS = {
-  better: { name: 'check-circle', color: 'good' },
-  worse: { name: 'warning', color: 'warning' },
-  still: { name: 'remove-circle-outline', color: 'warning' },
+  worse: { icon: { name: 'warning', color: 'warning' }, color: 'warning' },
+  still: { icon: { name: 'remove-circle-outline', color: 'warning' }, color: 'warning' },
+  better: { icon: { name: 'check-circle', color: 'good' }, color: 'white' },
+  note: { icon: null, color: 'detail' },
 } as const;
 
-/** What got better or worse, in words. It takes the height that it is given, so no button moves. */
-export function TakeDifferences({
-  differences,
-  note,
-}: {
-  differences: Difference[];
-  note: string;
-}): ReactNode {
+/** What got better or worse, in words. It grows with them, so that none is out of sight. */
+export function TakeDifferences({ differences }: { differences: Difference[] }): ReactNode {
   return (
-    <View style={styles.card}>
-      <ScrollView
-        tabIndex={0}
-        persistentScrollbar
-        aria-live="polite"
-        testID="take-differences"
-        style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.lines}
-      >
-        {differences.map(({ verdict, text }) => (
+    <View aria-live="polite" testID="take-differences" style={styles.card}>
+      {differences.map(({ verdict, text }) => {
+        const { icon, color } = LOOKS[verdict];
+        return (
           <View key={text} style={styles.line}>
-            <Icon {...LOOKS[verdict]} size={17} />
-            <Label size={13} color={verdict === 'better' ? 'white' : 'warning'} style={styles.text}>
+            {icon && <Icon {...icon} size={17} />}
+            <Label size={13} color={color} maxFontSizeMultiplier={1.5} style={styles.text}>
               {text}
             </Label>
           </View>
-        ))}
-        {note !== '' && (
-          <Label size={13} color="detail">
-            {note}
-          </Label>
-        )}
-      </ScrollView>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardStyle, flex: 1 },
-  lines: { flexGrow: 1, justifyContent: 'center', gap: 2, paddingHorizontal: 8, paddingVertical: 4 },
+  card: {
+    ...cardStyle,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
   line: { flexDirection: 'row', gap: 4 },
   text: { flexShrink: 1 },
 });

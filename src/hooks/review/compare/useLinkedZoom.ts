@@ -2,17 +2,23 @@ import { useCallback, useRef, useState } from 'react';
 import type { CommonZoomState, ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { BUTTON_ZOOM, ZOOMED_SCALE } from '@/constants/zoom';
 
-/** The point of a picture that is in the middle, as shares of its size, so that it fits a pane of any size. */
+/** The point of an upright picture that is in the middle, as shares of its size, so that it fits a pane of any size. */
 interface Spot {
   scale: number;
   x: number;
   y: number;
 }
 
+interface Pane {
+  zoom: ResumableZoomRefType;
+  /** Its picture has a quarter turn clockwise. */
+  isTurned: boolean;
+}
+
 export interface LinkedZoom {
   isZoomed: boolean;
   toggle: () => void;
-  attach: (name: string, pane: ResumableZoomRefType | null) => void;
+  attach: (name: string, pane: Pane | null) => void;
   /** The pane under the inspector's fingers leads, and the other follows it. */
   lead: (name: string) => void;
   moved: (name: string, state: CommonZoomState<number>) => void;
@@ -20,14 +26,15 @@ export interface LinkedZoom {
   realign: () => void;
 }
 
-function show(pane: ResumableZoomRefType, { scale, x, y }: Spot): void {
-  const { width, height } = pane.getState().childSize;
-  pane.setTransformState({ scale, translateX: x * width, translateY: y * height }, false);
+function show({ zoom, isTurned }: Pane, { scale, x, y }: Spot): void {
+  const { width, height } = zoom.getState().childSize;
+  const [across, down] = isTurned ? [-y, x] : [x, y];
+  zoom.setTransformState({ scale, translateX: across * width, translateY: down * height }, false);
 }
 
 /** Keeps several zoomable pictures on the same spot. */
 export function useLinkedZoom(): LinkedZoom {
-  const panes = useRef(new Map<string, ResumableZoomRefType>());
+  const panes = useRef(new Map<string, Pane>());
   const leader = useRef<string>(null);
   const spot = useRef<Spot>({ scale: 1, x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -39,8 +46,11 @@ export function useLinkedZoom(): LinkedZoom {
   }, []);
   const moved = useCallback<LinkedZoom['moved']>(
     (name, { scale, translateX, translateY, childSize }) => {
-      if (name === leader.current)
-        goTo({ scale, x: translateX / childSize.width, y: translateY / childSize.height });
+      if (name !== leader.current) return;
+      const [across, down] = [translateX / childSize.width, translateY / childSize.height];
+      goTo(
+        panes.current.get(name)?.isTurned ? { scale, x: down, y: -across } : { scale, x: across, y: down },
+      );
     },
     [goTo],
   );

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom, type CommonZoomState } from 'react-native-zoom-toolkit';
+import { Turned } from '@/components/review/Turned';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
@@ -9,44 +10,51 @@ import { StoredImage } from '@/components/shared/StoredImage';
 import { MAX_ZOOM } from '@/constants/zoom';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
-import { captureMoment, wallClock } from '@/rules/shared/time';
-import { briefText } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
-import { containIn, knownSize } from '@/utils/size';
+import { containIn, fullScreenFit, knownSize, onItsSide } from '@/utils/size';
 
-export type TakeName = 'Previous' | 'New';
-
-interface TakePaneProps {
-  name: TakeName;
+export interface PairSide {
+  /** One word, such as "Previous". */
+  name: string;
+  /** What a screen reader calls it. */
+  label: string;
   photo: Photo;
-  /** Null until it is measured. */
-  area: Size | null;
+  /** When it was taken. */
+  brief: string;
+  /** Its worst warning in a word or two, or what is still being done to it. */
+  status?: { text: string; tone: 'warning' | 'detail' };
+}
+
+interface PairPaneProps {
+  side: PairSide;
+  area: Size;
   /** Stands in for the photo's own shape until its stamp tells that. */
   likelyShape: Size;
-  /** Its worst warning in a word or two, or what is still being done to it. */
-  status: { text: string; tone: 'warning' | 'detail' } | null;
   zoom: LinkedZoom;
   isFullScreen: boolean;
   onToggleFullScreen: () => void;
 }
 
-/** One of the two takes. Words lie over the picture, so that both pictures always have the same room. */
-export function TakePane({
-  name,
-  photo,
+/** One photo of a pair. Words lie over the picture, so that both pictures always have the same room. */
+export function PairPane({
+  side,
   area,
   likelyShape,
-  status,
   zoom,
   isFullScreen,
   onToggleFullScreen,
-}: TakePaneProps): ReactNode {
+}: PairPaneProps): ReactNode {
+  const { name, label, photo, brief, status } = side;
   const shape = knownSize(photo) ?? likelyShape;
+  const { size, turns } = isFullScreen
+    ? fullScreenFit(shape, area)
+    : { size: containIn(shape, area), turns: 0 };
   const [isDrawn, setIsDrawn] = useState(false);
-  const fitted = area && containIn(shape, area);
+  // The words and the thumbnail show first: the zoom's gestures take a while to set up.
+  const isZoomable = useDeferredValue(true, false);
   const { moved } = zoom;
   const lead = (): void => zoom.lead(name);
   const onUpdate = (state: CommonZoomState<number>): void => {
@@ -56,15 +64,14 @@ export function TakePane({
 
   return (
     <View style={styles.pane}>
-      {/* The thumbnail needs no measuring and little decoding, so it shows first. */}
       {!isDrawn && (
         <View testID="viewer-thumbnail" style={StyleSheet.absoluteFill}>
           <StoredImage path={smallImageOf(photo)} />
         </View>
       )}
-      {fitted && (
+      {isZoomable && (
         <ResumableZoom
-          ref={(pane) => zoom.attach(name, pane)}
+          ref={(pane) => zoom.attach(name, pane && { zoom: pane, isTurned: turns > 0 })}
           extendGestures
           maxScale={MAX_ZOOM}
           onPinchStart={lead}
@@ -76,11 +83,17 @@ export function TakePane({
             testID={`take-${name.toLowerCase()}`}
             accessible
             role="img"
-            aria-label={`${name} take`}
-            style={fitted}
+            aria-label={label}
+            style={size}
             onLayout={zoom.realign}
           >
-            <StoredImage path={largeImageOf(photo)} onSettled={() => setIsDrawn(true)} zoomArea={fitted} />
+            <Turned size={size} turns={turns}>
+              <StoredImage
+                path={largeImageOf(photo)}
+                onSettled={() => setIsDrawn(true)}
+                zoomArea={turns ? onItsSide(size) : size}
+              />
+            </Turned>
           </View>
         </ResumableZoom>
       )}
@@ -89,7 +102,7 @@ export function TakePane({
           {name}
         </Pill>
         <Label size={12} color="detail" maxFontSizeMultiplier={1} style={styles.brief}>
-          {briefText(photo, wallClock(captureMoment(photo)).time)}
+          {brief}
         </Label>
         {status && (
           <Pill tone={status.tone} maxFontSizeMultiplier={1.3}>
@@ -98,7 +111,7 @@ export function TakePane({
         )}
       </View>
       <IconButton
-        label={isFullScreen ? 'Show both' : `${name} take in full screen`}
+        label={isFullScreen ? 'Show both' : `${label} in full screen`}
         icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
         style={styles.tool}
         onPress={onToggleFullScreen}
