@@ -35,7 +35,7 @@ test('nor with warnings, chips, all details or the full screen', async ({ app, p
   await app.fill({ Caption: 'Gate' });
   await app.tap('Next photo');
   await expect(app.button('Gate')).toBeVisible();
-  for (const button of ['Original', 'All details', 'Dismiss warning', 'Full screen']) {
+  for (const button of ['More', 'Original', 'All details', 'Dismiss warning', 'Full screen']) {
     await app.tap(button);
     await expectAccessible(page, `after ${button}`);
   }
@@ -57,6 +57,8 @@ test('with reduced motion a zoom does not animate, and full screen and all detai
   await expect.poll(height).toBeGreaterThan(usual * 1.35);
   await page.keyboard.press('Escape');
   await expect.poll(height).toBe(usual);
+  await app.tap('Full screen');
+  await expect.poll(height).toBeGreaterThan(usual);
   const widths = await app.button('Zoom in').evaluate(async (button: HTMLElement) => {
     const seen = new Set<number>();
     button.click();

@@ -7,7 +7,7 @@ test('Move earlier and Move later take the caption along, and last', async ({ ap
   await reviewOf(app, 'red', 'green', 'blue');
   await app.tile(3).click();
   await app.fill({ Caption: 'Godown' });
-  await app.tap('Move earlier', 'Move earlier');
+  await app.tap('More', 'Move earlier', 'Move earlier');
   await expect(app.text('Photo 1 of 3')).toBeVisible();
   await expect(app.button('Move earlier')).toBeDisabled();
   await expectColour(preview(app), 'blue');
@@ -23,9 +23,9 @@ test('a held tile is dragged to its place, by finger or mouse, and is not opened
   const [first, second, third, fourth] = await Promise.all(
     [1, 2, 3, 4].map((slot) => centreOf(app.tile(slot))),
   );
+  const { width } = (await app.tile(1).boundingBox())!;
   const isLifted = (slot: number) => async () => {
     await page.waitForTimeout(DRAG_HOLD_MS);
-    const { width } = (await app.button('Add photo').boundingBox())!;
     await expect.poll(async () => (await app.tile(slot).boundingBox())!.width).toBeGreaterThan(width + 4);
   };
   await drag(page, [[fourth, first]], 10, isLifted(4));
@@ -44,6 +44,13 @@ test('a held tile is dragged to its place, by finger or mouse, and is not opened
   await expectGrid(app, 'yellow', 'green', 'red', 'blue');
   await app.tile(3).tap();
   await expectColour(preview(app), 'red');
+});
+
+test('a tile dropped on Add photo goes last', async ({ app, page }) => {
+  await reviewOf(app, 'red', 'green', 'blue', 'yellow');
+  const path = await Promise.all([centreOf(app.tile(1)), centreOf(app.button('Add photo'))]);
+  await drag(page, [path], 10, () => page.waitForTimeout(2 * DRAG_HOLD_MS));
+  await expectGrid(app, 'green', 'blue', 'yellow', 'red');
 });
 
 test('deleted photos go back to their old order, and Removed has the latest first', async ({ app, page }) => {

@@ -8,8 +8,8 @@ import { blurredScene, colourAt, darkScene } from './support/scenes';
 
 const FRAMES = [1, 2, 3, 4, 5, 6].map((slot) => new RegExp(`^Show photo ${slot}`));
 const CONTROLS = [
-  ...['Back', 'Original', 'Share photo', 'Zoom in', 'Full screen', 'Previous photo', 'Next photo'],
-  ...['All details', 'Move earlier', 'Move later', 'Delete', 'Retake'],
+  ...['Back', 'All details', 'More', 'Full screen', 'Previous photo', 'Next photo'],
+  ...['Delete', 'Retake'],
 ];
 
 const status = (app: Inspector): Locator => app.page.getByTestId('preview-status');
@@ -94,12 +94,14 @@ test('Share photo gives the stamped JPEG, in a finalized visit too', async ({ ap
   };
   await reviewOf(app, 'red', 'green');
   await app.tile(2).click();
-  await app.tap('Original');
+  await app.tap('More', 'Original');
   const draft = await shared();
   expect([await colourAt(draft), await colourAt(draft, 0.9, 0.99)]).toEqual(['green', 'other']);
   await app.tap('Back');
   await finalize(app);
   await app.tap('View photos');
   await app.tile(1).click();
+  await app.tap('More');
+  await expect(app.button('Move later')).toHaveCount(0);
   expect(await colourAt(await shared())).toBe('red');
 });

@@ -37,6 +37,7 @@ async function work(app: Inspector): Promise<void> {
     'Keep new',
     'Next photo',
     'Delete',
+    'More',
     'Move later',
     'Previous photo',
     'Dismiss warning',

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Image, Keyboard, Platform } from 'react-native';
-import Sortable from 'react-native-sortables';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { UNDO_MS } from '@/constants/notices';
 import { setOnline } from './phone/network';
 import { pictureIn } from './phone/picture';
@@ -56,6 +57,7 @@ test('a photo moves with its caption, the screen follows it, and the report has 
   await reviewOf('a', 'b', 'c', 'd');
   await tap(/^Photo 3/, 'Delete');
   await fill({ Caption: 'Gate' });
+  await tap('More');
   expect(button('Move later')).toBeDisabled();
   await tap('Move earlier', 'Move earlier');
   expect([scenes(), captions(), sees('Photo 1 of 3')]).toEqual([['d', 'a', 'b'], ['Gate', null, null], true]);
@@ -64,23 +66,42 @@ test('a photo moves with its caption, the screen follows it, and the report has 
   expect(phone.printed[0].html).toContain('Photo 1: Gate');
 });
 
-test('a dropped tile takes its place, and the grid starts afresh if that was not stored', async () => {
-  await reviewOf('a', 'b', 'c');
-  const grid = () => screen.UNSAFE_getByType((Sortable.Grid as any).type);
-  const drop = async (fromIndex: number, toIndex: number) => {
-    act(() => void grid().props.onDragEnd({ key: livePhotoRows()[fromIndex].lineageId, fromIndex, toIndex }));
+test('a dropped tile takes its place, or the last one on Add photo, unless that fails or is called off', async () => {
+  await reviewOf('a', 'b', 'c', 'd', 'e');
+  // Two columns and three rows, of cells about 180 by 165.
+  const drop = async (from: number, to: number, state: State = State.END) => {
+    const translationX = ((to % 2) - (from % 2)) * 187;
+    const translationY = (Math.floor(to / 2) - Math.floor(from / 2)) * 172;
+    const path = [
+      { state: State.BEGAN, x: 90, y: 80 },
+      { state: State.ACTIVE, x: 90, y: 80 },
+      { translationX, translationY },
+      { state, translationX, translationY },
+    ];
+    act(() => fireGestureHandler(getByGestureTestId(`drag photo ${from + 1}`), path));
     await wait();
   };
   await drop(2, 0);
-  expect(scenes()).toEqual(['c', 'a', 'b']);
-  const before = grid();
+  expect(scenes().join('')).toBe('cabde');
+  await drop(0, 5);
+  expect(scenes().join('')).toBe('abdec');
+  await drop(0, 3, State.CANCELLED);
+  expect(scenes().join('')).toBe('abdec');
   failNextWrite();
   await drop(0, 1);
-  expect([scenes(), sees(/Could not move the photo/), grid() === before]).toEqual([
-    ['c', 'a', 'b'],
-    true,
-    false,
-  ]);
+  expect([scenes().join(''), sees(/Could not move the photo/)]).toEqual(['abdec', true]);
+  await tap(/^Photo 1/);
+  expect(sees('Photo 1 of 5')).toBe(true);
+});
+
+test('caption chips go round from the last photo to the first', async () => {
+  await reviewOf('a', 'b', 'c', 'd');
+  await tap(/^Photo 2/);
+  await fill({ Caption: 'Gate' });
+  await tap('Next photo', 'Gate', 'Gate');
+  expect(sees('Photo 1 of 4')).toBe(true);
+  await tap('Gate');
+  expect([sees('Photo 1 of 4'), captions()]).toEqual([true, ['Gate', 'Gate', 'Gate', 'Gate']]);
 });
 
 test('Removed has the latest removal first, and numbers the takes of one photo', async () => {
@@ -133,7 +154,7 @@ test('a keyboard leaves its room to the photo and the caption, and can be put aw
 
 test('Original draws the full original only once it is zoomed', async () => {
   await reviewOf('a');
-  await tap(/^Photo 1/, 'Original');
+  await tap(/^Photo 1/, 'More', 'Original');
   const drawn = () => {
     const { uri } = within(screen.getByTestId('preview-image')).UNSAFE_getAllByType(Image).at(-1)!.props
       .source;
@@ -141,7 +162,7 @@ test('Original draws the full original only once it is zoomed', async () => {
     return { isFullSize: Math.max(width, height) === phone.scene.width, bands };
   };
   expect(drawn()).toEqual({ isFullSize: false });
-  await tap('Zoom in');
+  await tap('Full screen', 'Zoom in');
   expect(drawn()).toEqual({ isFullSize: true });
 });
 
@@ -229,9 +250,9 @@ test('Share photo shares the stamped JPEG, mended first, once at a time, and in 
   await reviewOf('a', 'b');
   await tap(/^Photo 2/);
   phone.disk.delete([...phone.disk.keys()].find((uri) => uri.endsWith(livePhotoRows()[1].stampedPath))!);
-  await tap('Share photo', 'Share photo');
+  await tap('More', 'Share photo', 'Share photo');
   await wait(2_000);
-  await tap('Back', 'Continue', 'Skip', 'View photos', /^Photo 1/, 'Share photo');
+  await tap('Back', 'Continue', 'Skip', 'View photos', /^Photo 1/, 'More', 'Share photo');
   expect(sees(/Could not/)).toBe(false);
   expect(phone.shared.map(({ uri, options }) => [pictureIn(phone.disk.get(uri)), options])).toEqual(
     ['b', 'a'].map((name) => [

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CaptionRow } from '@/components/review/CaptionRow';
 import { Filmstrip } from '@/components/review/Filmstrip';
-import { OriginalToggle } from '@/components/review/OriginalToggle';
+import { MoreTools } from '@/components/review/MoreTools';
 import { PhotoGone } from '@/components/review/PhotoGone';
 import { PhotoViewer } from '@/components/review/PhotoViewer';
 import { PreviewActions } from '@/components/review/PreviewActions';
-import { SharePhotoButton } from '@/components/review/SharePhotoButton';
-import { StampDetails } from '@/components/review/StampDetails';
+import { DetailsButton, StampDetails } from '@/components/review/StampDetails';
+import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
@@ -19,7 +19,9 @@ import { useKeys } from '@/hooks/shared/useKeys';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
 import { livePhotos } from '@/rules/review/slots';
-import { GUTTER } from '@/theme/metrics';
+import { withFailure } from '@/rules/stamp/photoStatus';
+import type { Photo } from '@/types/photo.types';
+import type { PhotoWarning } from '@/types/warning.types';
 
 function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): ReactNode {
   const { visitId } = route.params;
@@ -29,6 +31,8 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   const warningsOf = useReviewWarnings(record);
   const { remove, shift } = usePhotoActions(show);
   const [showsOriginal, setShowsOriginal] = useState(false);
+  const [showsDetails, setShowsDetails] = useState(false);
+  const [showsMore, setShowsMore] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   // What room a keyboard leaves goes to the photo that is being captioned.
   const isKeyboardUp = useIsKeyboardUp();
@@ -43,18 +47,72 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
     show(photo);
     shift(photo, places);
   };
+  const remarksOn = (shown: Photo): { warnings: PhotoWarning[]; notes: string[] } => ({
+    warnings: withFailure(warningsOf(shown), failures[shown.id]),
+    notes: [nearestLocatedNote(shown, photos), clockNote(shown)].filter((note) => note !== null),
+  });
+  // One photo's remark keeps the strip on all, so that the picture does not jump from one to the next.
+  const hasStrip = photos.map(remarksOn).some(({ warnings, notes }) => warnings.length + notes.length > 0);
+  const hasControls = !isFullScreen && !isKeyboardUp;
+
+  const footer = isDraft ? (
+    <>
+      <CaptionRow photo={photo} photos={photos} isKeyboardUp={isKeyboardUp} onShow={show} />
+      {!isKeyboardUp && (
+        <PreviewActions
+          onDelete={() => remove(photo)}
+          onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
+        />
+      )}
+    </>
+  ) : (
+    <Label color={photo.caption ? 'white' : 'muted'} numberOfLines={1} style={styles.caption}>
+      {photo.caption ?? 'No caption'}
+    </Label>
+  );
 
   return (
     <Screen
+      showsPhotos
       floatsNotices
       title={title}
       onBack={isFullScreen ? () => setIsFullScreen(false) : navigation.goBack}
       headerEnd={
-        <View style={styles.headerEnd}>
-          <OriginalToggle isOn={showsOriginal} onChange={setShowsOriginal} />
-          <SharePhotoButton photo={photo} />
-        </View>
+        hasControls && (
+          <View style={styles.headerEnd}>
+            <DetailsButton isOpen={showsDetails} onChange={setShowsDetails} />
+            <IconButton
+              label="More"
+              icon={showsMore ? 'expand-less' : 'more-vert'}
+              aria-expanded={showsMore}
+              onPress={() => setShowsMore(!showsMore)}
+            />
+          </View>
+        )
       }
+      toolbar={
+        hasControls &&
+        showsMore && (
+          <MoreTools
+            photo={photo}
+            photoCount={photos.length}
+            showsOriginal={showsOriginal}
+            onShowOriginal={setShowsOriginal}
+            onMove={isDraft ? move : undefined}
+          />
+        )
+      }
+      details={
+        hasControls && (
+          <>
+            {(hasStrip || showsDetails) && (
+              <StampDetails photo={photo} {...remarksOn(photo)} isOpen={showsDetails} isEditable={isDraft} />
+            )}
+            <Filmstrip photos={photos} index={index} onPick={show} />
+          </>
+        )
+      }
+      footer={!isFullScreen && footer}
     >
       <PhotoViewer
         photo={photo}
@@ -65,38 +123,6 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
         failure={failures[photo.id]}
         testID="preview-image"
       />
-      {!isFullScreen && !isKeyboardUp && (
-        <StampDetails
-          photo={photo}
-          warnings={warningsOf(photo)}
-          failure={failures[photo.id]}
-          notes={[nearestLocatedNote(photo, photos), clockNote(photo)].filter((note) => note !== null)}
-          isEditable={isDraft}
-        />
-      )}
-      {!isKeyboardUp && <Filmstrip photos={photos} index={index} onPick={show} />}
-      {!isFullScreen && (
-        <View style={styles.controls}>
-          {isDraft ? (
-            <>
-              <CaptionRow photo={photo} photos={photos} isKeyboardUp={isKeyboardUp} onShow={show} />
-              {!isKeyboardUp && (
-                <PreviewActions
-                  canMoveEarlier={previous !== undefined}
-                  canMoveLater={next !== undefined}
-                  onMove={move}
-                  onDelete={() => remove(photo)}
-                  onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
-                />
-              )}
-            </>
-          ) : (
-            <Label color={photo.caption ? 'white' : 'muted'} numberOfLines={1} style={styles.caption}>
-              {photo.caption ?? 'No caption'}
-            </Label>
-          )}
-        </View>
-      )}
     </Screen>
   );
 }
@@ -105,6 +131,5 @@ export const PreviewScreen = visitScreen(Preview);
 
 const styles = StyleSheet.create({
   headerEnd: { flexDirection: 'row' },
-  controls: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
-  caption: { paddingVertical: 8, textAlign: 'center' },
+  caption: { textAlign: 'center' },
 });

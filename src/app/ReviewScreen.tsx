@@ -23,6 +23,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
   const photos = livePhotos(record.photos);
   const failures = useStampCheck(visitId, photos);
   const warningsOf = useReviewWarnings(record);
+  const removedCount = removedPhotos(record.photos).length;
   const isDraft = record.visit.status === 'draft';
 
   const changes = {
@@ -42,6 +43,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
 
   return (
     <Screen
+      showsPhotos
       title={isDraft ? 'Review photos' : 'Finalized photos'}
       onBack={navigation.goBack}
       headerEnd={
@@ -56,11 +58,13 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
           />
           <ButtonRow>
             {isDraft && <SmallButton label="Edit details" onPress={editDetails} />}
-            <Button
-              label={`Removed (${removedPhotos(record.photos).length})`}
-              style={styles.third}
-              onPress={() => navigation.navigate('Removed', { visitId })}
-            />
+            {removedCount > 0 && (
+              <Button
+                label={`Removed (${removedCount})`}
+                style={styles.third}
+                onPress={() => navigation.navigate('Removed', { visitId })}
+              />
+            )}
             {isDraft && <Button label="Continue" kind="main" style={styles.third} onPress={proceed} />}
           </ButtonRow>
         </>

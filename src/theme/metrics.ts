@@ -1,4 +1,5 @@
 import { PixelRatio, Platform, type ViewStyle } from 'react-native';
+import type { Box } from '@/types/geometry.types';
 import { palette } from './colors';
 import { FONT_NAMES, SCRIPT_FONTS } from './fonts';
 
@@ -20,6 +21,13 @@ export function textSize(points: number, maxScale = 10): number {
     : points;
 }
 
+/** How much the user has enlarged text. */
+export function textScale(): number {
+  return Platform.OS === 'web'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+    : PixelRatio.getFontScale();
+}
+
 /** A width that must grow with the text inside it. */
 export function textWidth(points: number): number {
   return Platform.OS === 'web' ? textSize(points) : points * PixelRatio.getFontScale();
@@ -27,6 +35,10 @@ export function textWidth(points: number): number {
 
 /** Keeps lines of text readable in a window of any width. */
 export const columnStyle: ViewStyle = { width: '100%', maxWidth: 600, alignSelf: 'center' };
+
+export function placedAt({ x, y, width, height }: Box): ViewStyle {
+  return { position: 'absolute', left: x, top: y, width, height };
+}
 
 export const cardStyle: ViewStyle = {
   backgroundColor: palette.card,

@@ -3,7 +3,9 @@ export interface Size {
   height: number;
 }
 
-export interface Box extends Size {
+export interface Point {
   x: number;
   y: number;
 }
+
+export interface Box extends Point, Size {}

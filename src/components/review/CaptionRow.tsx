@@ -5,7 +5,7 @@ import { Chips } from '@/components/shared/Chips';
 import { Field } from '@/components/shared/Field';
 import { useCaption } from '@/hooks/review/useCaption';
 import { useRecentCaptions } from '@/hooks/review/useRecentCaptions';
-import { captionsToOffer } from '@/rules/review/captions';
+import { captionsToOffer, nextUncaptioned } from '@/rules/review/captions';
 import { textWidth, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
 
@@ -21,8 +21,7 @@ interface CaptionRowProps {
 export function CaptionRow({ photo, photos, isKeyboardUp, onShow }: CaptionRowProps): ReactNode {
   const caption = useCaption(photo);
   const offered = captionsToOffer(useRecentCaptions(photo.visitId), photos);
-  const later = photos.slice(photos.indexOf(photo) + 1);
-  const [next] = later;
+  const next = photos[photos.indexOf(photo) + 1];
 
   // Each photo gets a new input, so that a word still being composed stays with its own. The keyboard's Next
   // has ended that word, so it hands the same input on, and the keyboard stays up.
@@ -37,7 +36,7 @@ export function CaptionRow({ photo, photos, isKeyboardUp, onShow }: CaptionRowPr
 
   const pick = (label: string): void => {
     caption.change(label);
-    onShow(later.find((other) => other.caption === null));
+    onShow(nextUncaptioned(photos, photo));
   };
 
   return (

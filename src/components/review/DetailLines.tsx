@@ -2,23 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
-import type { PhotoWarning } from '@/rules/review/photoWarnings';
 import { textSize } from '@/theme/metrics';
+import type { PhotoWarning } from '@/types/warning.types';
 
 // These lines share their screen with the photo, so they follow large text only part of the way.
 const MAX_SCALE = 1.5;
 const SMALL = { size: 12, maxFontSizeMultiplier: MAX_SCALE };
 
-export function SummaryLine({ text, isLead }: { text: string | null; isLead?: boolean }): ReactNode {
-  if (!text) return null;
+/** Stands where another photo has a warning. */
+export function NoteLine({ note = 'No warnings' }: { note?: string }): ReactNode {
   return (
-    <Label
-      {...SMALL}
-      color={isLead ? 'white' : 'detail'}
-      numberOfLines={isLead ? 1 : undefined}
-      style={styles.line}
-    >
-      {text}
+    <Label {...SMALL} size={13} color="detail" style={styles.line}>
+      {note}
     </Label>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
+import { switchedOn } from '@/components/shared/ToolRow';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
 export function OriginalToggle({
@@ -12,9 +13,8 @@ export function OriginalToggle({
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }): ReactNode {
-  const state = Platform.OS === 'web' ? { 'aria-pressed': isOn } : { 'aria-selected': isOn };
   return (
-    <Tappable repeatable {...state} style={styles.toggle} onPress={() => onChange(!isOn)}>
+    <Tappable repeatable {...switchedOn(isOn)} style={styles.toggle} onPress={() => onChange(!isOn)}>
       <Icon name={isOn ? 'check-box' : 'check-box-outline-blank'} size={20} color="detail" />
       <Label bold color="detail" maxFontSizeMultiplier={1.5}>
         Original

@@ -3,17 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
+import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import type { PhotoWarning } from '@/rules/review/photoWarnings';
+import { fillingTile } from '@/rules/review/tilePicture';
+import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
 import { isLost, progressText, withFailure } from '@/rules/stamp/photoStatus';
 import { briefText } from '@/rules/stamp/stampText';
-import { cardStyle } from '@/theme/metrics';
+import { palette } from '@/theme/colors';
+import { placedAt, RADIUS } from '@/theme/metrics';
+import type { Size } from '@/types/geometry.types';
 import type { Photo, StampFailure } from '@/types/photo.types';
-import { Thumbnail } from './Thumbnail';
+import type { PhotoWarning } from '@/types/warning.types';
+import { knownSize } from '@/utils/size';
+
+// The words lie over the picture, so they follow large text only part of the way. Preview has them in full.
+export const TILE_TEXT = { maxFontSizeMultiplier: 1.5 };
+/** A thumbnail looks soft in a tile wider than this. */
+const WIDE_TILE = 240;
 
 interface PhotoTileProps {
   photo: Photo;
+  size: Size;
   warnings: PhotoWarning[];
   failure?: StampFailure;
   onOpen: () => void;
@@ -21,35 +32,43 @@ interface PhotoTileProps {
   onRetake?: () => void;
 }
 
-export function PhotoTile({ photo, warnings, failure, onOpen, onRetake }: PhotoTileProps): ReactNode {
+export function PhotoTile({ photo, size, warnings, failure, onOpen, onRetake }: PhotoTileProps): ReactNode {
   const texts = withFailure(warnings, failure).map(({ text }) => text);
   const progress = progressText(photo, failure);
   const caption = photo.caption ?? (onRetake ? 'Add caption' : 'No caption');
+  const isSharp = size.width > WIDE_TILE && photo.stampedPath !== null;
   const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...texts]
     .filter(Boolean)
     .join(', ');
   return (
     <View style={styles.tile}>
       <Tappable testID={`photo-tile-${photo.slot}`} aria-label={name} style={styles.fill} onPress={onOpen}>
-        <Thumbnail photo={photo} style={styles.picture} />
+        <View style={knownSize(photo) ? placedAt(fillingTile(photo, size)) : StyleSheet.absoluteFill}>
+          <StoredImage path={smallImageOf(photo)} resizeMode="cover" />
+          {isSharp && <StoredImage path={largeImageOf(photo)} resizeMode="cover" />}
+        </View>
         <View style={styles.badges}>
-          <Pill tone="white">{photo.slot}</Pill>
-          {progress && <Pill tone="detail">{progress}</Pill>}
+          <Pill tone="white" {...TILE_TEXT}>
+            {photo.slot}
+          </Pill>
+          {progress && (
+            <Pill tone="detail" {...TILE_TEXT}>
+              {progress}
+            </Pill>
+          )}
         </View>
         <View style={styles.words}>
-          <Label
-            size={13}
-            color={photo.caption ? 'white' : 'muted'}
-            numberOfLines={photo.caption ? 1 : undefined}
-          >
-            {caption}
-          </Label>
-          {texts[0] ? (
-            <Warning size={12} text={texts[0] + (texts.length > 1 ? `, +${texts.length - 1} more` : '')} />
-          ) : (
-            <Label size={12} color="detail">
-              {briefText(photo)}
+          {(photo.caption || !texts[0]) && (
+            <Label size={13} color={photo.caption ? 'white' : 'muted'} numberOfLines={1} {...TILE_TEXT}>
+              {caption}
             </Label>
+          )}
+          {texts[0] && (
+            <Warning
+              size={12}
+              text={texts[0] + (texts.length > 1 ? `, +${texts.length - 1} more` : '')}
+              {...TILE_TEXT}
+            />
           )}
         </View>
       </Tappable>
@@ -61,10 +80,9 @@ export function PhotoTile({ photo, warnings, failure, onOpen, onRetake }: PhotoT
 }
 
 const styles = StyleSheet.create({
-  tile: { ...cardStyle, flexGrow: 1, overflow: 'hidden' },
-  fill: { flexGrow: 1 },
-  picture: { flexGrow: 1, minHeight: 68 },
+  tile: { flex: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: palette.card },
+  fill: { flex: 1, justifyContent: 'flex-end' },
   badges: { position: 'absolute', top: 5, left: 5, right: 5, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  words: { paddingHorizontal: 8, paddingVertical: 4 },
+  words: { paddingHorizontal: 8, paddingVertical: 4, backgroundColor: palette.band },
   retake: { position: 'absolute', top: 6, right: 6 },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
@@ -15,7 +15,8 @@ import { palette } from '@/theme/colors';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo, StampFailure } from '@/types/photo.types';
-import { containIn, knownSize } from '@/utils/size';
+import { containIn, fullScreenFit, knownSize, onItsSide } from '@/utils/size';
+import { Turned } from './Turned';
 import { ViewerTools, type FullScreen } from './ViewerTools';
 
 const PAGE_GAP = 16;
@@ -28,7 +29,7 @@ interface PhotoViewerProps {
   /** Lets a swipe move to the photos on either side. */
   paging?: Paging;
   testID?: string;
-  fullScreen?: FullScreen;
+  fullScreen: FullScreen;
   failure?: StampFailure;
 }
 
@@ -40,43 +41,46 @@ function MissingOriginal(): ReactNode {
   );
 }
 
-/** `onDrawn` is given while the viewer's own thumbnail lies behind the pages. */
-function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): ReactNode {
-  const { photo, label, showsOriginal, paging, testID, fullScreen, area, onDrawn } = props;
+function Pages(props: PhotoViewerProps & { area: Size }): ReactNode {
+  const { photo, label, showsOriginal, paging, testID, fullScreen, area } = props;
   const stride = area.width + PAGE_GAP;
-  const { isZoomed, turns, slide, handlers } = useZoomPaging(stride, paging);
-  const shape = knownSize(photo);
-  const fitted = shape ? containIn(shape, area) : area;
-  const zoom = useZoomBounds(photo.id, fitted, area);
+  const { isZoomed, swipes, slide, handlers } = useZoomPaging(stride, paging);
+  const fitOf = (shown: Photo): { size: Size; turns: number } => {
+    const shape = knownSize(shown) ?? area;
+    return fullScreen.isOn ? fullScreenFit(shape, area) : { size: containIn(shape, area), turns: 0 };
+  };
+  const fitted = fitOf(photo);
+  const zoom = useZoomBounds(`${photo.id} ${fitted.turns}`, fitted.size, area);
 
   const page = (shown: Photo | undefined, offset: number): ReactNode => {
+    if (!shown) return null;
     const isCurrent = offset === 0;
-    // The neighbours' decoding would hold up the photo that was asked for.
-    if (!shown || (onDrawn && !isCurrent)) return null;
-    const left = (turns + offset) * stride + (fitted.width - area.width) / 2;
-    const top = (fitted.height - area.height) / 2;
+    const left = (swipes + offset) * stride + (fitted.size.width - area.width) / 2;
+    const top = (fitted.size.height - area.height) / 2;
     const name = isCurrent && ({ testID, accessible: true, role: 'img', 'aria-label': label } as const);
+    const { turns } = fitOf(shown);
     const clean = isCurrent && isZoomed ? shown.originalPath : cleanImageOf(shown);
     const path = showsOriginal ? clean : largeImageOf(shown);
     // An original at full size takes 50 MB, which only zooming is worth.
-    const zoomArea = path !== shown.originalPath || (isCurrent && isZoomed) ? area : undefined;
+    const isDetailed = path !== shown.originalPath || (isCurrent && isZoomed);
     return (
       <View key={shown.id} collapsable={false} style={[styles.page, area, { left, top }]} {...name}>
-        <StoredImage
-          path={path}
-          zoomArea={zoomArea}
-          onSettled={isCurrent ? onDrawn : undefined}
-          placeholder={(isCurrent && !onDrawn && shown.thumbPath) || undefined}
-          failure={showsOriginal && <MissingOriginal />}
-        />
+        <Turned size={area} turns={turns}>
+          <StoredImage
+            path={path}
+            zoomArea={isDetailed ? (turns ? onItsSide(area) : area) : undefined}
+            placeholder={(isCurrent && shown.thumbPath) || undefined}
+            failure={showsOriginal && <MissingOriginal />}
+          />
+        </Turned>
       </View>
     );
   };
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <>
       <ResumableZoom ref={zoom} extendGestures maxScale={MAX_ZOOM} {...handlers}>
-        <Animated.View style={[fitted, slide]}>
+        <Animated.View style={[fitted.size, slide]}>
           {[page(paging?.previous, -1), page(photo, 0), page(paging?.next, 1)]}
         </Animated.View>
       </ResumableZoom>
@@ -86,31 +90,20 @@ function Pages(props: PhotoViewerProps & { area: Size; onDrawn?: () => void }): 
         isZoomed={isZoomed}
         onZoom={() => (isZoomed ? zoom.current?.reset() : zoom.current?.zoom(BUTTON_ZOOM))}
       />
-    </View>
+    </>
   );
 }
 
 /** A photo to pinch, double tap and pan, and to swipe past while it is not zoomed. */
 export function PhotoViewer(props: PhotoViewerProps): ReactNode {
-  const [measured, onLayout] = useMeasuredSize();
-  // The pages and their gestures are slow to set up, and must not hold up the thumbnail's frame.
-  const area = useDeferredValue(measured);
-  // The photo that the viewer opened on, until it is drawn or left.
-  const [awaitedId, setAwaitedId] = useState<string | null>(props.photo.id);
-  if (awaitedId !== null && awaitedId !== props.photo.id) setAwaitedId(null);
-  const progress = progressText(props.photo, props.failure);
+  const [area, onLayout] = useMeasuredSize();
+  const status = props.showsOriginal ? 'Original photo' : progressText(props.photo, props.failure);
   return (
-    <View style={styles.viewer} onLayout={onLayout}>
-      {/* The thumbnail needs no measuring and little decoding, so it shows first. */}
-      {awaitedId !== null && (
-        <View testID="viewer-thumbnail" style={StyleSheet.absoluteFill}>
-          <StoredImage path={smallImageOf(props.photo)} />
-        </View>
-      )}
-      {area && <Pages {...props} area={area} onDrawn={awaitedId ? () => setAwaitedId(null) : undefined} />}
-      {progress && (
-        <Pill tone="detail" style={styles.progress}>
-          {progress}
+    <View style={styles.viewer} onLayout={onLayout} testID="photo-viewer">
+      {area ? <Pages {...props} area={area} /> : <StoredImage path={smallImageOf(props.photo)} />}
+      {status && (
+        <Pill tone="detail" maxFontSizeMultiplier={1.5} style={styles.status}>
+          {status}
         </Pill>
       )}
     </View>
@@ -118,8 +111,8 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, minHeight: 64, overflow: 'hidden', backgroundColor: palette.black },
+  viewer: { flex: 1, overflow: 'hidden', backgroundColor: palette.black },
   failure: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 56 },
-  progress: { position: 'absolute', top: TOUCH_TARGET + 4, alignSelf: 'center', pointerEvents: 'none' },
+  status: { position: 'absolute', top: TOUCH_TARGET + 4, left: 8, pointerEvents: 'none' },
   page: { position: 'absolute' },
 });

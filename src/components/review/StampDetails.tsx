@@ -1,79 +1,87 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
-import type { PhotoWarning } from '@/rules/review/photoWarnings';
-import { withFailure } from '@/rules/stamp/photoStatus';
 import { positionText, timeText } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
 import { GUTTER, TOUCH_TARGET } from '@/theme/metrics';
-import type { Photo, StampFailure } from '@/types/photo.types';
-import { WarningLine, SummaryLine } from './DetailLines';
+import type { Photo } from '@/types/photo.types';
+import type { PhotoWarning } from '@/types/warning.types';
+import { NoteLine, WarningLine } from './DetailLines';
 import { WarningButton, hasButton } from './WarningButton';
 
 const TALL_SCREEN = 740;
+const OPEN_SHARE = 0.3;
+
+export function DetailsButton({
+  isOpen,
+  onChange,
+}: {
+  isOpen: boolean;
+  onChange: (isOpen: boolean) => void;
+}): ReactNode {
+  return (
+    <IconButton
+      label={isOpen ? 'Fewer details' : 'All details'}
+      icon={isOpen ? 'info' : 'info-outline'}
+      color="detail"
+      onPress={() => onChange(!isOpen)}
+    />
+  );
+}
 
 interface StampDetailsProps {
   photo: Photo;
+  /** Worst first. */
   warnings: PhotoWarning[];
-  failure?: StampFailure;
   /** Remarks on the photo's place and time that are no warnings. */
   notes?: string[];
+  isOpen: boolean;
   /** Offers the buttons that deal with a warning. */
   isEditable?: boolean;
 }
 
-/**
- * A strip of three lines at most, so that the photo above it never jumps: the worst warning with its remedy,
- * or else the stamp in brief. All the rest opens beneath it.
- */
+/** A strip with the worst warning and its remedy. The others, and the stamp as text, open beneath it. */
 export function StampDetails({
   photo,
   warnings,
-  failure,
   notes = [],
+  isOpen,
   isEditable,
 }: StampDetailsProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const all = withFailure(warnings, failure);
-  const [worst, ...others] = all;
-  const withButtons = isEditable ? all.filter(hasButton) : [];
+  const [worst, ...others] = warnings;
+  const withButtons = isEditable ? warnings.filter(hasButton) : [];
   // While the others are out of sight, the strip lends its place to one of theirs.
   const offered = withButtons.find((warning) => warning === worst || !isOpen);
-  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const { height } = useWindowDimensions();
 
   return (
-    <View style={[styles.panel, isOpen && styles.open]}>
-      <View style={[styles.strip, isTall && styles.roomy]} testID="preview-status">
-        <View style={styles.words}>
-          {worst ? (
-            <WarningLine
-              warning={worst}
-              moreCount={isOpen ? 0 : others.length}
-              note={isOpen || offered ? undefined : notes[0]}
-            />
-          ) : isOpen ? (
-            <Label bold size={14}>
-              Details
-            </Label>
-          ) : (
-            <>
-              <SummaryLine isLead text={notes[0] ?? photo.address} />
-              <SummaryLine text={positionText(photo)} />
-              <SummaryLine text={timeText(photo)} />
-            </>
-          )}
+    <View style={styles.panel}>
+      {(worst || !isOpen) && (
+        <View style={[styles.strip, height >= TALL_SCREEN && styles.roomy]} testID="preview-status">
+          <View style={styles.words}>
+            {worst ? (
+              <WarningLine
+                warning={worst}
+                moreCount={isOpen ? 0 : others.length}
+                note={isOpen || offered ? undefined : notes[0]}
+              />
+            ) : (
+              <NoteLine note={notes[0]} />
+            )}
+          </View>
+          {offered && <WarningButton key={photo.id} warning={offered} photo={photo} />}
         </View>
-        {offered && <WarningButton key={photo.id} warning={offered} photo={photo} />}
-        <IconButton
-          label={isOpen ? 'Fewer details' : 'All details'}
-          icon={isOpen ? 'expand-more' : 'info-outline'}
-          color="detail"
-          onPress={() => setIsOpen(!isOpen)}
-        />
-      </View>
+      )}
       {isOpen && (
-        <ScrollView key={photo.id} tabIndex={0} persistentScrollbar contentContainerStyle={styles.lines}>
+        <ScrollView
+          key={photo.id}
+          tabIndex={0}
+          persistentScrollbar
+          nestedScrollEnabled
+          style={{ maxHeight: height * OPEN_SHARE }}
+          contentContainerStyle={styles.lines}
+        >
           {others.map((warning) => (
             <View key={warning.kind} style={styles.other}>
               <View style={styles.words}>
@@ -102,7 +110,6 @@ export function StampDetails({
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: palette.card },
-  open: { flexShrink: 1, maxHeight: '42%' },
   strip: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -110,8 +117,8 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: 4,
   },
-  roomy: { minHeight: 68 },
+  roomy: { minHeight: 60 },
   words: { flex: 1 },
-  lines: { gap: 2, paddingHorizontal: GUTTER, paddingBottom: 8 },
+  lines: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: 8 },
   other: { flexDirection: 'row', alignItems: 'center', paddingBottom: 6 },
 });

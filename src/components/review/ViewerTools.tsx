@@ -15,12 +15,12 @@ export interface FullScreen {
   onChange: (isOn: boolean) => void;
 }
 
-type ToolProps = ComponentProps<typeof Tappable> & { label: string; icon: IconName };
+type DiscButtonProps = ComponentProps<typeof Tappable> & { label: string; icon: IconName };
 
 /** A thumb's target around a smaller disc, which hides less of the photo. */
-function Tool({ label, icon, ...props }: ToolProps): ReactNode {
+export function DiscButton({ label, icon, style, ...props }: DiscButtonProps): ReactNode {
   return (
-    <Tappable aria-label={label} {...props} style={styles.target}>
+    <Tappable aria-label={label} {...props} style={[styles.target, style]}>
       <View style={styles.disc}>
         <Icon name={icon} size={22} />
       </View>
@@ -28,14 +28,22 @@ function Tool({ label, icon, ...props }: ToolProps): ReactNode {
   );
 }
 
-function Turn({ paging, to }: { paging: Paging; to: 'previous' | 'next' }): ReactNode {
+interface PageButtonProps {
+  paging: Paging;
+  to: 'previous' | 'next';
+  /** In full screen, where the middle of an edge can hold a turned photo's band. */
+  isLow: boolean;
+}
+
+function PageButton({ paging, to, isLow }: PageButtonProps): ReactNode {
   const photo = paging[to];
   return (
-    <Tool
+    <DiscButton
       repeatable
       label={to === 'next' ? 'Next photo' : 'Previous photo'}
       icon={to === 'next' ? 'chevron-right' : 'chevron-left'}
       disabled={!photo}
+      style={[isLow ? styles.low : styles.middle, styles[to]]}
       onPress={() => photo && paging.onTurn(photo)}
     />
   );
@@ -43,51 +51,50 @@ function Turn({ paging, to }: { paging: Paging; to: 'previous' | 'next' }): Reac
 
 interface ViewerToolsProps {
   paging?: Paging;
-  fullScreen?: FullScreen;
+  fullScreen: FullScreen;
   isZoomed: boolean;
   onZoom: () => void;
 }
 
-/** A button for each of the viewer's gestures, along its edges and away from the stamp. */
+/** A button for each of the viewer's gestures, along its edges. The zoom's waits until it is wanted. */
 export function ViewerTools({ paging, fullScreen, isZoomed, onZoom }: ViewerToolsProps): ReactNode {
   return (
     <>
-      <View style={[styles.edge, styles.left]}>
-        <View style={styles.above}>
-          {fullScreen && (
-            <Tool
-              label={fullScreen.isOn ? 'Show details' : 'Full screen'}
-              icon={fullScreen.isOn ? 'fullscreen-exit' : 'fullscreen'}
-              onPress={() => fullScreen.onChange(!fullScreen.isOn)}
-            />
-          )}
-        </View>
-        {paging && <Turn paging={paging} to="previous" />}
-      </View>
-      <View style={[styles.edge, styles.right]}>
-        <View style={styles.above}>
-          <Tool
+      {paging && <PageButton paging={paging} to="previous" isLow={fullScreen.isOn} />}
+      {paging && <PageButton paging={paging} to="next" isLow={fullScreen.isOn} />}
+      <View style={styles.corner}>
+        {(fullScreen.isOn || isZoomed) && (
+          <DiscButton
             label={isZoomed ? 'Zoom out' : 'Zoom in'}
             icon={isZoomed ? 'zoom-out' : 'zoom-in'}
             onPress={onZoom}
           />
-        </View>
-        {paging && <Turn paging={paging} to="next" />}
+        )}
+        <DiscButton
+          label={fullScreen.isOn ? 'Show details' : 'Full screen'}
+          icon={fullScreen.isOn ? 'fullscreen-exit' : 'fullscreen'}
+          onPress={() => fullScreen.onChange(!fullScreen.isOn)}
+        />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  edge: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
-  left: { left: 0 },
-  right: { right: 0 },
-  // Ends where an arrow is centred on the photo, unless the viewer is too low for that.
-  above: {
+  middle: { position: 'absolute', top: '50%', marginTop: -TOUCH_TARGET / 2 },
+  low: { position: 'absolute', bottom: 4 },
+  previous: { left: 0 },
+  next: { right: 0 },
+  // As high as the room above the arrows, so that in a low viewer its buttons move up and out of their way.
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
     height: '50%',
-    minHeight: TOP + TOUCH_TARGET * 1.5,
-    marginBottom: -TOUCH_TARGET / 2,
-    paddingTop: TOP,
+    maxHeight: TOP + TOUCH_TARGET * 1.5,
+    paddingBottom: TOUCH_TARGET / 2,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

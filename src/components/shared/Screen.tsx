@@ -11,13 +11,16 @@ import { IconButton } from './Button';
 import { Label } from './Label';
 import { NoticeBar } from './NoticeBar';
 
-const PANEL_WIDTH = 280;
+/** The filmstrip is the widest thing in the panel. */
+const PANEL_WIDTH = 6 * TOUCH_TARGET + 8;
 const RAIL_WIDTH = TOUCH_TARGET + 8;
 
 interface ScreenProps {
   title: string;
   onBack?: () => void;
   headerEnd?: ReactNode;
+  /** Lies under the header, from edge to edge. */
+  toolbar?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Notices lie over the top of the content, so that nothing moves. For a photo, which has no control there. */
@@ -34,7 +37,7 @@ interface ScreenProps {
 
 /** A navy screen: header, content, notices and the main actions. */
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, onBack, headerEnd, footer, floatsNotices, showsPhotos, details, children } = props;
+  const { title, onBack, headerEnd, toolbar, footer, floatsNotices, showsPhotos, details, children } = props;
   const isFocused = useIsFocused();
   const isBeside = useIsWide() && showsPhotos;
   useBack(onBack);
@@ -67,6 +70,7 @@ export function Screen(props: ScreenProps): ReactNode {
             </Label>
             {headerEnd}
           </View>
+          {toolbar && <View style={inPanel}>{toolbar}</View>}
           <View style={isBeside ? [StyleSheet.absoluteFill, { right: width }] : styles.content}>
             <View style={styles.fill}>{children}</View>
             <NoticeBar floats={floatsNotices} />
@@ -79,7 +83,7 @@ export function Screen(props: ScreenProps): ReactNode {
               contentContainerStyle={styles.panel}
             >
               {details}
-              {footer && <View style={[styles.footer, columnStyle]}>{footer}</View>}
+              {footer && <View style={[styles.footer, styles.compact]}>{footer}</View>}
             </ScrollView>
           ) : (
             footer && <View style={styles.footer}>{footer}</View>
@@ -107,4 +111,5 @@ const styles = StyleSheet.create({
   beneath: { flexGrow: 0 },
   panel: { flexGrow: 1, justifyContent: 'flex-end' },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },
+  compact: { ...columnStyle, gap: 6, paddingTop: 2, paddingBottom: 6 },
 });

@@ -3,11 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
-export function Warning({ text, size = 14 }: { text: string; size?: number }): ReactNode {
+interface WarningProps {
+  text: string;
+  size?: number;
+  maxFontSizeMultiplier?: number;
+}
+
+export function Warning({ text, size = 14, ...props }: WarningProps): ReactNode {
   return (
     <View style={styles.row}>
       <Icon name="warning" color="warning" size={size + 3} />
-      <Label size={size} color="warning" style={styles.text}>
+      <Label size={size} color="warning" {...props} style={styles.text}>
         {text}
       </Label>
     </View>

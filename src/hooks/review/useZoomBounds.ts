@@ -9,20 +9,20 @@ function withinEdges(shift: number, picture: number, view: number): number {
 }
 
 /**
- * The ref for a zoom that starts afresh on each photo. When the picture or its area changes size, as when a
+ * The ref for a zoom that starts afresh with each `pictureKey`. When the picture or its area changes size, as when a
  * stamp tells its shape, a zoomed picture is brought back to its edges, which the library does not do.
  */
 export function useZoomBounds(
-  photoId: string,
+  pictureKey: string,
   picture: Size,
   area: Size,
 ): RefObject<ResumableZoomRefType | null> {
   const zoom = useRef<ResumableZoomRefType>(null);
-  const shownId = useRef(photoId);
+  const shownKey = useRef(pictureKey);
   useEffect(() => {
     if (!zoom.current) return;
-    if (shownId.current !== photoId) {
-      shownId.current = photoId;
+    if (shownKey.current !== pictureKey) {
+      shownKey.current = pictureKey;
       return zoom.current.reset(false);
     }
     const { scale, translateX: x, translateY: y } = zoom.current.getState();
@@ -30,6 +30,6 @@ export function useZoomBounds(
     const translateY = withinEdges(y, picture.height * scale, area.height);
     if (translateX !== x || translateY !== y)
       zoom.current.setTransformState({ scale, translateX, translateY }, true);
-  }, [photoId, picture.width, picture.height, area.width, area.height]);
+  }, [pictureKey, picture.width, picture.height, area.width, area.height]);
   return zoom;
 }

@@ -24,7 +24,7 @@ export interface Paging {
 interface ZoomPaging {
   isZoomed: boolean;
   /** The swipes so far. Pages are shifted by it, so that a swipe changes the photo at once and moves no page. */
-  turns: number;
+  swipes: number;
   slide: AnimatedStyle<ViewStyle>;
   handlers: Pick<ResumableZoomProps, 'onUpdate' | 'onOverPanning' | 'onPanEnd'>;
 }
@@ -32,7 +32,7 @@ interface ZoomPaging {
 /** Turns a drag on an unzoomed photo into a swipe. While zoomed, a drag only pans. */
 export function useZoomPaging(stride: number, paging: Paging | undefined): ZoomPaging {
   const [isZoomed, setIsZoomed] = useState(false);
-  const [turns, setTurns] = useState(0);
+  const [swipes, setSwipes] = useState(0);
   const position = useSharedValue(0);
   const scale = useSharedValue(1);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * stride }] }));
@@ -49,18 +49,18 @@ export function useZoomPaging(stride: number, paging: Paging | undefined): ZoomP
     },
     onOverPanning: (x) => {
       'worklet';
-      if (scale.get() <= ZOOMED_SCALE && (x > 0 ? canGoBack : canGoOn)) position.set(turns - x / stride);
+      if (scale.get() <= ZOOMED_SCALE && (x > 0 ? canGoBack : canGoOn)) position.set(swipes - x / stride);
     },
     onPanEnd: ({ translationX, translationY, velocityX }) => {
       const direction = Math.sign(translationX);
       const isFar = Math.abs(translationX) > stride * SWIPE_SHARE || velocityX * direction > FLICK_VELOCITY;
       const isSwipe = scale.get() <= ZOOMED_SCALE && isFar && Math.abs(translationX) > Math.abs(translationY);
       const target = isSwipe ? (direction < 0 ? paging?.next : paging?.previous) : undefined;
-      const rest = target ? turns - direction : turns;
+      const rest = target ? swipes - direction : swipes;
       position.set(withTiming(rest, { duration: 180 }));
-      setTurns(rest);
+      setSwipes(rest);
       if (target) paging?.onTurn(target);
     },
   };
-  return { isZoomed, turns, slide, handlers };
+  return { isZoomed, swipes, slide, handlers };
 }

@@ -15,3 +15,9 @@ export function captionsToOffer(recent: string[], photos: Photo[]): string[] {
   const unused = uniqBy(differenceBy(recent, used, folded), folded).slice(0, OFFERED_COUNT);
   return [...unused, ...uniqBy(used, folded)];
 }
+
+/** The next photo without a caption, going round from the last to the first. */
+export function nextUncaptioned(photos: Photo[], photo: Photo): Photo | undefined {
+  const index = photos.indexOf(photo);
+  return [...photos.slice(index + 1), ...photos.slice(0, index)].find(({ caption }) => caption === null);
+}
