@@ -154,7 +154,7 @@ describe('erasing removed photos', () => {
     const { app } = await withRemoved();
     await app.reports.finalize(VISIT);
     const { photos } = await measureRemoved(app.database);
-    await reopenVisit(app.visits, VISIT);
+    await reopenVisit(app, VISIT);
     expect([await eraseRemovedPhotos(app, photos), originals()]).toEqual([
       0,
       ['deleted', 'kept', 'replaced'],

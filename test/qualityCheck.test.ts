@@ -49,7 +49,7 @@ test('the stamp does not wait for a check, and "Checking…" ends when the check
   expect(await progress(app)).toEqual([null]);
 });
 
-test('a failed check costs only the hint, is logged, and is tried again after the next start', async () => {
+test('a failed check costs only the warning, is logged, and is tried again after the next start', async () => {
   let app = await startWithVisit();
   imaging().undecodable = 'blurred gate';
   const [photo] = await shootAll(app, 'blurred gate');

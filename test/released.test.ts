@@ -88,7 +88,7 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(await listRecentActivities(app.database)).toEqual(['Site survey', 'Stock inspection']);
   expect(await app.addresses.cached(located)).toMatchObject({ place: { landmark: 'City Hall' } });
 
-  await reopenVisit(app.visits, done.visit.id);
+  await reopenVisit(app, done.visit.id);
   await app.reports.finalize(done.visit.id);
   expect(phone.printed[0].html).toContain('1,50,000.50');
 });
@@ -208,8 +208,8 @@ test('what 0.2.0 stored opens whole', async () => {
   expect(livePhotos(placePhoto(done.photos, deleted.id))[1].id).toBe(deleted.id);
 
   for (const photo of [...draft.photos, ...done.photos]) await app.stamps.ensure(photo);
-  await app.sweeper.sweepOnce(draft.visit.id);
-  await app.sweeper.sweepOnce(done.visit.id);
+  await app.folders.sweepOnce(draft.visit.id);
+  await app.folders.sweepOnce(done.visit.id);
   expect(storedPaths()).toEqual(files);
   expect(await listVisits(app.database, 9, 'गणेश 000123 pune')).toMatchObject([{ id: done.visit.id }]);
 });

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { signatureHolds } from '@/rules/report/signedContent';
 import { captionLineage, deletePhoto, patchPhoto } from '@/rules/review/slots';
-import { earlierPdfs } from '@/services/report/pdfFiles';
+import { earlierPdfs } from '@/services/storage/pdfFiles';
 import { reopenVisit } from '@/services/report/signatures';
 import { eraseVisit } from '@/services/storage/erase';
 import type { Services } from '@/services/services.types';
@@ -73,7 +73,7 @@ test('after reopening, the signature is gone, no PDF is overwritten and only cha
   const [, second] = await shootAll(app, 'a', 'b');
   await app.signatures.save(VISIT, INK, 'Test Signer');
   await app.reports.finalize(VISIT);
-  await reopenVisit(app.visits, VISIT);
+  await reopenVisit(app, VISIT);
   expect(await visitOf(app)).toMatchObject({ status: 'draft', pdfPath: null, signaturePath: null });
   phone.isOnline = true;
   await app.stamps.refreshAddress(second);
@@ -98,7 +98,7 @@ test.each([
   await Promise.all([app.reports.finalize(VISIT), pass(90_000)]);
   expect(app.reports.progress.get()[VISIT]).toEqual({ step: 'failed', message });
   expect(storedPaths()).toEqual(before[1]);
-  await app.sweeper.sweepOnce(VISIT);
+  await app.folders.sweepOnce(VISIT);
   expect(await app.visits.require(VISIT)).toEqual(before[0]);
 });
 
@@ -123,7 +123,7 @@ test('the time of signing is that of the ink, not of a later save of the same pa
 test('saves and sweeps that overlap leave the last signature, and only its file', async () => {
   const app = await signedDraft();
   const inks = [100, 200, 300].map((x) => `M0 0l0.1 0L${x} 50`);
-  await Promise.all(inks.flatMap((ink) => [app.signatures.save(VISIT, ink), app.signatures.sweep(VISIT)]));
+  await Promise.all(inks.flatMap((ink) => [app.signatures.save(VISIT, ink), app.folders.sweep(VISIT)]));
   await settle();
   expect([await app.signatures.read(VISIT), signatureFiles().length]).toEqual([inks[2], 1]);
 });
@@ -136,7 +136,7 @@ test('of what 0.1.0 left in a visit, the sweep keeps the whole PDFs', async () =
   await files.write(`visits/${VISIT}/report_b/Visit_01234_20270105_0901.pdf`, `%PDF-1.4${' '.repeat(40)}`);
   await files.write(`visits/${VISIT}/signature_orphan.svg`, '<svg');
   expect(await earlierPdfs(await visitOf(app))).toEqual([{ path: whole, bytes: 53 }]);
-  await app.sweeper.sweepOnce(VISIT);
+  await app.folders.sweepOnce(VISIT);
   expect(storedPaths()).toEqual([...kept, whole]);
 });
 
@@ -229,7 +229,7 @@ describe('a kill or a failed write at every step of', () => {
       app = await restart();
       const visit = await visitOf(app);
       expect(await earlierPdfs(visit)).toEqual([]);
-      await app.sweeper.sweepOnce(VISIT);
+      await app.folders.sweepOnce(VISIT);
       if (visit.status === 'draft') {
         expect([...phone.folders].filter((uri) => uri.includes('report_'))).toEqual([]);
         return expect(await app.visits.require(VISIT)).toEqual(before);
@@ -247,7 +247,7 @@ describe('a kill or a failed write at every step of', () => {
       await first.signatures.save(VISIT, `${INK}L9 9`).catch(() => {});
       await settle();
       const app = await restart();
-      await app.sweeper.sweepOnce(VISIT);
+      await app.folders.sweepOnce(VISIT);
       expect([INK, `${INK}L9 9`]).toContain(await app.signatures.read(VISIT));
       expect(signatureFiles()).toHaveLength(1);
     }));
@@ -257,7 +257,7 @@ describe('a kill or a failed write at every step of', () => {
       const first = await signedDraft();
       await first.reports.finalize(VISIT);
       const { pdfPath } = await visitOf(first);
-      await reopenVisit(first.visits, VISIT);
+      await reopenVisit(first, VISIT);
       arm();
       await first.reports.finalize(VISIT);
       const app = await restart();
@@ -271,7 +271,7 @@ describe('a kill or a failed write at every step of', () => {
       await app.reports.finalize(VISIT);
       const before = await app.visits.require(VISIT);
       arm();
-      await reopenVisit(app.visits, VISIT).catch(() => {});
+      await reopenVisit(app, VISIT).catch(() => {});
       const { visit, photos } = await (await restart()).visits.require(VISIT);
       expect(photos).toEqual(before.photos);
       expect(storedPaths()).toEqual(

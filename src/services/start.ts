@@ -19,7 +19,7 @@ async function resumeVisit(services: Services, visitId: string): Promise<void> {
     }
     if (photo.state === 'erasing') bestEffort('finish erasing a photo', finishErasingPhoto(services, photo));
     else if (photo.needsSweep || !photo.stampedPath)
-      bestEffort('stamp a photo', services.stamps.ensure(photo));
+      bestEffort('stamp a photo', services.stamps.ensure(photo, 'nobody'));
   }
   if (visit.copiesDue) bestEffort('resume the public copies', services.copies.copy(visitId, 'resume'));
 }

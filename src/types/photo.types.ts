@@ -1,3 +1,4 @@
+import type { Size } from './geometry.types';
 import type { Marks } from './marks.types';
 import type { CoordFormat } from './place.types';
 
@@ -61,10 +62,12 @@ export interface Photo extends StampFacts {
   sharpness: number | null;
   /** The inspector has accepted that it looks blurred or dark. */
   isQualityAccepted: boolean;
-  /** Set while the photo's folder may hold files that this row does not point to. */
+  /** Set while a new stamp is due, or the photo's folder may hold files that this row does not point to. */
   needsSweep: boolean;
   galleryAssetId: string | null;
 }
+
+export type StampedPhoto = Photo & Size & { stampedPath: string };
 
 export type PhotoKey = Pick<Photo, 'id' | 'visitId'>;
 

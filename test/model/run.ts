@@ -185,7 +185,7 @@ export class Run {
     await this.app.reports.finalize(VISIT);
     assert.equal((await this.app.visits.require(VISIT)).visit.status, 'finalized');
     await eraseRemovedPhotos(this.app, await listRemovedOfFinalized(this.app.database));
-    await reopenVisit(this.app.visits, VISIT);
+    await reopenVisit(this.app, VISIT);
   }
 
   private async migration(): Promise<Plan> {
@@ -310,12 +310,11 @@ export class Run {
       await this.kill();
     }
     await this.launch();
-    if (rows('SELECT status FROM visits')[0].status === 'finalized')
-      await reopenVisit(this.app.visits, VISIT);
+    if (rows('SELECT status FROM visits')[0].status === 'finalized') await reopenVisit(this.app, VISIT);
     await this.match(allowed);
     this.verifyChecks(false);
 
-    await this.app.sweeper.sweepOnce(VISIT);
+    await this.app.folders.sweepOnce(VISIT);
     const [{ signaturePath }] = rows('SELECT signaturePath FROM visits');
     assert.equal(
       storedPaths()

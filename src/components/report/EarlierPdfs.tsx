@@ -5,7 +5,7 @@ import { Label } from '@/components/shared/Label';
 import { useNotices } from '@/contexts/NoticeContext';
 import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
 import { nameOf } from '@/rules/shared/paths';
-import { earlierPdfs } from '@/services/report/pdfFiles';
+import { earlierPdfs } from '@/services/storage/pdfFiles';
 import { shareFile } from '@/services/shared/shareFile';
 import type { StoredPdf } from '@/types/report.types';
 import type { Visit } from '@/types/visit.types';

@@ -25,7 +25,7 @@ const MAX_PAGE_ZOOM = 3;
 
 export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPath: string }): ReactNode {
   const navigation = useNavigation<Navigation>();
-  const { copies, visits } = useServices();
+  const services = useServices();
   const { attempt } = useNotices();
   const visitId = record.visit.id;
   const openSheet = useSystemSheet();
@@ -33,11 +33,11 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
   const [zoom, setZoom] = useState(1);
   const [isAsking, setIsAsking] = useState(false);
   // iOS cannot show a sheet or a dialog while a prompt comes up, and the loser never settles.
-  const isCopying = useObservable(copies.mayPrompt);
+  const isCopying = useObservable(services.copies.mayPrompt);
 
   const answerReopen = async (isConfirmed: boolean): Promise<void> => {
     setIsAsking(false);
-    if (isConfirmed && (await attempt('reopen the visit', () => reopenVisit(visits, visitId)))) {
+    if (isConfirmed && (await attempt('reopen the visit', () => reopenVisit(services, visitId)))) {
       navigation.replace('VisitForm', { visitId });
     }
   };

@@ -22,7 +22,7 @@ export interface Shutter {
 
 export function useShutter({ shot, onStored, ...situation }: ShutterOptions): Shutter {
   const services = useServices();
-  const { locator, liveAddress, rightOfWay } = services;
+  const { locator, liveAddress, stamps } = services;
   const { attempt } = useNotices();
   const state = shutterState(situation, useObservable(locator.position));
   const [isBusy, setIsBusy] = useState(false);
@@ -48,7 +48,7 @@ export function useShutter({ shot, onStored, ...situation }: ShutterOptions): Sh
     const { fix } = position;
     const isAbandoned = (): boolean => shot.lineageId !== undefined && isGone.current;
     const isStored = await attempt('save the photo', () =>
-      rightOfWay.claim(
+      stamps.pauseFor(
         capturePhoto(services, { ...shot, fix, shownAddress: liveAddress.at(fix), isAbandoned }),
       ),
     );

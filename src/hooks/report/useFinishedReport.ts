@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
-import { wholePdf } from '@/services/report/pdfFiles';
+import { wholePdf } from '@/services/storage/pdfFiles';
 import { previewOf, type ReportPreview } from '@/services/report/reportPreview';
 import { shareFile } from '@/services/shared/shareFile';
 import type { StoredPdf } from '@/types/report.types';

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { useCallback, useMemo } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useObservable } from '@/hooks/shared/useObservable';
@@ -7,20 +8,13 @@ import { uncheckedFailures } from '@/rules/stamp/photoStatus';
 import { bestEffort } from '@/services/shared/errorLog';
 import type { Photo, StampFailure } from '@/types/photo.types';
 
-// Lets the screen draw first.
-const CHECK_DELAY_MS = 300;
-
 /** Has `photos` stamped and checked where they are not, and tells by id where that failed. */
 export function useStampCheck(visitId: string, photos: Photo[]): Record<string, StampFailure> {
   const { stamps, checks } = useServices();
   const ids = photos.map(({ id }) => id).join();
   useFocusEffect(
     useCallback(() => {
-      if (ids === '') return;
-      const check = (): void =>
-        ids.split(',').forEach((id) => bestEffort('stamp a photo', stamps.ensure({ id, visitId })));
-      const timer = setTimeout(check, CHECK_DELAY_MS);
-      return () => clearTimeout(timer);
+      for (const id of compact(ids.split(','))) bestEffort('stamp a photo', stamps.ensure({ id, visitId }));
     }, [stamps, visitId, ids]),
   );
 

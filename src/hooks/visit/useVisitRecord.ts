@@ -4,7 +4,7 @@ import { useObservable } from '@/hooks/shared/useObservable';
 import type { WatchedRecord } from '@/services/storage/visitStore';
 
 export function useVisitRecord(visitId: string): WatchedRecord {
-  const { visits, sweeper } = useServices();
-  useEffect(() => void sweeper.sweepOnce(visitId), [sweeper, visitId]);
+  const { visits, folders } = useServices();
+  useEffect(() => void folders.sweepOnce(visitId), [folders, visitId]);
   return useObservable(useMemo(() => visits.watch(visitId), [visits, visitId]));
 }

@@ -25,11 +25,15 @@ export function removedPhotos(photos: Photo[]): Photo[] {
   );
 }
 
+/** In the visit or in Removed. */
+export const isKept = ({ state }: Photo): boolean => state === 'live' || state === 'removed';
+
+export const keptPhoto = (photos: Photo[], id: string): Photo | undefined =>
+  photos.find((photo) => photo.id === id && isKept(photo));
+
 /** The takes of one photo that are in the visit or in Removed, in the order in which they were taken. */
 export function takesOf(photos: Photo[], lineageId: string): Photo[] {
-  return photos.filter(
-    (photo) => photo.lineageId === lineageId && (photo.state === 'live' || photo.state === 'removed'),
-  );
+  return photos.filter((photo) => photo.lineageId === lineageId && isKept(photo));
 }
 
 export function liveTake(photos: Photo[], lineageId: string): Photo | undefined {

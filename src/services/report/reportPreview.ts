@@ -3,6 +3,7 @@ import { REPORT_LAYOUT } from '@/rules/report/page';
 import { livePhotos } from '@/rules/review/slots';
 import type { Services } from '@/services/services.types';
 import { bestEffort, logFailure } from '@/services/shared/errorLog';
+import { currentStamp } from '@/services/stamp/currentStamp';
 import { composeReport } from './reportContent';
 import { readSignature } from './signatures';
 
@@ -23,7 +24,7 @@ export async function previewOf({ visits, stamps }: Services, visitId: string): 
   try {
     const { visit, photos } = await visits.require(visitId);
     await Promise.all(
-      livePhotos(photos).map((photo) => bestEffort('stamp a photo', stamps.ensurePrintable(photo))),
+      livePhotos(photos).map((photo) => bestEffort('stamp a photo', currentStamp({ visits, stamps }, photo))),
     );
     const generated = {
       at: visit.finalizedAt ?? visit.updatedAt,

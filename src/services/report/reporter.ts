@@ -1,51 +1,51 @@
 import { REPORT_LAYOUT } from '@/rules/report/page';
-import { isStillAsAsked, lapseText, signatureHolds, signerOf } from '@/rules/report/signedContent';
+import { isStillAsAsked, signatureHolds, signerOf } from '@/rules/report/signedContent';
 import { signerProblem, storedSigner } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
-import { reportPathOf } from '@/rules/shared/paths';
+import { folderOf, reportPathOf } from '@/rules/shared/paths';
+import { isStampCurrent } from '@/rules/stamp/photoNeeds';
 import { UNSIGNED } from '@/rules/visit/draftState';
 import { fieldsOf, firstProblem } from '@/rules/visit/visitFields';
 import { currentMoment } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
-import { describeFailure, isDiskFull, reasonOf } from '@/services/shared/failures';
+import { describeFailure } from '@/services/shared/failures';
 import { newId } from '@/services/shared/ids';
+import { currentStamp, StampRefusal } from '@/services/stamp/currentStamp';
 import type { Stamper } from '@/services/stamp/stamper';
-import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
+import { wholePdf } from '@/services/storage/pdfFiles';
+import type { VisitFolders } from '@/services/storage/visitFolders';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
-import type { Photo } from '@/types/photo.types';
 import type { Moment } from '@/types/place.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
-import { settled } from '@/utils/async';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
-import { announcePdf, removeUnfinishedPdfs, wholePdf } from './pdfFiles';
 import { printPdf } from './printer';
 import type { PublicCopier } from './publicCopier';
 import { publicStorage } from './publicStorage';
 import { composeReport } from './reportContent';
-import { heldInk, type SignatureStore } from './signatures';
+import { heldInk } from './signatures';
 
 export type ReportProgress =
   | { step: 'stamping' | 'printing' }
   /** With `photoId` when one photo is the cause. */
   | { step: 'failed'; message: string; photoId?: string };
 
-class UnstampablePhoto extends Refusal {
-  constructor(
-    readonly photo: Photo,
-    cause: unknown,
-  ) {
-    super(`Photo ${photo.slot} could not be stamped: ${reasonOf(cause)}. Retake or delete it.`);
-  }
-}
-
 const CHANGED = 'The visit changed while its report was being made. Generate it again.';
 
 const stampsOf = ({ photos }: VisitRecord): string =>
   livePhotos(photos)
-    .map(({ stampedPath }) => stampedPath)
+    .map((photo) => isStampCurrent(photo) && photo.stampedPath)
     .join();
+
+async function failureOf(error: unknown): Promise<ReportProgress> {
+  if (!(error instanceof StampRefusal)) {
+    return { step: 'failed', message: await describeFailure('create report', error) };
+  }
+  return error.isForLackOfSpace
+    ? { step: 'failed', message: 'Could not create report – free up space' }
+    : { step: 'failed', message: `${error.message}. Retake or delete it.`, photoId: error.photo.id };
+}
 
 function requireReportable(record: VisitRecord): void {
   requireDraft(record);
@@ -85,10 +85,9 @@ export class Reporter {
 
   constructor(
     private readonly visits: VisitStore,
-    private readonly fileLock: FileLock,
+    private readonly folders: VisitFolders,
     private readonly stamps: Stamper,
     private readonly copies: PublicCopier,
-    private readonly signatures: SignatureStore,
   ) {}
 
   /** Never rejects: the outcome is in the visit's status, or in `progress`. */
@@ -107,8 +106,7 @@ export class Reporter {
       await this.printAndCommit(visitId, signature, (record) => isWanted() && isStillAsAsked(asked, record));
       report();
     } catch (error) {
-      const photoId = error instanceof UnstampablePhoto ? error.photo.id : undefined;
-      return report({ step: 'failed', message: await describeFailure('create report', error), photoId });
+      return report(await failureOf(error));
     } finally {
       if (isWanted()) this.runs.delete(visitId);
     }
@@ -121,16 +119,9 @@ export class Reporter {
     this.report(visitId, undefined);
   }
 
-  private async finishStamps(record: VisitRecord): Promise<void> {
-    // Twice, since locking the phone can time a stamp out.
-    const stamp = (photo: Photo): Promise<void> =>
-      this.stamps
-        .ensurePrintable(photo)
-        .catch(() => this.stamps.ensure(photo))
-        .catch(async (error) => {
-          throw (await isDiskFull(error)) ? error : new UnstampablePhoto(photo, error);
-        });
-    await Promise.all(livePhotos(record.photos).map(stamp));
+  private async finishStamps({ photos }: VisitRecord): Promise<void> {
+    const source = { visits: this.visits, stamps: this.stamps };
+    await Promise.all(livePhotos(photos).map((photo) => currentStamp(source, photo)));
   }
 
   private async printAndCommit(
@@ -142,26 +133,23 @@ export class Reporter {
     if (!isStillDue(printed)) throw new Refusal(CHANGED);
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
-    // Begun now, to be done by the time the PDF is. Below it is made sure of.
-    settled(this.fileLock(() => announcePdf(this.visits, visitId, pdfPath)));
     const pdfUri = await printPdf(await composeReport(printed, signature, generated));
-
-    await this.fileLock(async () => {
-      try {
-        await announcePdf(this.visits, visitId, pdfPath);
+    const finalize = (record: VisitRecord): VisitRecord => {
+      if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
+      return patchVisit(record, finalizing(record, pdfPath, generated));
+    };
+    try {
+      await this.folders.guard(visitId, async ({ visit }) => {
+        if (visit.pendingPdfPath) await files.removeFolder(folderOf(visit.pendingPdfPath));
+        // Named before it is moved in, so that after a kill it cannot pass for an earlier report.
+        await this.visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: pdfPath }));
         await files.adopt(pdfUri, pdfPath);
         if (!(await wholePdf(pdfPath))) throw new Error('the PDF was cut off');
-        await this.visits.edit(visitId, (record) => {
-          if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
-          return patchVisit(record, finalizing(record, pdfPath, generated));
-        });
-      } catch (error) {
-        await bestEffort('discard a printed PDF', files.discard(pdfUri));
-        await bestEffort('remove an unfinished report', removeUnfinishedPdfs(this.visits, visitId));
-        throw error;
-      }
-    });
-    if (lapseText(printed)) await this.signatures.sweep(visitId);
+        await this.visits.edit(visitId, finalize);
+      });
+    } finally {
+      await bestEffort('discard a printed PDF', files.discard(pdfUri));
+    }
   }
 
   private report(visitId: string, progress: ReportProgress | undefined): void {

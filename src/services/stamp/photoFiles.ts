@@ -1,29 +1,35 @@
-import { patchPhoto } from '@/rules/review/slots';
-import { cleanPathOf, photoFolder, stampPaths } from '@/rules/shared/paths';
+import isEqual from 'lodash/isEqual';
+import { keptPhoto, patchPhoto } from '@/rules/review/slots';
+import { cleanPathOf, stampPaths } from '@/rules/shared/paths';
 import { withExif } from '@/rules/stamp/exif';
 import { sourceOf, wholeJpegSize } from '@/rules/stamp/jpeg';
 import { stampInputsOf } from '@/rules/stamp/photoNeeds';
-import { bestEffort } from '@/services/shared/errorLog';
 import { newId } from '@/services/shared/ids';
-import type { FileLock } from '@/services/storage/fileLock';
 import { files } from '@/services/storage/files';
-import { removeStrays } from '@/services/storage/removeStrays';
+import type { VisitFolders } from '@/services/storage/visitFolders';
 import type { VisitStore } from '@/services/storage/visitStore';
 import type { Photo, PhotoKey } from '@/types/photo.types';
 import type { StampedImages } from '@/types/stamp.types';
-import type { VisitRecord } from '@/types/visit.types';
 
-export const keptPhoto = (record: VisitRecord | null, key: PhotoKey): Photo | undefined =>
-  record?.photos.find(({ id, state }) => id === key.id && (state === 'live' || state === 'removed'));
+export async function isWholeJpeg(path: string | null): Promise<boolean> {
+  return path !== null && (await wholeJpegSize(await files.open(path))) !== null;
+}
 
-const isStray = (photo: Photo, path: string): boolean =>
-  ![photo.originalPath, photo.cleanPath, photo.stampedPath, photo.thumbPath].includes(path);
+export class PhotoLost extends Error {
+  constructor() {
+    super('its files are missing or damaged');
+  }
+}
+
+export async function requireOriginal({ originalPath }: Photo): Promise<void> {
+  if (!(await isWholeJpeg(originalPath))) throw new PhotoLost();
+}
 
 /** Stores the pictures that are made from an original, in an order that a kill cannot break. */
 export class PhotoFiles {
   constructor(
     private readonly visits: VisitStore,
-    private readonly fileLock: FileLock,
+    private readonly folders: VisitFolders,
   ) {}
 
   /** Takes over the file at `uri`. */
@@ -39,64 +45,41 @@ export class PhotoFiles {
     }
   }
 
-  /** The row takes `address` together with the stamp that shows it. */
-  async addStamp(
-    key: PhotoKey,
-    { stamped, thumbnail }: StampedImages,
-    address: Partial<Photo>,
-  ): Promise<void> {
+  /** `drawn` is the row that the images were drawn from. If it has changed since, they are dropped. */
+  async addStamp(drawn: Photo, { stamped, thumbnail }: StampedImages): Promise<void> {
     const size = await wholeJpegSize(sourceOf(stamped));
     if (!size) throw new Error('the stamped image was cut off');
-    await this.add(key, async (photo) => {
-      const paths = stampPaths(photo, newId());
-      const steps = [
-        files.list(photoFolder(photo)),
-        files.write(paths.stampedPath, withExif(stamped, photo, size)),
+    const stampedFrom = stampInputsOf(drawn);
+    await this.add(drawn, async (photo) => {
+      if (!isEqual(stampInputsOf(photo), stampedFrom)) return {};
+      const paths = stampPaths(drawn, newId());
+      const writes = [
+        files.write(paths.stampedPath, withExif(stamped, drawn, size)),
         files.write(paths.thumbPath, thumbnail),
-      ] as const;
-      // The lock is held until each write has ended, also when the other failed.
-      await Promise.allSettled(steps);
-      const [names] = await Promise.all(steps);
-      // A first stamp leaves nothing to sweep, which saves a transaction.
-      const needsSweep = names.some((name) =>
-        isStray({ ...photo, ...paths }, `${photoFolder(photo)}/${name}`),
-      );
-      return {
-        ...address,
-        ...paths,
-        stampedFrom: stampInputsOf({ ...photo, ...address }),
-        ...size,
-        needsSweep,
-      };
+      ];
+      // The folder stays guarded until each write has ended, also when the other failed.
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
+      const isRebuilt = isEqual(photo.stampedFrom, stampedFrom);
+      return { ...paths, ...size, stampedFrom, ...(!isRebuilt && { galleryAssetId: null }) };
     });
   }
 
-  /** Deletes the files that the photo no longer points to. Never beside an addition to the same photo. */
-  sweep(key: PhotoKey): Promise<void> {
-    return bestEffort('sweep a photo', this.removeUnwanted(key));
+  /** Lets go of a damaged file, so that screens show a larger picture instead. */
+  async forget(photo: Photo, file: 'cleanPath' | 'thumbPath'): Promise<void> {
+    if (photo[file] !== null) await this.add(photo, async () => ({ [file]: null }));
   }
 
   async patch(key: PhotoKey, changes: Partial<Photo>): Promise<void> {
     await this.visits.updatePhotoRows(key.visitId, (photos) => patchPhoto(photos, key.id, changes));
   }
 
-  private async kept(key: PhotoKey): Promise<Photo | undefined> {
-    return keptPhoto(await this.visits.read(key.visitId), key);
-  }
-
   private add(key: PhotoKey, write: (photo: Photo) => Promise<Partial<Photo>>): Promise<void> {
-    return this.fileLock(async () => {
-      const photo = await this.kept(key);
+    return this.folders.guard(key.visitId, async ({ photos }) => {
+      const photo = keptPhoto(photos, key.id);
       if (!photo) return;
       if (!photo.needsSweep) await this.patch(photo, { needsSweep: true });
       await this.patch(photo, await write(photo));
     });
-  }
-
-  private async removeUnwanted(key: PhotoKey): Promise<void> {
-    const photo = await this.kept(key);
-    if (!photo?.needsSweep) return;
-    await removeStrays(photoFolder(photo), (path) => isStray(photo, path));
-    await this.patch(photo, { needsSweep: false });
   }
 }

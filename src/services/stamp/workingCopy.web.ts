@@ -1,46 +1,68 @@
+import { transfer, wrap, type Remote } from 'comlink';
 import { layoutBand } from '@/rules/stamp/stampBand';
 import { bestEffort } from '@/services/shared/errorLog';
 import { loadFonts } from '@/services/shared/fonts';
-import { newId } from '@/services/shared/ids';
 import { storedFile } from '@/services/storage/files.web';
 import { fontFamily } from '@/theme/metrics';
 import type { BandLayout, WorkingCopy } from '@/types/stamp.types';
 import { settled } from '@/utils/async';
 import { createCanvas } from '@/utils/canvas';
-import { WorkerLine } from './workerLine.web';
+import type { PixelWork } from './pixelWorker';
 
 // view-shot redraws the page with html2canvas, which blocks it for half a second a photo. Here workers
 // handle the photo, and the page paints only the band, with the fonts that the overlay has.
 
-// One each, so that none of the three waits for another.
-const [stamping, checking, shrinking] = [new WorkerLine(), new WorkerLine(), new WorkerLine()];
+type Call = <T>(call: (work: Remote<PixelWork>) => Promise<T>) => Promise<T>;
+
+/** It starts at once, so that it is there when the connection is gone. One that stopped is replaced. */
+function startWorker(): Call {
+  const start = (): { work: Remote<PixelWork>; stopped: Promise<Event> } => {
+    const worker = new Worker(new URL('./pixelWorker', window.location.href));
+    const stopped = new Promise<Event>((resolve) => (worker.onerror = resolve));
+    void stopped.then(() => ((running = null), worker.terminate()));
+    return { work: wrap(worker), stopped };
+  };
+  let running: ReturnType<typeof start> | null = start();
+  return (call) => {
+    const { work, stopped } = (running ??= start());
+    return Promise.race([
+      call(work),
+      stopped.then(() => Promise.reject(new Error('the stamping worker stopped'))),
+    ]);
+  };
+}
+
+// Two, so that the check runs beside the stamp.
+const [inStampWorker, inCheckWorker] = [startWorker(), startWorker()];
+
+const handedOver = (bitmap: ImageBitmap): ImageBitmap => transfer(bitmap, [bitmap]);
 
 function paintBand(band: BandLayout): ImageBitmap {
-  const pen = createCanvas(band.width, band.height);
+  const context = createCanvas(band.width, band.height);
   for (const shape of band.shapes) {
-    pen.fillStyle = shape.color;
-    pen.beginPath();
-    if (shape.kind === 'box') pen.rect(shape.x, shape.y, shape.width, shape.height);
-    else pen.arc(shape.x, shape.y, shape.radius, 0, 2 * Math.PI);
-    pen.fill();
+    context.fillStyle = shape.color;
+    context.beginPath();
+    if (shape.kind === 'box') context.rect(shape.x, shape.y, shape.width, shape.height);
+    else context.arc(shape.x, shape.y, shape.radius, 0, 2 * Math.PI);
+    context.fill();
   }
-  pen.textBaseline = 'middle';
-  pen.textRendering = 'geometricPrecision';
+  context.textBaseline = 'middle';
+  context.textRendering = 'geometricPrecision';
   for (const { text, x, y, width, height, fontSize, bold, color, align } of band.texts) {
-    pen.font = `${fontSize}px ${fontFamily(bold)}`;
-    pen.fillStyle = color;
-    pen.textAlign = align;
-    pen.fillText(text, align === 'center' ? x + width / 2 : x, y + height / 2, width);
+    context.font = `${fontSize}px ${fontFamily(bold)}`;
+    context.fillStyle = color;
+    context.textAlign = align;
+    context.fillText(text, align === 'center' ? x + width / 2 : x, y + height / 2, width);
   }
-  return pen.canvas.transferToImageBitmap();
+  return context.canvas.transferToImageBitmap();
 }
 
 export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy> {
-  const id = newId();
-  const size = await stamping.ask('open', id, await storedFile(originalPath));
+  const file = await storedFile(originalPath);
+  const { original, photo } = await inStampWorker((work) => work.open(file));
   return {
     async sample() {
-      const quality = stamping.ask('takeOriginal', id).then((picture) => checking.ask('measure', picture));
+      const quality = inCheckWorker((work) => work.measure(handedOver(original)));
       settled(quality);
       return { measure: () => quality };
     },
@@ -48,13 +70,9 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
     cleanCopy: async () => null,
     async stamp(facts) {
       await bestEffort('load the fonts', loadFonts());
-      const band = paintBand(layoutBand(facts, size));
-      const [thumbnail, stamped] = await Promise.all([
-        stamping.ask('drawBand', id, band).then((picture) => shrinking.ask('thumbnail', picture)),
-        stamping.ask('encode', id),
-      ]);
-      return { stamped, thumbnail };
+      const band = paintBand(layoutBand(facts, photo));
+      return inStampWorker((work) => work.stamp(handedOver(photo), handedOver(band)));
     },
-    close: () => void bestEffort('close a photo', stamping.ask('close', id)),
+    close: () => [original, photo].forEach((bitmap) => bitmap.close()),
   };
 }

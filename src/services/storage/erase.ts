@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import { markErasing } from '@/rules/review/slots';
-import { visitFolder } from '@/rules/shared/paths';
 import { dropPhoto } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
 import { logFailure } from '@/services/shared/errorLog';
@@ -11,7 +10,6 @@ import type { VisitRecord } from '@/types/visit.types';
 import { Refusal } from '@/utils/refusal';
 import { inTransaction } from './database';
 import { dropVisitRows } from './dropVisitRows';
-import { files } from './files';
 import { despiteFullDisk } from './fullDisk';
 import { holdReserve } from './reserve';
 import { patchVisit, requireDraft } from './visitStore';
@@ -21,15 +19,13 @@ import { patchVisit, requireDraft } from './visitStore';
 
 const FINISHED_LATER = 'The app tries again at its next start.';
 
-function finishErasing(
-  { fileLock, visits }: Services,
+async function finishErasing(
+  { visits }: Services,
   target: DeletionTarget,
   work: () => Promise<void>,
 ): Promise<void> {
-  return fileLock(async () => {
-    await despiteFullDisk(visits, target, work);
-    await holdReserve();
-  });
+  await despiteFullDisk(visits, target, work);
+  await holdReserve();
 }
 
 /** Once the mark is stored the thing is gone from the app, so a later failure must not read as "not deleted". */
@@ -41,7 +37,9 @@ async function finishOrSay(message: string, finishing: Promise<unknown>): Promis
 }
 
 export function finishErasingPhoto(services: Services, photo: Photo): Promise<void> {
-  return finishErasing(services, photo, () => dropPhoto(services, photo));
+  return services.folders.guard(photo.visitId, () =>
+    finishErasing(services, photo, () => dropPhoto(services, photo)),
+  );
 }
 
 /** Marks those of `ids` that are still removed, if `isAllowed`. Resolves to the photos being erased. */
@@ -91,11 +89,11 @@ export async function eraseRemovedPhotos(services: Services, keys: PhotoKey[]): 
   return marked.length;
 }
 
-export function finishErasingVisit(services: Services, visitId: string): Promise<void> {
-  return finishErasing(services, { visitId }, async () => {
-    await files.removeFolder(visitFolder(visitId));
-    await services.database((sql) => inTransaction(sql, () => dropVisitRows(sql, visitId)));
-  });
+export async function finishErasingVisit(services: Services, visitId: string): Promise<void> {
+  await services.folders.remove(visitId);
+  await finishErasing(services, { visitId }, () =>
+    services.database((sql) => inTransaction(sql, () => dropVisitRows(sql, visitId))),
+  );
 }
 
 export async function eraseVisit(services: Services, visitId: string): Promise<void> {

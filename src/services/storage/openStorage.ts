@@ -1,18 +1,18 @@
 import { bestEffort } from '@/services/shared/errorLog';
 import { claimStorage } from './claimStorage';
 import { openDatabase, type Database } from './database';
-import { createFileLock, type FileLock } from './fileLock';
 import { files } from './files';
 import { openProfileStore, type ProfileStore } from './profileStore';
 import { holdReserve } from './reserve';
 import { renewSearchTexts } from './searchTexts';
+import { VisitFolders } from './visitFolders';
 import { VisitStore } from './visitStore';
 
 export interface StorageServices {
   database: Database;
   profile: ProfileStore;
   visits: VisitStore;
-  fileLock: FileLock;
+  folders: VisitFolders;
 }
 
 /** Opens what is stored, and never resets it. */
@@ -24,5 +24,5 @@ export async function openStorage(): Promise<StorageServices> {
   holdReserve();
   const renewed = renewSearchTexts(database).then((wasDue) => wasDue && visits.refreshLists());
   bestEffort('renew the search texts', renewed);
-  return { database, profile, visits, fileLock: createFileLock() };
+  return { database, profile, visits, folders: new VisitFolders(visits) };
 }

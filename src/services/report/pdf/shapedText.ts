@@ -21,14 +21,14 @@ function addObject(pdf: Pdf, dictionary: object, stream?: Uint8Array | string): 
 
 function paint({ text, size, bold, color }: TextLine): ImageData {
   const em = size * DOTS_PER_POINT;
-  const pen = createCanvas(1, 1);
-  const font = (pen.font = `${bold ? 'bold ' : ''}${em}px ${REPORT_FONTS}`);
-  const width = Math.ceil((pen.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
+  const context = createCanvas(1, 1);
+  const font = (context.font = `${bold ? 'bold ' : ''}${em}px ${REPORT_FONTS}`);
+  const width = Math.ceil((context.measureText(text).width + 2 * PAD_EM * em) / 8) * 8;
   const height = Math.ceil(HEIGHT_EM * em);
-  Object.assign(pen.canvas, { width, height });
-  Object.assign(pen, { font, fillStyle: color });
-  pen.fillText(text, PAD_EM * em, ASCENT_EM * em);
-  return pen.getImageData(0, 0, width, height);
+  Object.assign(context.canvas, { width, height });
+  Object.assign(context, { font, fillStyle: color });
+  context.fillText(text, PAD_EM * em, ASCENT_EM * em);
+  return context.getImageData(0, 0, width, height);
 }
 
 function addImage(pdf: Pdf, { width, height }: ImageData, kind: object, dots: Uint8Array): Reference {

@@ -1,9 +1,8 @@
 import orderBy from 'lodash/orderBy';
 import { folderOf, nameOf, visitFolder } from '@/rules/shared/paths';
-import { files } from '@/services/storage/files';
-import { patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { StoredPdf } from '@/types/report.types';
 import type { Visit } from '@/types/visit.types';
+import { files } from './files';
 
 const TAIL_BYTES = 32;
 
@@ -16,7 +15,7 @@ export async function wholePdf(path: string): Promise<StoredPdf | null> {
 }
 
 /** The visit's report folders but the current one. `pdf` is null for one that holds no report. */
-async function otherFolders(visit: Visit): Promise<{ folder: string; pdf: StoredPdf | null }[]> {
+export async function otherReportFolders(visit: Visit): Promise<{ folder: string; pdf: StoredPdf | null }[]> {
   const home = visitFolder(visit.id);
   const folders = (await files.list(home))
     .filter((name) => name.startsWith('report_'))
@@ -33,26 +32,6 @@ async function otherFolders(visit: Visit): Promise<{ folder: string; pdf: Stored
 
 /** The reports from before the visit was reopened, latest first. */
 export async function earlierPdfs(visit: Visit): Promise<StoredPdf[]> {
-  const pdfs = (await otherFolders(visit)).flatMap(({ pdf }) => pdf ?? []);
+  const pdfs = (await otherReportFolders(visit)).flatMap(({ pdf }) => pdf ?? []);
   return orderBy(pdfs, ({ path }) => nameOf(path).split('_').slice(-2).join(), 'desc');
-}
-
-/** Deletes what an interrupted finalizing left. The caller holds the file lock. */
-export async function removeUnfinishedPdfs(visits: VisitStore, visitId: string): Promise<void> {
-  const visit = (await visits.read(visitId))?.visit;
-  if (!visit) return;
-  for (const { folder, pdf } of await otherFolders(visit)) if (!pdf) await files.removeFolder(folder);
-  if (visit.pendingPdfPath)
-    await visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: null }));
-}
-
-/**
- * Names a PDF in the visit's row before it is moved in, so that after a kill it cannot pass for an earlier
- * report. Rejects for a deleted visit, whose folder must not come back. The caller holds the file lock.
- */
-export async function announcePdf(visits: VisitStore, visitId: string, path: string): Promise<void> {
-  const { pendingPdfPath } = (await visits.require(visitId)).visit;
-  if (pendingPdfPath === path) return;
-  if (pendingPdfPath) await removeUnfinishedPdfs(visits, visitId);
-  await visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: path }));
 }
