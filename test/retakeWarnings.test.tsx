@@ -20,7 +20,11 @@ test('a retake on the next day is named and dated in the comparison', async () =
   await wait(3_000);
   await take('yard');
   expect(differences().getByText('Taken another day')).toBeVisible();
-  expect([sees(/^06 Jan 2027 10:4/), sees(/^07 Jan 2027 10:4/), sees(/No clear/)]).toEqual([true, true, false]);
+  expect([sees(/^06 Jan 2027 10:4/), sees(/^07 Jan 2027 10:4/), sees(/No clear/)]).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 test('a weak retake points to the better take in Removed', async () => {

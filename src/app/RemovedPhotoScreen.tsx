@@ -7,8 +7,8 @@ import { DetailsButton, StampDetails } from '@/components/review/StampDetails';
 import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
-import { removedWarnings } from '@/rules/review/removedWarnings';
 import { removedPhotos } from '@/rules/review/slots';
+import { warningsIfKept } from '@/rules/review/warningsIfKept';
 import { withFailure } from '@/rules/stamp/photoStatus';
 
 function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPhoto'>): ReactNode {
@@ -19,7 +19,7 @@ function RemovedPhoto({ navigation, route, record }: VisitScreenProps<'RemovedPh
   const photo = removedPhotos(record.photos).find(({ id }) => id === photoId);
   const failures = useStampCheck(visitId, photo ? [photo] : []);
   if (!photo) return <PhotoGone visitId={visitId} list="Removed" />;
-  const warnings = withFailure(removedWarnings(photo), failures[photo.id]);
+  const warnings = withFailure(warningsIfKept(photo, record), failures[photo.id]);
   return (
     <Screen
       showsPhotos
