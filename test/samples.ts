@@ -25,6 +25,8 @@ export const FACTS = {
   capturedAt: '2027-01-06T05:12:07.000Z',
   tzOffset: '+05:30',
   clockErrorMs: null,
+  clockSpanId: null,
+  timeError: null,
   coordFormat: 'decimal' as const,
   showMap: true,
 };
@@ -79,6 +81,7 @@ export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
   loanType: null,
   ...UNSIGNED,
   ...UNREPORTED,
+  clock: { spans: [], events: {} },
   createdAt: FACTS.capturedAt,
   createdOffset: FACTS.tzOffset,
   updatedAt: FACTS.capturedAt,

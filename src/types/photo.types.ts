@@ -1,8 +1,9 @@
 import type { Size } from './geometry.types';
+import type { ClockVerdict } from './clock.types';
 import type { Marks } from './marks.types';
 import type { CoordFormat } from './place.types';
 
-/** What the shutter freezes. It never changes afterwards. */
+/** What the shutter freezes. Only `timeError` changes afterwards. */
 export interface ShutterFacts {
   lat: number | null;
   lon: number | null;
@@ -13,6 +14,10 @@ export interface ShutterFacts {
   tzOffset: string;
   /** How far the phone's clock was ahead of GPS (behind if negative). When set, `capturedAt` is GPS time. */
   clockErrorMs: number | null;
+  /** Null for a photo from before format 3. */
+  clockSpanId: string | null;
+  /** How far `capturedAt` is off, or may be, by all that its visit has seen of the clock. */
+  timeError: ClockVerdict | null;
   coordFormat: CoordFormat;
   showMap: boolean;
 }
@@ -25,7 +30,7 @@ export interface StampFacts extends ShutterFacts {
 }
 
 /** What a stamp shows that can change after the shutter. */
-export type StampInputs = Required<Pick<StampFacts, 'landmark' | 'address' | 'marks'>>;
+export type StampInputs = Required<Pick<StampFacts, 'landmark' | 'address' | 'marks' | 'timeError'>>;
 
 export interface Photo extends StampFacts {
   id: string;

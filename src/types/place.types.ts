@@ -25,6 +25,7 @@ export interface Moment {
 /** With `clockErrorMs` set, the phone's clock was that far ahead and `at` is GPS time. */
 export interface CheckedMoment extends Moment {
   clockErrorMs: number | null;
+  clockSpanId: string;
 }
 
 /** The phone's two clocks, read together. The monotonic one cannot be set, but stops while the phone sleeps. */

@@ -1,3 +1,4 @@
+import type { ClockNotes } from './clock.types';
 import type { Photo } from './photo.types';
 
 /** The Visit Form's fields, as text. */
@@ -39,6 +40,7 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   reportLayout: number | null;
   /** Set from finalizing until the public copies have been tried. */
   copiesDue: boolean;
+  clock: ClockNotes;
   createdAt: string;
   createdOffset: string;
   updatedAt: string;

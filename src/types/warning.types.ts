@@ -6,6 +6,7 @@ export type WarningKind =
   | 'dark'
   | 'blurred'
   | 'wrongTime'
+  | 'unsureTime'
   | 'noLocation'
   | 'mocked'
   | 'far'

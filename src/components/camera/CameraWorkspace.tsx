@@ -167,7 +167,7 @@ export function CameraWorkspace({
                     onGoWithout={shutter.press}
                   />
                 )}
-                <PlaceWarnings metresAway={metresAway} clockErrorMs={position.clockErrorMs} />
+                <PlaceWarnings metresAway={metresAway} clock={position.clock} photos={photos} />
               </>
             )}
           </ScrollView>

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Warning } from '@/components/shared/Warning';
 import { announce } from '@/contexts/NoticeContext';
 import { distanceText } from '@/rules/location/coordinates';
-import { clockErrorText } from '@/rules/location/photoNotes';
+import { cameraClockText } from '@/rules/review/timeWarnings';
 import { overlayCardStyle } from '@/theme/metrics';
+import type { ClockVerdict } from '@/types/clock.types';
+import type { Photo } from '@/types/photo.types';
 
 /** `topic` is what a screen reader hears, once: the figure in `text` keeps changing. */
 function Line({ topic, text }: { topic: string; text: string }): ReactNode {
@@ -19,11 +21,15 @@ function Line({ topic, text }: { topic: string; text: string }): ReactNode {
 /** What to know about the place and the time before the shot. */
 export function PlaceWarnings({
   metresAway,
-  clockErrorMs,
+  clock,
+  photos,
 }: {
   metresAway: number | null;
-  clockErrorMs: number | null;
+  clock: ClockVerdict | null;
+  /** The visit's live ones. */
+  photos: Photo[];
 }): ReactNode {
+  const clockText = cameraClockText(clock, photos);
   return (
     <>
       {metresAway !== null && (
@@ -32,12 +38,7 @@ export function PlaceWarnings({
           text={`${distanceText(metresAway)} from this visit's photos`}
         />
       )}
-      {clockErrorMs !== null && (
-        <Line
-          topic="The phone's clock is wrong"
-          text={`The phone's clock is wrong: ${clockErrorText(clockErrorMs)}. Photos get GPS time.`}
-        />
-      )}
+      {clockText && <Line topic={clockText} text={clockText} />}
     </>
   );
 }

@@ -20,9 +20,11 @@ test('a located photo needs no note, and a mocked one vouches for none', () => {
   expect(nearestLocatedNote(inside(5), [samplePhoto({ ...at(0), mocked: true })])).toBeNull();
 });
 
-test("the gap is right when only the located photo's time was corrected", () => {
+test('the gap is between true times, and is not given where one is unknown', () => {
   const door = samplePhoto({ ...at(0), clockErrorMs: -3 * DAY });
-  expect(nearestLocatedNote(inside(55 - (3 * DAY) / 1000), [door])).toBe('55 s after photo 1');
+  const early = (isSure) => ({ ...inside(55 - (3 * DAY) / 1000), timeError: { errorMs: -3 * DAY, isSure } });
+  expect(nearestLocatedNote(early(true), [door])).toBe('55 s after photo 1');
+  expect(nearestLocatedNote({ ...early(false), ...at(55) }, [door])).toBeNull();
 });
 
 test.each([
@@ -31,4 +33,6 @@ test.each([
   [360_000, "The phone's clock was 6 min ahead"],
   [5.5 * 3600_000, "The phone's clock was 5 h 30 min ahead"],
   [-3652 * DAY, "The phone's clock was 10 years behind"],
-])('a clock error of %s ms', (clockErrorMs, note) => expect(clockNote({ clockErrorMs })).toBe(note));
+])('a clock error of %s ms', (clockErrorMs, note) =>
+  expect(clockNote(samplePhoto({ clockErrorMs }))).toBe(note),
+);

@@ -1,6 +1,6 @@
-import { formatMoment } from '@/rules/shared/time';
 import { FIELD_NAMES, fieldsOf, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
 import type { ReportContent } from '@/types/report.types';
+import { clockRows, eventTimeText } from './clockRows';
 import { BODY, INK, type Sheet } from './page';
 import { siteRows } from './siteRows';
 import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
@@ -12,17 +12,26 @@ const PADDING = 7;
 const TEXT_SIZE = 10.5;
 const BOTTOM = BODY.y + BODY.height;
 
-function header({ generated }: ReportContent): Sheet {
+function header({ visit, generated }: ReportContent): Sheet {
   const title = { text: REPORT_TITLE, size: 22, bold: true, color: INK.heading };
-  const date = { text: `Generated ${formatMoment(generated)}`, size: TEXT_SIZE, color: INK.muted };
+  const date = {
+    text: `Generated ${eventTimeText(visit, 'generated', generated)}`,
+    size: TEXT_SIZE,
+    color: INK.muted,
+  };
   return [...setLines([title, date], BODY.x, BODY.y), ruleAt(BODY.y + HEADER_HEIGHT - 2, 2, INK.heading)];
 }
 
-function tableRows({ visit, photos }: ReportContent): [label: string, value: string][] {
+function tableRows(content: ReportContent): [label: string, value: string][] {
+  const { visit, photos } = content;
   const fields = fieldsOf(visit);
   const rowOf = (name: FieldName): [string, string] => [VISIT_FIELDS[name].label, fields[name] || '–'];
   return [
-    ['Visit started', formatMoment({ at: visit.createdAt, tzOffset: visit.createdOffset })],
+    [
+      'Visit started',
+      eventTimeText(visit, 'started', { at: visit.createdAt, tzOffset: visit.createdOffset }),
+    ],
+    ...clockRows(content),
     ...FIELD_NAMES.filter((name) => name !== 'remarks').map(rowOf),
     ...siteRows(photos.map(({ photo }) => photo)),
     // Last, since they can run over pages, and the rest belongs on the first.

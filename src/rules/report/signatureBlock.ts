@@ -1,5 +1,5 @@
-import { formatMoment } from '@/rules/shared/time';
 import type { ReportContent } from '@/types/report.types';
+import { eventTimeText } from './clockRows';
 import { BODY, INK, type Drawing, type TextLine } from './page';
 import { SIGNATURE_BOX } from './signature';
 import { signerOf } from './signedContent';
@@ -24,7 +24,11 @@ export function signatureBlock(content: ReportContent, top: number): Drawing[] {
     { text: signer, size: 11, bold: true, color: INK.heading },
     // The number is the inspector's, and must not pass for another signer's.
     plain(`${signer === inspectorName ? '' : "Inspector's "}PF number ${pfNumber}`),
-    plain(at && tzOffset ? `Signed on ${formatMoment({ at, tzOffset })}` : 'Time of signing not recorded'),
+    plain(
+      at && tzOffset
+        ? `Signed on ${eventTimeText(visit, 'signed', { at, tzOffset })}`
+        : 'Time of signing not recorded',
+    ),
   ];
   return [
     ruleAt(top),

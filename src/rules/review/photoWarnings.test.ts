@@ -51,7 +51,11 @@ test.each([{ accuracyM: 72 }, NO_POSITION])('after a retake with %j, another is 
 });
 
 test('a photo stamped before the clock was found wrong is flagged, and the right one is not', () => {
-  const indoors = { ...NO_POSITION, ...at('03T10:00') };
+  const indoors = {
+    ...NO_POSITION,
+    ...at('03T10:00'),
+    timeError: { errorMs: -3 * 86_400_000, isSure: true },
+  };
   const corrected = { ...at('06T10:02'), clockErrorMs: -3 * 86_400_000 };
   expect(textsOf(visitOf(indoors, indoors, corrected, { ...NO_POSITION, ...at('06T10:30') }))).toEqual([
     'Time is 3 days behind; No location',

@@ -2,20 +2,17 @@ import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 import { WEAK_ACCURACY_M } from '@/constants/limits';
 import { distanceText, formatAccuracy, pointOf } from '@/rules/location/coordinates';
-import { stampedTimeError, withLikelyTime } from '@/rules/location/earlierTimes';
 import { lacksAddress } from '@/rules/location/photoAddress';
-import { clockErrorText } from '@/rules/location/photoNotes';
-import { captureMoment, formatDay } from '@/rules/shared/time';
 import { withFailure } from '@/rules/stamp/photoStatus';
 import { qualityWarning } from '@/rules/stamp/quality';
 import { MOCKED_TEXT } from '@/rules/stamp/stampText';
 import type { Photo, ShutterFacts, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import type { Circumstances, PhotoWarning, WarningKind } from '@/types/warning.types';
-import { isFromAnotherDay } from './dayRule';
 import { metresFromSite } from './farRule';
 import { fixAdvice } from './fixAdvice';
 import { livePhotos, takesOf } from './slots';
+import { timeWarnings } from './timeWarnings';
 
 export type { PhotoWarning };
 
@@ -28,6 +25,7 @@ const KINDS: Record<WarningKind, [one: string, several: string]> = {
   dark: ['is too dark', 'are too dark'],
   blurred: ['looks blurred', 'look blurred'],
   wrongTime: ['has a wrong time', 'have a wrong time'],
+  unsureTime: ['may have a wrong time', 'may have a wrong time'],
   noLocation: ['has no location', 'have no location'],
   mocked: ['has a mocked location', 'have a mocked location'],
   far: ['is far from the others', 'are far from the others'],
@@ -75,22 +73,7 @@ export function placeAndTimeWarnings(photo: Photo, visitPhotos: Photo[]): PhotoW
     const text = `${distanceText(metres)} from others`;
     warnings.push({ kind: 'far', text, advice: 'Check that it shows the same site.', remedy: 'retake' });
   }
-  const timeError = stampedTimeError(photo, others);
-  if (timeError !== null) {
-    const advice = "It was stamped before GPS showed that the phone's clock is wrong.";
-    warnings.push({
-      kind: 'wrongTime',
-      text: `Time is ${clockErrorText(timeError)}`,
-      advice,
-      remedy: 'retake',
-    });
-  }
-  const likely = (take: Photo): Photo => withLikelyTime(take, [photo, ...others]);
-  if (isFromAnotherDay(likely(photo), others.map(likely))) {
-    const advice = `It was taken on ${formatDay(captureMoment(photo))}, unlike the others.`;
-    warnings.push({ kind: 'anotherDay', text: 'Taken another day', advice, remedy: 'retake' });
-  }
-  return worstFirst(warnings);
+  return worstFirst([...warnings, ...timeWarnings(photo, others)]);
 }
 
 function addressWarning(photo: Photo, { isOnline, isLookupOn = true }: Circumstances): PhotoWarning | null {

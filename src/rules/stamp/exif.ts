@@ -2,7 +2,7 @@ import { hemispheres, pointOf, splitAngle } from '@/rules/location/coordinates';
 import { captureMoment, wallClock } from '@/rules/shared/time';
 import type { Size } from '@/types/geometry.types';
 import type { ShutterFacts } from '@/types/photo.types';
-import { GPS_TIME_TEXT, MOCKED_TEXT } from './stampText';
+import { MOCKED_TEXT, timeMark } from './stampText';
 
 // The maintained EXIF libraries only read, and the old writers loop over the whole image in JavaScript.
 
@@ -80,7 +80,7 @@ function exifSegment(facts: ShutterFacts, size: Size): number[] {
     0xa003: long(size.height),
   };
   const gps = gpsDirectory(facts);
-  const marks = [facts.mocked && MOCKED_TEXT, facts.clockErrorMs !== null && GPS_TIME_TEXT].filter(Boolean);
+  const marks = [facts.mocked && MOCKED_TEXT, timeMark(facts)].filter(Boolean);
   const root = (photoAt: number, gpsAt: number): Directory => ({
     ...(marks.length > 0 && { 0x010e: ascii(marks.join(', ')) }), // ImageDescription
     0x0112: short(1), // Orientation

@@ -2,14 +2,15 @@ import isEqual from 'lodash/isEqual';
 import { pointOf } from '@/rules/location/coordinates';
 import type { Photo, StampInputs } from '@/types/photo.types';
 
-/** The shutter's facts are left out, since they never change. */
-export const stampInputsOf = ({ landmark, address, marks }: StampInputs): StampInputs => ({
+/** The shutter's other facts are left out, since they never change. */
+export const stampInputsOf = ({ landmark, address, marks, timeError }: StampInputs): StampInputs => ({
   landmark,
   address,
   marks,
+  timeError,
 });
 
-/** Whether the photo has a stamp that shows its present address and marks. */
+/** Whether the photo has a stamp that shows its present address, marks and time error. */
 export const isStampCurrent = (photo: Photo): boolean =>
   photo.stampedPath !== null && isEqual(photo.stampedFrom, stampInputsOf(photo));
 

@@ -20,6 +20,7 @@ const shutterChoices = {
   showMap: fc.boolean(),
   coordFormat: fc.constantFrom('decimal', 'dms'),
   clockErrorMs: fc.constantFrom(null, 3e8),
+  timeError: fc.constantFrom(null, { errorMs: -1e8, isSure: true }, { errorMs: 1e8, isSure: false }),
   accuracyM: fc.constantFrom(8, 4_800, null),
 };
 

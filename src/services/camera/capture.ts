@@ -1,5 +1,4 @@
 import { MAX_MEGAPIXELS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
-import { withTrueStart } from '@/rules/location/earlierTimes';
 import { addPending, hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
@@ -7,7 +6,7 @@ import { NO_MARKS } from '@/rules/stamp/marks';
 import { shutterFacts } from '@/rules/stamp/stampText';
 import type { FoundAddress } from '@/services/location/addressBook';
 import type { Services } from '@/services/services.types';
-import { currentMoment } from '@/services/shared/clock';
+import { currentMoment, withClockNow } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
 import { newId } from '@/services/shared/ids';
 import { files } from '@/services/storage/files';
@@ -109,7 +108,7 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
   const recorded = services.visits.edit(shot.visitId, (record) => {
     requireDraft(record);
     if (!hasSlotFor(record.photos, photo.lineageId)) throw new Refusal(PHOTO_LIMIT_MESSAGE);
-    return { visit: withTrueStart(record.visit, photo), photos: addPending(record.photos, photo) };
+    return withClockNow({ ...record, photos: addPending(record.photos, photo) });
   });
   const taken = shot.takePicture();
   const picture = withDeadline(taken, CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));

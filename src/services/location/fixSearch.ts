@@ -6,7 +6,7 @@ import {
   type FixHistory,
   type FixReport,
 } from '@/rules/location/fixFreshness';
-import { readClocks } from '@/services/shared/clock';
+import { readClocks } from '@/services/shared/clockWatch';
 import type { Fix } from '@/types/place.types';
 import { requestOneFix, streamFixes } from './position';
 

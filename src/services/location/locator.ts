@@ -3,13 +3,16 @@ import { FIX_WAIT_MS, WEAK_ACCURACY_M } from '@/constants/limits';
 import type { FixSituation } from '@/rules/camera/shutter';
 import { NO_FIXES } from '@/rules/location/fixFreshness';
 import { leadsToPhoto, shouldFollow, type Stage } from '@/rules/location/following';
-import { clockErrorOf } from '@/rules/location/gpsTime';
-import { checkClockAgainst, readClocks } from '@/services/shared/clock';
+import { hasClockNews } from '@/rules/location/visitTimes';
+import { startClockWatch, verdictNow, withClockNow } from '@/services/shared/clock';
+import { readClocks } from '@/services/shared/clockWatch';
 import { bestEffort } from '@/services/shared/errorLog';
 import { locationAccess } from '@/services/shared/permissions';
 import type { VisitStore } from '@/services/storage/visitStore';
 import type { LocationAccess } from '@/types/access.types';
+import type { ClockSpan, ClockVerdict } from '@/types/clock.types';
 import type { Clocks } from '@/types/place.types';
+import type { VisitRecord } from '@/types/visit.types';
 import { createObservable } from '@/utils/observable';
 import { FixSearch } from './fixSearch';
 
@@ -18,7 +21,7 @@ const CHECK_INTERVAL_MS = 1_000;
 
 export interface LivePosition extends FixSituation {
   access: LocationAccess;
-  clockErrorMs: number | null;
+  clock: ClockVerdict | null;
   /** The inspector has read that only approximate location is allowed. */
   isApproximateKnown: boolean;
 }
@@ -29,6 +32,8 @@ interface VisitMemory {
   /** When the form or the camera was last in front. */
   lastNeeded?: Clocks;
   prompt?: 'shown' | 'declined';
+  /** As the visit stores them. */
+  clockSpans?: ClockSpan[];
   hasConsent?: boolean;
   isApproximateKnown?: boolean;
 }
@@ -45,11 +50,10 @@ export class Locator {
   private search: FixSearch | null = null;
   private timer?: ReturnType<typeof setInterval>;
   private isChecking = false;
+  private readonly clock = startClockWatch();
   readonly position = createObservable(this.judge());
 
-  constructor(private readonly visits: VisitStore) {
-    checkClockAgainst(null);
-  }
+  constructor(private readonly visits: VisitStore) {}
 
   enter(stage: Stage, visitId?: string): void {
     this.change(() => {
@@ -64,6 +68,7 @@ export class Locator {
   }
 
   setForeground(isForeground: boolean): void {
+    this.clock.setForeground(isForeground);
     this.change(() => (this.isForeground = isForeground));
   }
 
@@ -104,7 +109,7 @@ export class Locator {
       fix,
       secondsToWait: access === 'refused' || access === 'off' ? 0 : Math.ceil(msToWait / 1000),
       hasConsent: !fix && this.memory.hasConsent === true,
-      clockErrorMs: clockErrorOf(this.history.clock, readClocks()),
+      clock: verdictNow(this.memory.clockSpans ?? []),
       isApproximateKnown: this.memory.isApproximateKnown === true,
     };
   }
@@ -134,6 +139,8 @@ export class Locator {
         locationAccess(false),
         this.visits.read(memory.visitId ?? ''),
       ]);
+      memory.clockSpans = record?.visit.clock.spans;
+      if (record) this.keepClock(record);
       if (!this.search || memory !== this.memory) return;
       const isChanged = isAllowed(access) !== isAllowed(this.access);
       const isFinalized = record?.visit.status === 'finalized';
@@ -147,11 +154,20 @@ export class Locator {
     }
   }
 
+  /** A wrong clock is stored with the visit at once, since the next start may be indoors. */
+  private keepClock({ visit }: VisitRecord): void {
+    const update = (record: VisitRecord): VisitRecord =>
+      hasClockNews(record.visit, this.clock.spans()) ? withClockNow(record) : record;
+    if (hasClockNews(visit, this.clock.spans()))
+      bestEffort("note the phone's clock", this.visits.edit(visit.id, update));
+  }
+
   private newSearch(): FixSearch {
     return new FixSearch(this.history, (history) => {
+      if (history.clock && history.clock !== this.history.clock) this.clock.hear(history.clock);
       this.history = history;
-      checkClockAgainst(history.clock);
-      this.refresh();
+      const { clock } = this.position.get();
+      if (!isEqual(this.refresh().clock, clock)) this.tick();
     });
   }
 

@@ -1,15 +1,16 @@
 import { holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
 import { FIELD_NAMES, fieldsOf, storedFields } from '@/rules/visit/visitFields';
-import { currentMoment } from '@/services/shared/clock';
+import { currentMoment, withClockNow } from '@/services/shared/clock';
 import type { StorageServices } from '@/services/storage/openStorage';
 import { patchVisit, requireDraft } from '@/services/storage/visitStore';
 import type { Visit, VisitFields } from '@/types/visit.types';
 
 function newVisit(id: string, fields: VisitFields): Visit {
   const { at, tzOffset } = currentMoment();
-  const times = { createdAt: at, createdOffset: tzOffset, updatedAt: at };
-  return { id, status: 'draft', ...storedFields(fields), ...UNSIGNED, ...UNREPORTED, ...times };
+  const times = { createdAt: at, createdOffset: tzOffset, updatedAt: at, clock: { spans: [], events: {} } };
+  const visit: Visit = { id, status: 'draft', ...storedFields(fields), ...UNSIGNED, ...UNREPORTED, ...times };
+  return withClockNow({ visit, photos: [] }, 'started').visit;
 }
 
 export interface FormEntries {
