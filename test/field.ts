@@ -1,4 +1,5 @@
 import { livePhotos } from '@/rules/review/slots';
+import { layoutMarks } from '@/rules/stamp/marks';
 import { stageScene } from '@/services/stamp/stampStage';
 import { saveFields } from '@/services/visit/drafts';
 import { capturePhoto, type Shot } from '@/services/camera/capture';
@@ -19,7 +20,14 @@ export const FIX = { lat: 18.5204, lon: 73.8567, accuracyM: 8, altitudeM: null, 
 stageScene.subscribe(() => {
   const scene = stageScene.get();
   if (!scene) return;
-  const drawing = { imageUri: scene.imageUri, bandText: scene.band.texts.map(({ text }) => text).join('|') };
+  const boxes = layoutMarks(scene.marks, scene.pixels)
+    .filter(({ kind }) => kind === 'box')
+    .map(({ x, y, width, height }) => {
+      const { width: across, height: down } = scene.pixels;
+      return { x: x / across, y: y / down, width: width / across, height: height / down };
+    });
+  const bandText = scene.band.texts.map(({ text }) => text).join('|');
+  const drawing = { imageUri: scene.imageUri, bandText, ...(boxes.length > 0 && { boxes }) };
   scene.onDrawn({ props: { style: scene.size, collapsable: false }, drawing } as any);
 });
 

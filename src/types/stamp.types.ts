@@ -40,7 +40,7 @@ export interface WorkingCopy {
   sample: () => Promise<Sample>;
   /** A screen-size JPEG for `files.adopt`, or null where the original serves as well. */
   cleanCopy: () => Promise<string | null>;
-  /** Burns in the band. Nothing but `close` may follow. */
-  stamp: (facts: StampFacts) => Promise<StampedImages>;
+  /** Turns the photo, and burns in its shapes and then the band. Nothing but `close` may follow. */
+  stamp: (facts: Required<StampFacts>) => Promise<StampedImages>;
   close: () => void;
 }

@@ -1,6 +1,7 @@
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import type { Box } from '@/types/geometry.types';
 import { imaging } from './imagingState';
-import { cutOff, jpegOf, pictureIn, type Picture } from './picture';
+import { covers, cutOff, jpegOf, pictureIn, type Picture } from './picture';
 import { drawingOf, type Drawing } from './stage';
 import { intoCache, phone, requireAlive } from './state';
 
@@ -32,6 +33,15 @@ function encode(picture: Picture) {
   return jpegOf(picture, phone.scene.name === 'large' ? (picture.width * picture.height) >> 2 : undefined);
 }
 
+/** A part that lies in a drawn box shows that box, and nothing of the scene. */
+function partOf({ boxes = [], bands, ...picture }: Picture, part: Box): Picture {
+  const { width, height } = part;
+  const [across, down] = [picture.width, picture.height];
+  const shares = { x: part.x / across, y: part.y / down, width: width / across, height: height / down };
+  if (!boxes.some((box) => covers(box, shares))) return { ...picture, width, height };
+  return { name: bands?.length && shares.y > 0.779 ? 'box under band' : 'blank', width, height };
+}
+
 function imageRef(picture: Picture) {
   async function saveAsync({ compress }: { compress: number }) {
     if (image.isReleased) throw new Error('Cannot use shared object that was already released');
@@ -60,11 +70,17 @@ export const ImageManipulator = {
           const skips = Platform.OS === 'android' && picture.width > 2 * width + 1;
           return { ...picture, width, height, name: skips ? 'aliased' : picture.name };
         }),
-      crop: ({ originY, width, height }: Picture & { originY: number }) =>
+      rotate: (degrees: number) =>
+        edit(({ width, height, ...picture }) => ({
+          ...picture,
+          ...(degrees % 180 ? { width: height, height: width } : { width, height }),
+          turns: degrees / 90,
+        })),
+      crop: ({ originX, originY, width, height }: Picture & { originX: number; originY: number }) =>
         edit((picture) => {
-          if (width > picture.width || originY + height > picture.height)
+          if (originX + width > picture.width || originY + height > picture.height)
             throw new Error('Invalid crop options');
-          return { ...picture, width, height };
+          return partOf(picture, { x: originX, y: originY, width, height });
         }),
       async renderAsync() {
         if (typeof source === 'string') await phone.decodeGate;
@@ -84,7 +100,7 @@ export async function captureRef(view: { props: any; drawing?: Drawing }, option
   if (!isIos && view.props.collapsable !== false) throw new Error('Failed to capture view snapshot');
   if (options.format !== 'jpg') return intoCache('ViewShot', 'png', new Uint8Array(8));
   const missing = isIos && !options.useRenderInContext ? 'both' : imaging().captureMishaps.shift();
-  const { imageUri, bandText } = view.drawing ?? drawingOf(view);
+  const { imageUri, bandText, ...marks } = view.drawing ?? drawingOf(view);
   const photo = imageUri && missing !== 'photo' && missing !== 'both' ? decode(imageUri) : null;
   const band = bandText && missing !== 'band' && missing !== 'both' ? [bandText] : [];
   const viewWidth = Math.round(StyleSheet.flatten(view.props.style).width * PixelRatio.get());
@@ -95,6 +111,8 @@ export async function captureRef(view: { props: any; drawing?: Drawing }, option
     height: pixels(options.height),
     bands: [...(photo?.bands ?? []), ...band],
     quality: options.quality,
+    turns: photo?.turns,
+    ...(missing !== 'marks' && marks),
   });
   const uri = intoCache('ViewShot', 'jpg', bytes);
   return isIos ? uri.replace('file://', '') : uri;

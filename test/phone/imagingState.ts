@@ -6,7 +6,9 @@ const fresh = () => ({
   decodes: [] as Picture[],
   encodes: [] as Picture[],
   /** What view-shot's next captures silently leave out. */
-  captureMishaps: [] as ('photo' | 'band' | 'both')[],
+  captureMishaps: [] as ('photo' | 'band' | 'both' | 'marks')[],
+  /** Each JPEG that was shared or put in the gallery, and each report that was printed or shared. */
+  sent: [] as Uint8Array[],
   /** jpeg-js throws for pictures of this name. */
   undecodable: null as string | null,
 });

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { imaging } from './imagingState';
 import { intoCache, permissionResponse, lacksRoomFor, phone, storageStep } from './state';
 
 // expo-print, expo-sharing and expo-media-library.
@@ -8,6 +9,7 @@ export async function printToFileAsync({ html, width = 612, height = 792, textZo
   if (phone.printMishap === 'noFile') return {};
   if (lacksRoomFor(html.length)) throw new Error('An error occured while writing the PDF data');
   phone.printed.push({ html, width, height, textZoom });
+  imaging().sent.push(Buffer.from(html));
   const pdf = `%PDF-1.4\n${html}${phone.printMishap === 'cutOff' ? '' : '\n%%EOF\n'}`;
   return { uri: intoCache('Print', 'pdf', new Uint8Array(Buffer.from(pdf))), numberOfPages: 1 };
 }
@@ -17,6 +19,7 @@ export async function shareAsync(uri: string, options: object) {
     throw new Error('Another share request is being processed now');
   if (!phone.disk.has(uri)) throw new Error('Not allowed to read file under given URL');
   phone.shared.push({ uri, options });
+  imaging().sent.push(phone.disk.get(uri)!);
   phone.isSharing = true;
   await new Promise((resolve) => setTimeout(resolve, 2_000));
   phone.isSharing = false;
@@ -38,6 +41,7 @@ export const Asset = {
     if (phone.permissions.gallery !== 'granted') throw new Error('Missing write permission');
     if (!uri.endsWith('.jpg') || !phone.disk.has(uri)) throw new Error('Unsupported media');
     storageStep('add to gallery');
+    imaging().sent.push(phone.disk.get(uri)!);
     return { id: `asset-${phone.gallery.push(phone.disk.get(uri)!)}` };
   },
 };

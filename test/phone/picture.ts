@@ -1,3 +1,5 @@
+import type { Box } from '@/types/geometry.types';
+
 /** What a fake JPEG shows, in place of pixels. */
 export interface Picture {
   name: string;
@@ -7,6 +9,11 @@ export interface Picture {
   /** The text of each band that was burned in. */
   bands?: string[];
   quality?: number;
+  /** Quarter turns, clockwise. */
+  turns?: number;
+  /** What was drawn between the photo and its band, in shares of the picture. */
+  boxes?: Box[];
+  rings?: Box[];
 }
 
 const u16 = (value: number) => String.fromCharCode(value >> 8, value & 0xff);
@@ -33,3 +40,32 @@ export function pictureIn(bytes: Uint8Array | undefined): Picture {
   if (!json) throw new Error('Could not load the image');
   return JSON.parse(json);
 }
+
+/** Each photo in a file that left the app: the JPEG itself, or those in a report. */
+export function picturesIn(bytes: Uint8Array): Picture[] {
+  if (bytes[0] === 0xff) return [pictureIn(bytes)];
+  const inlined = Buffer.from(bytes)
+    .toString()
+    .matchAll(/jpeg;base64,([^"]+)/g);
+  return [...inlined].map(([, data]) => pictureIn(Buffer.from(data, 'base64')));
+}
+
+export const covers = (outer: Box, inner: Box, slack = 1e-6) =>
+  outer.x <= inner.x + slack &&
+  outer.y <= inner.y + slack &&
+  outer.x + outer.width >= inner.x + inner.width - slack &&
+  outer.y + outer.height >= inner.y + inner.height - slack;
+
+/** Where a part of the scene, in shares of the unturned photo, lies in a picture of it. */
+export function whereIn({ turns = 0 }: Picture, { x, y, width, height }: Box): Box {
+  const [right, below] = [1 - x - width, 1 - y - height];
+  return [
+    { x, y, width, height },
+    { x: below, y: x, width: height, height: width },
+    { x: right, y: below, width, height },
+    { x: y, y: right, width: height, height: width },
+  ][turns];
+}
+
+export const hides = (picture: Picture, part: Box) =>
+  (picture.boxes ?? []).some((box) => covers(box, whereIn(picture, part)));

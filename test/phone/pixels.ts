@@ -10,6 +10,7 @@ const wave = (at: number) => Math.sin((2 * Math.PI * at) / SIDE);
 /** A scene looks as its name says: `shoot(app, 'blurred gate')`. Any other name is sharp and well lit. */
 const LOOKS: Record<string, (x: number, y: number) => number> = {
   blank: () => 0,
+  'box under band': (x) => (x % 4 ? 30 : 255),
   blurred: (x, y) => 128 + 50 * (wave(x) + wave(y)),
   dark: (x, y) => 4 + 12 * checks(x, y),
   sharp: (x, y) => 70 + 120 * checks(x, y),

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '@/components/shared/StoredImage';
+import { ghostTurns } from '@/rules/camera/ghost';
 import { cleanImageOf } from '@/rules/shared/paths';
+import { turnedSize } from '@/rules/stamp/marks';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
 
@@ -15,10 +17,9 @@ export function Ghost({
   frame: Size;
   isMirrored: boolean;
 }): ReactNode {
-  // The screen stays upright, so a shot that was taken with the phone on its side is turned to match.
-  const isTurned = photo.width !== null && photo.width > (photo.height ?? 0) && frame.width < frame.height;
-  const size = isTurned ? { width: frame.height, height: frame.width } : frame;
-  const transform = [{ scaleX: isMirrored ? -1 : 1 }, { rotate: isTurned ? '90deg' : '0deg' }];
+  const turns = ghostTurns(photo, frame);
+  const size = turnedSize(frame, turns);
+  const transform = [{ scaleX: isMirrored ? -1 : 1 }, { rotate: `${90 * turns}deg` }];
   return (
     <View style={styles.layer}>
       <View style={[size, { transform }]}>

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useObservable } from '@/hooks/shared/useObservable';
 import { stageScene, type StageScene } from '@/services/stamp/stampStage';
+import { MarkFigures } from './MarkFigures';
 import { StampBand } from './StampBand';
 
 function Scene({ scene }: { scene: StageScene }): ReactNode {
@@ -19,7 +20,6 @@ function Scene({ scene }: { scene: StageScene }): ReactNode {
   return (
     <View
       ref={view}
-
       collapsable={false}
       aria-hidden
       style={[styles.stage, scene.size]}
@@ -35,6 +35,7 @@ function Scene({ scene }: { scene: StageScene }): ReactNode {
         onLoad={() => setIsLoaded(true)}
         onError={() => scene.onFailed(new Error('the resized photo could not be drawn'))}
       />
+      <MarkFigures marks={scene.marks} size={scene.size} pixels={scene.pixels} />
       <StampBand band={scene.band} />
     </View>
   );

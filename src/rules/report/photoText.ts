@@ -3,11 +3,18 @@ import { pointOf } from '@/rules/location/coordinates';
 import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
 import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { isRightToLeft } from '@/rules/shared/textFit';
+import { hidesSomething, shapesOf } from '@/rules/stamp/marks';
 import { positionText, timeText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
 import { INK, type TextLine } from './page';
 
 const SIZE = 9.5;
+
+export const markNotes = ({ marks }: Photo): string[] =>
+  compact([
+    shapesOf(marks, 'circle').length > 0 && 'Circled by the inspector',
+    hidesSomething(marks) && 'Part hidden by the inspector',
+  ]);
 
 /**
  * What the report says of one of the visit's photos. Warnings of blur and darkness are for the inspector alone.
@@ -33,6 +40,7 @@ export function photoText(photo: Photo, visitPhotos: Photo[], isWide: boolean): 
       color: INK.heading,
     },
     { text: flags, size: SIZE, bold: true, color: INK.flag },
+    { text: line(...markNotes(photo)), size: SIZE, bold: true, color: INK.text },
     ...compact([...facts, clockNote(photo)]).map((text) => ({ text, size: SIZE, color: INK.text })),
   ].filter(({ text }) => text !== '');
 }

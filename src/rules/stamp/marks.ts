@@ -7,6 +7,7 @@ import { knownSize, onItsSide } from '@/utils/size';
 
 export const NO_MARKS: Marks = { turns: 0, shapes: [] };
 export const MAX_SHAPES = 12;
+export const MARKED_TEXT = 'Marked';
 export const SHAPE_LIMIT_MESSAGE = `A photo takes up to ${MAX_SHAPES} shapes`;
 
 // A light line between dark edges shows on any ground, also in black and white. In shares of the longer edge.
@@ -17,6 +18,9 @@ const RING_STROKES = [
 
 export const shapesOf = ({ shapes }: Marks, kind: MarkShape['kind']): MarkShape[] =>
   shapes.filter((shape) => shape.kind === kind);
+
+/** Turning alone takes nothing from the evidence, and needs no note. */
+export const isMarked = (marks: Marks = NO_MARKS): boolean => marks.shapes.length > 0;
 
 export const hidesSomething = (marks: Marks): boolean => shapesOf(marks, 'hide').length > 0;
 

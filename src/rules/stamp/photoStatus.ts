@@ -1,6 +1,7 @@
 import type { Photo, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import type { PhotoWarning } from '@/types/warning.types';
+import { isStampCurrent } from './photoNeeds';
 
 const STAMPING_TEXT = 'Stamping…';
 const CHECKING_TEXT = 'Checking…';
@@ -23,7 +24,7 @@ const failedWarning = (failure: string) =>
 export const isLost = (failure: StampFailure | undefined): boolean => failure === 'lost';
 
 function isStamping(photo: Photo, failure: StampFailure | undefined): boolean {
-  return !photo.stampedPath && (!failure || failure === 'unchecked');
+  return !isStampCurrent(photo) && (!failure || failure === 'unchecked');
 }
 
 export function progressText(

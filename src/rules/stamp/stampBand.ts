@@ -5,6 +5,7 @@ import type { Box, Size } from '@/types/geometry.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { LatLon } from '@/types/place.types';
 import type { BandLayout, BandShape, BandText } from '@/types/stamp.types';
+import { isMarked, MARKED_TEXT } from './marks';
 import { MOCKED_TEXT, positionText, timeText } from './stampText';
 
 export const BAND_SHARE = 0.22;
@@ -66,6 +67,7 @@ function textLines(facts: StampFacts, room: Size): Line[] {
   const isLocated = pointOf(facts) !== null;
   const evidence = [
     ...(facts.mocked ? [{ text: MOCKED_TEXT, bold: true, color: palette.warning }] : []),
+    ...(isMarked(facts.marks) ? [{ text: MARKED_TEXT, bold: true, color: palette.warning }] : []),
     { text: positionText(facts), bold: !isLocated, color: isLocated ? palette.white : palette.warning },
     { text: timeText(facts), bold: false, color: palette.white },
   ];

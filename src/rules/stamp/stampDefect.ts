@@ -1,6 +1,8 @@
 import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
+import type { Marks } from '@/types/marks.types';
 import type { Luma } from '@/types/stamp.types';
+import { layoutMarks } from './marks';
 import { BAND_SHARE } from './stampBand';
 
 // A defect stops the stamp, and with it the report. So these limits lie far from any sound stamp.
@@ -30,6 +32,17 @@ function wentBlank(before: number[], after: number[]): boolean {
     spreadOf(after) < BLANK_SPREAD &&
     (spreadOf(before) > DETAILED_SPREAD || Math.abs(mean(before) - mean(after)) > OTHER_SHADE)
   );
+}
+
+/** The tiny copy of a photo as it should look under its band. A large box is then not taken for a blank capture. */
+export function withBoxes(photo: Luma, marks: Marks): Luma {
+  const values = photo.values.slice();
+  for (const { kind, x, y, width, height } of layoutMarks(marks, photo)) {
+    if (kind !== 'box') continue;
+    for (let row = y; row < y + height; row += 1)
+      values.fill(0, row * photo.width + x, row * photo.width + x + width);
+  }
+  return { ...photo, values };
 }
 
 /** What is wrong with a stamped image, judged by tiny copies of it and of its photo, shrunk alike. */

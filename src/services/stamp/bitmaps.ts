@@ -32,6 +32,9 @@ export const decoded = (uri: string): Promise<Bitmap> => render(uri);
 export const resized = (bitmap: Bitmap, steps: Size[]): Promise<Bitmap> =>
   render(bitmap, (context) => steps.forEach((size) => context.resize(size)));
 
+export const turned = (bitmap: Bitmap, turns: number): Promise<Bitmap> =>
+  render(bitmap, (context) => context.rotate(90 * turns));
+
 export const cropped = (bitmap: Bitmap, { x, y, width, height }: Box): Promise<Bitmap> =>
   render(bitmap, (context) => context.crop({ originX: x, originY: y, width, height }));
 

@@ -12,7 +12,7 @@ const STAGE_TIMEOUT_MS = 20_000;
 export interface StagedPhoto {
   uri: string;
   pixels: Size;
-  facts: StampFacts;
+  facts: Required<StampFacts>;
 }
 
 async function captureStage({ uri: imageUri, pixels, facts }: StagedPhoto): Promise<string> {
@@ -25,7 +25,15 @@ async function captureStage({ uri: imageUri, pixels, facts }: StagedPhoto): Prom
       ? { width: inPoints(pixels.width - 0.01), height: inPoints(pixels.height - 0.01) }
       : pixels;
   const drawn = new Promise<View>((onDrawn, onFailed) => {
-    stageScene.set({ imageUri, size, band: layoutBand(facts, size), onDrawn, onFailed });
+    stageScene.set({
+      imageUri,
+      size,
+      pixels,
+      marks: facts.marks,
+      band: layoutBand(facts, size),
+      onDrawn,
+      onFailed,
+    });
   });
   // Without useRenderInContext, iOS can return a blank image for a large view.
   const options = { ...output, format: 'jpg', quality: JPEG_QUALITY, useRenderInContext: true } as const;

@@ -1,5 +1,6 @@
 import type { View } from 'react-native';
 import type { Size } from '@/types/geometry.types';
+import type { Marks } from '@/types/marks.types';
 import type { BandLayout } from '@/types/stamp.types';
 import { createObservable } from '@/utils/observable';
 
@@ -7,6 +8,8 @@ export interface StageScene {
   imageUri: string;
   /** In points, like the band. */
   size: Size;
+  pixels: Size;
+  marks: Marks;
   band: BandLayout;
   onDrawn: (view: View) => void;
   onFailed: (error: Error) => void;

@@ -1,14 +1,27 @@
 import { File } from 'expo-file-system';
 import { JPEG_QUALITY, STAMPED_EDGE_PX, THUMBNAIL_EDGE_PX } from '@/constants/limits';
+import { boxProbes, PROBE_EDGE_PX, showsBox } from '@/rules/stamp/boxProof';
+import { layoutMarks } from '@/rules/stamp/marks';
 import { measureQuality, sampleSteps } from '@/rules/stamp/measureQuality';
-import { PROOF_EDGE_PX, stampDefect } from '@/rules/stamp/stampDefect';
+import { layoutBand } from '@/rules/stamp/stampBand';
+import { PROOF_EDGE_PX, stampDefect, withBoxes } from '@/rules/stamp/stampDefect';
 import { bestEffort, logFailure } from '@/services/shared/errorLog';
 import { loadFonts } from '@/services/shared/fonts';
 import { files } from '@/services/storage/files';
+import type { Marks } from '@/types/marks.types';
 import type { StampFacts } from '@/types/photo.types';
 import type { Luma, Sample, StampedImages, WorkingCopy } from '@/types/stamp.types';
 import { shrinkSteps } from '@/utils/size';
-import { cropped, decoded, jpegBytesOf, jpegFileOf, resized, withBitmap, type Bitmap } from './bitmaps';
+import {
+  cropped,
+  decoded,
+  jpegBytesOf,
+  jpegFileOf,
+  resized,
+  turned,
+  withBitmap,
+  type Bitmap,
+} from './bitmaps';
 import { withCapture } from './captureStage';
 import { lumaOfJpeg, lumaOfStrips, stripsOf } from './jpegLuma';
 
@@ -34,24 +47,31 @@ async function cleanCopyOf(photo: Bitmap): Promise<string> {
   return (await withBitmap(shrunk(photo, CLEAN_EDGE_PX), (small) => jpegFileOf(small, CLEAN_QUALITY))).uri;
 }
 
-async function proofOf(bitmap: Bitmap): Promise<Luma> {
-  return lumaOfJpeg(
-    await withBitmap(shrunk(bitmap, PROOF_EDGE_PX), (tiny) => jpegBytesOf(tiny, INTERIM_QUALITY)),
-  );
+async function proofOf(bitmap: Bitmap, edge = PROOF_EDGE_PX): Promise<Luma> {
+  return lumaOfJpeg(await withBitmap(shrunk(bitmap, edge), (tiny) => jpegBytesOf(tiny, INTERIM_QUALITY)));
 }
 
 /** view-shot can report success for a view that it did not draw. A stamp that cannot be examined passes. */
-async function requireDrawn(photo: Bitmap, stamped: Bitmap): Promise<void> {
+async function requireDrawn(photo: Bitmap, stamped: Bitmap, marks: Marks): Promise<void> {
   let defect;
   try {
-    defect = stampDefect(await proofOf(photo), await proofOf(stamped));
+    defect = stampDefect(withBoxes(await proofOf(photo), marks), await proofOf(stamped));
   } catch (error) {
     logFailure('examine a stamp', error);
   }
   if (defect) throw new Error(defect);
 }
 
-async function stamp(photo: Bitmap, facts: StampFacts): Promise<StampedImages> {
+/** Here a stamp that cannot be examined fails, since what a box hides must not get out by chance. */
+async function requireBoxes(stamped: Bitmap, facts: Required<StampFacts>): Promise<void> {
+  const size = { width: stamped.width, height: stamped.height };
+  for (const probe of boxProbes(layoutMarks(facts.marks, size), layoutBand(facts, size), size)) {
+    const pixels = await withBitmap(cropped(stamped, probe), (part) => proofOf(part, PROBE_EDGE_PX));
+    if (!showsBox(probe, pixels)) throw new Error('the stamped image came out without a box');
+  }
+}
+
+async function stamp(photo: Bitmap, facts: Required<StampFacts>): Promise<StampedImages> {
   // A stamp resumed at the start must not be burned in the system's font.
   await bestEffort('load the fonts', loadFonts());
   const interim = await jpegFileOf(photo, INTERIM_QUALITY);
@@ -59,7 +79,8 @@ async function stamp(photo: Bitmap, facts: StampFacts): Promise<StampedImages> {
   try {
     return await withCapture({ uri: interim.uri, pixels, facts }, async (uri) => {
       const thumbnail = await withBitmap(decoded(uri), async (stamped) => {
-        await requireDrawn(photo, stamped);
+        await requireDrawn(photo, stamped, facts.marks);
+        await requireBoxes(stamped, facts);
         return withBitmap(shrunk(stamped, THUMBNAIL_EDGE_PX), (small) => jpegBytesOf(small, JPEG_QUALITY));
       });
       return { stamped: await new File(uri).bytes(), thumbnail };
@@ -76,7 +97,10 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
     return {
       sample: () => sampleOf(photo),
       cleanCopy: async () => (isOriginalLarger ? cleanCopyOf(photo) : null),
-      stamp: (facts) => stamp(photo, facts),
+      stamp: (facts) =>
+        facts.marks.turns === 0
+          ? stamp(photo, facts)
+          : withBitmap(turned(photo, facts.marks.turns), (turnedPhoto) => stamp(turnedPhoto, facts)),
       close: () => photo.release(),
     };
   });

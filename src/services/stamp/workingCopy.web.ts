@@ -1,4 +1,5 @@
 import { transfer, wrap, type Remote } from 'comlink';
+import { turnedSize } from '@/rules/stamp/marks';
 import { layoutBand } from '@/rules/stamp/stampBand';
 import { bestEffort } from '@/services/shared/errorLog';
 import { loadFonts } from '@/services/shared/fonts';
@@ -70,8 +71,8 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
     cleanCopy: async () => null,
     async stamp(facts) {
       await bestEffort('load the fonts', loadFonts());
-      const band = paintBand(layoutBand(facts, photo));
-      return inStampWorker((work) => work.stamp(handedOver(photo), handedOver(band)));
+      const band = paintBand(layoutBand(facts, turnedSize(photo, facts.marks.turns)));
+      return inStampWorker((work) => work.stamp(handedOver(photo), facts.marks, handedOver(band)));
     },
     close: () => [original, photo].forEach((bitmap) => bitmap.close()),
   };
