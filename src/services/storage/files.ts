@@ -14,28 +14,18 @@ const FREE_SPACE_TIMEOUT_MS = 1_500;
 const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
 
-/** By visit folder. No system call totals a tree, so a visit is walked once, and again only after a change. */
-const visitSizes = new Map<string, number>();
-
-function toChange(path: string): string {
-  visitSizes.delete(path.split('/', 2).join('/'));
-  return path;
-}
-
 function sizeOf(folder: string): number {
   const directory = folderAt(folder);
   return directory.exists ? (directory.size ?? 0) : 0;
 }
 
+/** A visit at a time, since totalling a folder blocks the screen. */
 async function usedBytes(): Promise<number> {
   const others = Paths.document.list().filter(({ name }) => name !== VISITS_FOLDER);
   let bytes = sumBy(others, ({ size }) => size ?? 0);
   const pace = createPacer();
   for (const name of await files.list(VISITS_FOLDER)) {
-    const folder = visitFolder(name);
-    const size = visitSizes.get(folder) ?? sizeOf(folder);
-    visitSizes.set(folder, size);
-    bytes += size;
+    bytes += sizeOf(visitFolder(name));
     await pace();
   }
   return bytes;
@@ -46,7 +36,7 @@ const freeBytes = (): Promise<number> =>
   withDeadline(getFreeDiskStorageAsync(), FREE_SPACE_TIMEOUT_MS, new Error('the phone did not answer'));
 
 function newFileAt(path: string): File {
-  const file = fileAt(toChange(path));
+  const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
@@ -83,8 +73,8 @@ export const files: FileStore = {
     const directory = folderAt(folder);
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
-  remove: async (path) => removeEntry(fileAt(toChange(path))),
-  removeFolder: async (folder) => removeEntry(folderAt(toChange(folder))),
+  remove: async (path) => removeEntry(fileAt(path)),
+  removeFolder: async (folder) => removeEntry(folderAt(folder)),
   uri: async (path) => fileAt(path).uri,
   knownUri: (path) => fileAt(path).uri,
   // The print engines cannot read the app's files.
