@@ -3,7 +3,7 @@ import { GLANCE_MS } from '@/constants/notices';
 import { expectGrid, finalize, retakeAs, reviewOf, shootColours, test } from './support/fixtures';
 import { holdTimers } from './support/holdTimers';
 import type { Inspector } from './support/inspector';
-import { databaseFile, storedRows } from './support/storedData';
+import { databaseFile, damage, storedRows } from './support/storedData';
 
 /** Leaves the origin `freeBytes` of storage. */
 async function leaveFree(page: Page, freeBytes: number) {
@@ -96,12 +96,25 @@ test('low space is warned of, and deleting works again and again with none', asy
   await page.goto(app.url);
   await expect(app.text('Storage is almost full')).toBeVisible();
   await app.tap('Settings');
-  await expect(page.getByTestId('space-free')).toHaveText(/^Free4\d\.\d MB$/);
+  await expect(page.getByTestId('space-free')).toHaveText('FreeUnder 100 MB');
   await app.tap('Back');
   await leaveFree(page, 1_000);
   await app.tap('Remove Stock inspection');
   await app.confirm('Delete');
   await expect(page.getByRole('alert')).toHaveText(/^Visit deleted\W*$/);
+  expect([await app.storedPaths(), await storedRows(page, 'SELECT id FROM visits')]).toEqual([[], []]);
+});
+
+test('deleting works after something else has taken the reserve too', async ({ app, page }) => {
+  await reviewOf(app, 'red', 'green');
+  await expect.poll(() => app.storedPaths(/thumb/)).toHaveLength(2);
+  await page.goto(app.url);
+  await expect(page.getByTestId('visit-card')).toBeVisible();
+  for (const piece of [1, 2, 3]) await damage(page, `scratch/reserve/${piece}`);
+  await leaveFree(page, 1_000);
+  await app.tap('Remove Stock inspection');
+  await app.confirm('Delete');
+  await expect(page.getByRole('alert').last()).toHaveText(/^Visit deleted\W*$/);
   expect([await app.storedPaths(), await storedRows(page, 'SELECT id FROM visits')]).toEqual([[], []]);
 });
 

@@ -6,11 +6,12 @@ import { bestEffort } from '@/services/shared/errorLog';
 import { isStorageEvictable } from '@/services/storage/claimStorage';
 import { eraseRemovedPhotos } from '@/services/storage/erase';
 import { files } from '@/services/storage/files';
+import type { Space } from '@/services/storage/files.types';
 import { measureRemoved, type RemovedSpace } from '@/services/storage/removedSpace';
 
 export interface StorageSpace {
   /** Null until it is measured. */
-  space: { usedBytes: number; freeBytes: number } | null;
+  space: Space | null;
   /** A browser may clear the app's storage. */
   isEvictable: boolean;
   /** What is being done, while the button must wait. */

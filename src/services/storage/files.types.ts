@@ -1,5 +1,12 @@
 import type { ByteSource } from '@/rules/stamp/jpeg';
 
+export interface Space {
+  /** The app's files and database. */
+  usedBytes: number;
+  /** A browser only estimates plenty, and of less it can only say that it is under the warning's limit. */
+  freeBytes: number | 'low';
+}
+
 /** App-private files, by relative path. Folders are created as needed. */
 export interface FileStore {
   /** Takes over a file that a device library produced. */
@@ -25,7 +32,6 @@ export interface FileStore {
   htmlSource: (path: string) => Promise<string>;
   /** Bytes under a folder, at any depth; 0 if there is no such folder. */
   sizeOf: (folder: string) => Promise<number>;
-  /** What the app's files and database take, and what is left. A browser only estimates plenty. */
-  space: () => Promise<{ usedBytes: number; freeBytes: number }>;
+  space: () => Promise<Space>;
   hasFreeSpace: (bytes: number) => Promise<boolean>;
 }

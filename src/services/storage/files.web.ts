@@ -55,16 +55,6 @@ function hasFreeSpace(size: number): Promise<boolean> {
   );
 }
 
-/** The browser's estimate while there is plenty, and the truth within a megabyte when there is not. */
-async function freeBytes(estimate: number): Promise<number> {
-  if (await hasFreeSpace(LOW_SPACE_WARNING_BYTES)) return estimate;
-  let fitting = 0;
-  for (let step = LOW_SPACE_WARNING_BYTES / 2; step > 500_000; step = Math.floor(step / 2)) {
-    if (await hasFreeSpace(fitting + step)) fitting += step;
-  }
-  return fitting;
-}
-
 async function remove(path: string): Promise<void> {
   const isRemoved = (known: string): boolean => known === path || known.startsWith(`${path}/`);
   for (const [known, url] of objectUrls) {
@@ -122,7 +112,10 @@ export const files: FileStore = {
   sizeOf: async (folder) => (await folderAt(folder).then(sizeOfEntry).catch(nullIfMissing)) ?? 0,
   async space() {
     const { usage = 0, quota = 0 } = await navigator.storage.estimate();
-    return { usedBytes: usage, freeBytes: await freeBytes(quota - usage) };
+    return {
+      usedBytes: usage,
+      freeBytes: (await hasFreeSpace(LOW_SPACE_WARNING_BYTES)) ? quota - usage : 'low',
+    };
   },
   hasFreeSpace,
 };
