@@ -40,12 +40,13 @@ test("the keyboard's Next goes from caption to caption, and the next visit's six
   for (const [index, caption] of CAPTIONS.entries()) await expect(app.tile(index + 1)).toContainText(caption);
 });
 
-test('a huge paste is answered with what was saved of it', async ({ app }) => {
+test('a long paste is answered with what was saved of it, and a huge one is refused', async ({ app }) => {
   await reviewOf(app, 'red');
   await app.tile(1).click();
-  await app.fill({ Caption: `a${' '.repeat(40_000)}b` });
-  await app.fill({ Caption: 'word '.repeat(200_000) });
+  await app.fill({ Caption: 'word '.repeat(200) });
   await expect(app.text('Only the first 200 are saved')).toBeVisible();
+  await app.fill({ Caption: 'other '.repeat(200_000) });
+  await expect(app.text('at most 200 characters, so that text was not added')).toBeVisible();
   await app.tap('Back');
   await app.tile(1).click();
   await expect(app.field('Caption')).toHaveValue('word '.repeat(40).trim());

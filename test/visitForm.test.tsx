@@ -107,11 +107,37 @@ test('emptying the form of a new visit keeps its photos', async () => {
   expect([visitCount(), rows('SELECT id FROM photos').length]).toEqual([1, 1]);
 });
 
-test('too long a text is refused as it is pasted, and kept', async () => {
+test('too long a text is named as it is pasted, and kept so that it can be cut down', async () => {
   await launchWithDefaults({});
-  await fill({ Remarks: 'word '.repeat(200_000) });
-  expect(sees('Remarks can have at most 1000 characters; this has 999999')).toBe(true);
-  expect(rows('SELECT length(remarks) AS length FROM visits')).toEqual([{ length: 999_999 }]);
+  await fill({ Remarks: 'word '.repeat(1_000) });
+  expect(sees('Remarks can have at most 1000 characters; this has 4999')).toBe(true);
+  expect(rows('SELECT length(remarks) AS length FROM visits')).toEqual([{ length: 4_999 }]);
+});
+
+test('a paste past the cap is refused, and the earlier text stays', async () => {
+  await launchWithDefaults({});
+  await fill({ Remarks: 'Seen' });
+  await fill({ Remarks: `Seen ${'word '.repeat(1_000)}` });
+  expect(sees('Remarks can have at most 1000 characters, so that text was not added')).toBe(true);
+  expect(valueOf('Remarks')).toBe('Seen');
+  expect(rows('SELECT remarks FROM visits')).toEqual([{ remarks: 'Seen' }]);
+  await fill({ Remarks: 'Seen it' });
+  expect(sees(/was not added/)).toBe(false);
+});
+
+test('a megabyte that 0.2.0 kept in a draft opens, and stays whole until that field is changed', async () => {
+  await launchWithDefaults({});
+  await fill({ Remarks: 'Seen' });
+  await tap('Save Draft');
+  const pasted = `${'राम '.repeat(250_000)}z`;
+  rows('UPDATE visits SET remarks = ?', [pasted]);
+  await relaunch();
+  await tap(/Draft/);
+  expect([sees(/this has 1000001$/), sees(/^Only the start is shown/)]).toEqual([true, true]);
+  await fill({ Activity: 'Survey', Remarks: pasted.slice(0, 5_001) });
+  await tap('Save Draft');
+  const [{ activity, remarks }] = rows('SELECT activity, remarks FROM visits');
+  expect([activity, remarks === pasted]).toEqual(['Survey', true]);
 });
 
 describe('between the form and Review', () => {

@@ -13,6 +13,7 @@ import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAfterStamps } from '@/hooks/report/useAfterStamps';
 import { useSignature } from '@/hooks/report/useSignature';
+import { VISIT_FIELDS } from '@/rules/visit/visitFields';
 
 const TOO_SMALL = 'The ink is too small to count as a signature.';
 
@@ -81,6 +82,7 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
         <Field
           ref={signerField}
           label="Signer name"
+          limit={VISIT_FIELDS.inspectorName.max}
           autoCapitalize="words"
           autoCorrect={false}
           value={signature.signer}

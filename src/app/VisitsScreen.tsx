@@ -48,6 +48,7 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
             label="Search"
             returnKeyType="search"
             autoCorrect={false}
+            limit={MAX_QUERY_LENGTH}
             maxLength={MAX_QUERY_LENGTH}
             value={query}
             onChangeText={setQuery}

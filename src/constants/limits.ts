@@ -1,6 +1,8 @@
 export const MAX_PHOTOS = 6;
 export const PHOTO_LIMIT_MESSAGE = `Limit of ${MAX_PHOTOS} photos reached`;
 export const MAX_CAPTION_LENGTH = 200;
+/** What any input takes, in UTF-16 units: five times the longest field, so that a long text can be cut down in place. */
+export const MAX_INPUT_LENGTH = 5_000;
 
 export const FIX_MAX_AGE_MS = 30_000;
 export const FIX_WAIT_MS = 20_000;

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Chips } from '@/components/shared/Chips';
 import { Field } from '@/components/shared/Field';
+import { MAX_CAPTION_LENGTH } from '@/constants/limits';
 import { useCaption } from '@/hooks/review/useCaption';
 import { useRecentCaptions } from '@/hooks/review/useRecentCaptions';
 import { captionsToOffer, nextUncaptioned } from '@/rules/review/captions';
@@ -46,6 +47,7 @@ export function CaptionRow({ photo, photos, isKeyboardUp, onShow }: CaptionRowPr
           key={inputKey}
           isCompact
           label="Caption"
+          limit={MAX_CAPTION_LENGTH}
           enterKeyHint={next ? 'next' : 'done'}
           submitBehavior={next ? 'submit' : 'blurAndSubmit'}
           blurOnSubmit={!next}

@@ -1,16 +1,24 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { MAX_INPUT_LENGTH } from '@/constants/limits';
 import { announce } from '@/contexts/NoticeContext';
-import { useHugePaste } from '@/hooks/shared/useHugePaste';
-import { drawablePart } from '@/rules/shared/typedText';
 import { palette } from '@/theme/colors';
 import { RADIUS, fontFamily, textSize } from '@/theme/metrics';
 import { Label } from './Label';
 import { useKeepInView } from './ScrollingBody';
 
-// A phone's multi-line input grows with its text by itself. A browser's gives each paragraph a direction of
-// its own, and Chromium then takes quadratic time over a long one: 8 s for each key in a megabyte.
-const IN_BROWSER: object = Platform.OS === 'web' ? { fieldSizing: 'content', unicodeBidi: 'isolate' } : {};
+// A phone's multi-line input grows with its text by itself.
+const IN_BROWSER: object = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
+// The system cuts a paste short before laying it out, and says nothing. What it lets past the cap gives that away.
+const OVERFLOW = 100;
 
 export interface FieldHandle {
   /** Also brings the field and its problem into view, even if it has the focus already. */
@@ -19,6 +27,8 @@ export interface FieldHandle {
 
 export interface FieldProps extends TextInputProps {
   label: string;
+  /** The most characters that are valid, which a refusal names. The input itself takes up to `maxLength`. */
+  limit: number;
   problem?: string | null;
   /** Shown after the label. */
   note?: string;
@@ -27,7 +37,17 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<FieldHandle>;
 }
 
-export function Field({ label, problem, note, isCompact, ref, ...props }: FieldProps): ReactNode {
+export function Field({
+  label,
+  limit,
+  maxLength = MAX_INPUT_LENGTH,
+  value = '',
+  problem: ownProblem,
+  note,
+  isCompact,
+  ref,
+  ...props
+}: FieldProps): ReactNode {
   const whole = useRef<View>(null);
   const input = useRef<TextInput>(null);
   const { keep, release } = useKeepInView();
@@ -37,11 +57,19 @@ export function Field({ label, problem, note, isCompact, ref, ...props }: FieldP
       keep(whole);
     },
   }));
-  useHugePaste(input, props.onChangeText);
-  const shown = props.value && drawablePart(props.value);
+  const [refusal, setRefusal] = useState<{ kept: string } | null>(null);
+  const isRefused = refusal?.kept === value;
+  const problem = isRefused
+    ? `${label} can have at most ${limit} characters, so that text was not added`
+    : ownProblem;
+  const change = (text: string): void => {
+    const fits = text.length <= maxLength;
+    setRefusal(fits ? null : { kept: value });
+    if (fits) props.onChangeText?.(text);
+  };
   const announceProblem = useEffectEvent(() => problem && announce(problem));
   const isInvalid = Boolean(problem);
-  useEffect(() => void announceProblem(), [isInvalid]);
+  useEffect(() => void announceProblem(), [isInvalid, refusal]);
   return (
     <View ref={whole} collapsable={false} style={styles.field}>
       {!isCompact && (
@@ -58,7 +86,9 @@ export function Field({ label, problem, note, isCompact, ref, ...props }: FieldP
         autoComplete="off"
         {...props}
         ref={input}
-        value={shown}
+        value={value.slice(0, maxLength)}
+        maxLength={maxLength + OVERFLOW}
+        onChangeText={change}
         onFocus={(event) => {
           keep(whole);
           props.onFocus?.(event);
@@ -80,7 +110,8 @@ export function Field({ label, problem, note, isCompact, ref, ...props }: FieldP
           {problem}
         </Label>
       )}
-      {shown !== props.value && (
+      {/* Only what an earlier version stored can be this long. */}
+      {value.length > maxLength && (
         <Label size={14} color="warning">
           Only the start is shown. Changing it drops the rest.
         </Label>

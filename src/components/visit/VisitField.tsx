@@ -14,7 +14,18 @@ const KEYPADS: Partial<Record<FieldName, TextInputProps>> = {
 };
 
 /** One of the form's fields, with its label and keypad. Settings shares the first three. */
-export function VisitField({ name, ...props }: Omit<FieldProps, 'label'> & { name: FieldName }): ReactNode {
-  const { label, min } = VISIT_FIELDS[name];
-  return <Field label={label} note={min === 0 ? 'optional' : undefined} {...props} {...KEYPADS[name]} />;
+export function VisitField({
+  name,
+  ...props
+}: Omit<FieldProps, 'label' | 'limit'> & { name: FieldName }): ReactNode {
+  const { label, min, max } = VISIT_FIELDS[name];
+  return (
+    <Field
+      label={label}
+      limit={max}
+      note={min === 0 ? 'optional' : undefined}
+      {...props}
+      {...KEYPADS[name]}
+    />
+  );
 }

@@ -1,12 +1,9 @@
-// Every pattern here takes linear time: a paste can be a megabyte long.
-
 /** Word's line break is U+000B and its page break U+000C. U+001C to U+001F part the records of exports. */
 const BREAKS = /\r\n?|[\v\f\u001c-\u001f\u0085\u2028\u2029]/g;
 /** Control characters other than tab and newline, halves of a cut emoji, and stand-ins for nothing. */
 const DEBRIS = /[\0-\b\u000e-\u001b\u007f-\u009f\p{Cs}\u2800\ufff9-\ufffc\ufffe\uffff]/gu;
 /** Marks of direction, soft hyphens, fillers, joiners, variation selectors and tags. */
 const INVISIBLE = String.raw`\p{Default_Ignorable_Code_Point}`;
-const HAS_INVISIBLE = new RegExp(INVISIBLE, 'u');
 /** Where an invisible character changes how its neighbour is drawn. */
 const SHAPED = [
   // A letter of the Arabic family, an Indic script, Myanmar, Khmer or Mongolian.
@@ -29,8 +26,7 @@ const OTHER_DIGITS = new RegExp(`[${[...DIGIT_VALUES.keys()].join('')}]`, 'g');
 
 /** What is stored is what shows, in the order typed. */
 export function tidyLines(text: string): string {
-  const plain = text.replace(BREAKS, '\n').replace(DEBRIS, '');
-  return (HAS_INVISIBLE.test(plain) ? plain.replace(SHAPED_OR_STRAY, '$1') : plain).trim();
+  return text.replace(BREAKS, '\n').replace(DEBRIS, '').replace(SHAPED_OR_STRAY, '$1').trim();
 }
 
 export function tidyLine(text: string): string {
@@ -46,22 +42,10 @@ export function tidyCode(text: string): string {
 
 /** In Unicode code points. */
 export function lengthOf(text: string): number {
-  return text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '_').length;
+  return [...text].length;
 }
 
 export function lengthProblem(label: string, text: string, max: number): string | null {
   const length = lengthOf(text);
   return length > max ? `${label} can have at most ${max} characters; this has ${length}` : null;
-}
-
-// Five times the longest field.
-const MAX_SHAPED_LENGTH = 5_000;
-
-/**
- * The start of `text`, if an input could not draw all of it. Chromium takes quadratic time over all but
- * Latin text on few lines: minutes for a megabyte of Hindi.
- */
-export function drawablePart(text: string): string {
-  const isDrawable = text.replace(/[ -\u024f]+/g, '').length <= MAX_SHAPED_LENGTH;
-  return isDrawable ? text : text.slice(0, MAX_SHAPED_LENGTH).replace(/[\ud800-\udbff]$/, '');
 }

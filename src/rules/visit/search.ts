@@ -7,7 +7,7 @@ import type { VisitRecord } from '@/types/visit.types';
 export const FOLDING_VERSION = 1;
 export const SEARCHED_FIELDS = ['borrower', 'loanAccountNo', 'activity'] as const;
 
-// A draft keeps a paste of any length.
+// Past any valid value. A draft of 0.2.0 can hold a megabyte, which every search would have to read.
 const MAX_VALUE_LENGTH = 500;
 // What people leave out of `S.K. D'Souza` or `CC/0012-3456`.
 const PUNCTUATION = /[.,'‘’/‐-―-]/g;

@@ -32,7 +32,7 @@ function eachField<T>(valueOf: (name: FieldName) => T): Record<FieldName, T> {
 
 export const BLANK_FIELDS: VisitFields = eachField(() => '');
 
-function tidied(name: FieldName, typed: string): string {
+export function tidyField(name: FieldName, typed: string): string {
   switch (VISIT_FIELDS[name].kind) {
     case 'code':
     case 'reference':
@@ -46,14 +46,6 @@ function tidied(name: FieldName, typed: string): string {
       return value === null ? tidyLine(typed) : formatAmount(value);
     }
   }
-}
-
-// Each keystroke judges and stores every field, and one of them may hold a megabyte.
-const lastTidied = eachField(() => ({ typed: '', tidy: '' }));
-
-export function tidyField(name: FieldName, typed: string): string {
-  if (lastTidied[name].typed !== typed) lastTidied[name] = { typed, tidy: tidied(name, typed) };
-  return lastTidied[name].tidy;
 }
 
 export function fieldProblem(name: FieldName, typed: string): string | null {

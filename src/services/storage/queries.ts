@@ -3,7 +3,7 @@ import type { PhotoKey } from '@/types/photo.types';
 import type { Visit, VisitSummary } from '@/types/visit.types';
 import type { Database } from './database';
 
-// A draft keeps a paste of any length.
+// A card shows only the start, and a draft of 0.2.0 can hold a megabyte, which would take minutes to lay out.
 const NAMES = ['activity', 'borrower', 'loanAccountNo']
   .map((name) => `substr(${name}, 1, 100) AS ${name}`)
   .join();
