@@ -14,7 +14,7 @@ import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { phone } from './phone/state';
 
 test.each([
-  ['visits', VISIT_COLUMNS, ['seq', 'searchText']],
+  ['visits', VISIT_COLUMNS, ['seq', 'searchText', 'accountKey']],
   ['photos', PHOTO_COLUMNS, ['seq']],
 ])('the columns of %s are those of the schema', async (table, columns, own) => {
   await startServices();

@@ -1,6 +1,6 @@
 import { NO_MARKS } from '@/rules/stamp/marks';
 import { stampInputsOf } from '@/rules/stamp/photoNeeds';
-import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
+import { FIRST_VISIT, UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
 import type { Photo } from '@/types/photo.types';
 import type { Visit } from '@/types/visit.types';
 
@@ -45,6 +45,7 @@ const PHOTO: Photo = {
   formerSlot: null,
   removedAs: null,
   caption: null,
+  pairedWith: null,
   landmark: 'City Hall',
   address: '1 Main Rd, Pune 411001',
   addressSource: 'online',
@@ -79,6 +80,7 @@ export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
   loanAccountNo: null,
   loanAmount: null,
   loanType: null,
+  ...FIRST_VISIT,
   ...UNSIGNED,
   ...UNREPORTED,
   clock: { spans: [], events: {} },

@@ -46,6 +46,8 @@ export interface Photo extends StampFacts {
   formerSlot: number | null;
   removedAs: 'deleted' | 'replaced' | 'unplaced' | null;
   caption: string | null;
+  /** The lineage of the last visit's photo that this one repeats. Its retakes share it, like the caption. */
+  pairedWith: string | null;
   /** The camera's zoom, from 0 to 1, and lens. */
   zoom: number;
   isFront: boolean;

@@ -3,6 +3,14 @@ export interface LatLon {
   lon: number;
 }
 
+/** Where a photo was taken, or a live fix. */
+export interface Located {
+  lat: number | null;
+  lon: number | null;
+  accuracyM: number | null;
+  mocked: boolean;
+}
+
 export interface Fix extends LatLon {
   accuracyM: number | null;
   altitudeM: number | null;

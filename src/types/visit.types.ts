@@ -1,5 +1,6 @@
 import type { ClockNotes } from './clock.types';
 import type { Photo } from './photo.types';
+import type { History, PrintedHistory } from './repeat.types';
 
 /** The Visit Form's fields, as text. */
 export interface VisitFields {
@@ -20,6 +21,13 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   loanAccountNo: string | null;
   loanAmount: number | null;
   loanType: string | null;
+  /** The visit that this one was started from, and the account that it had then. See `isLinked`. */
+  repeatedVisitId: string | null;
+  repeatedAccountNo: string | null;
+  /** Of the current PDF. */
+  printedHistory: PrintedHistory | null;
+  /** Whether any of its PDFs shows photos of the repeated visit. */
+  hasPrintedPairs: boolean;
   signaturePath: string | null;
   signerName: string | null;
   /** Otherwise the signer follows the inspector's name. */
@@ -52,6 +60,7 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
 export interface VisitRecord {
   visit: Visit;
   photos: Photo[];
+  history?: History;
 }
 
 export interface VisitSummary extends Pick<

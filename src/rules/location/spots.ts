@@ -1,12 +1,8 @@
 import { WEAK_ACCURACY_M } from '@/constants/limits';
-import type { ShutterFacts } from '@/types/photo.types';
-import type { LatLon } from '@/types/place.types';
+import type { LatLon, Located } from '@/types/place.types';
 import { metresBetween, pointOf } from './coordinates';
 
-/** A photo or a live fix. */
-export type Located = Pick<ShutterFacts, 'lat' | 'lon' | 'accuracyM' | 'mocked'>;
-
-/** The circle in which it was taken. */
+/** The circle in which a photo was taken. */
 export interface Spot extends LatLon {
   radius: number;
   mocked: boolean;

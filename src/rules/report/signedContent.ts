@@ -2,14 +2,19 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import xor from 'lodash/xor';
+import { siteCheck } from '@/rules/review/sameSite';
 import { livePhotos } from '@/rules/review/slots';
+import { NO_MARKS } from '@/rules/stamp/marks';
+import { pairsOf } from '@/rules/visit/repeat';
 import { FIELD_NAMES, fieldsOf, tidyField, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
 import type { Photo } from '@/types/photo.types';
+import type { SiteCheck } from '@/types/repeat.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 
 // The promise: ink is printed only with the content and the signer's name that it was given for.
 
 const ADDRESS = 'an address';
+const LAST_VISIT = 'the last visit';
 
 /**
  * What is signed of each photo, with how to name a change to it. The keys and values are stored. Signatures
@@ -17,6 +22,8 @@ const ADDRESS = 'an address';
  */
 const PHOTO_PARTS: Record<string, { label: string; of: (photo: Photo) => unknown }> = {
   caption: { label: 'a caption', of: ({ caption }) => caption },
+  pairedWith: { label: 'a pairing', of: ({ pairedWith }) => pairedWith },
+  marks: { label: 'a mark', of: ({ marks }) => (isEqual(marks, NO_MARKS) ? null : marks) },
   landmark: { label: ADDRESS, of: ({ landmark }) => landmark },
   address: { label: ADDRESS, of: ({ address }) => address },
 };
@@ -28,19 +35,27 @@ interface Content {
   /** The name that stood beside the ink. Null for the inspector. */
   signer: string | null;
   photos: ({ id: string } & Record<string, unknown>)[];
+  /** These two are missing from signatures of formats 1 and 2. */
+  siteCheck?: SiteCheck | null;
+  earlierPhotos?: Content['photos'];
 }
 
 const typedSignerOf = ({ isSignerTyped, signerName }: Visit): string | null =>
   isSignerTyped ? signerName : null;
 
-export function signedContent({ visit, photos }: VisitRecord): string {
+const partsOf = (photo: Photo): Content['photos'][number] => ({
+  id: photo.id,
+  ...mapValues(PHOTO_PARTS, ({ of }) => of(photo)),
+});
+
+export function signedContent(record: VisitRecord): string {
   const content: Content = {
-    fields: fieldsOf(visit),
-    signer: typedSignerOf(visit),
-    photos: livePhotos(photos).map((photo) => ({
-      id: photo.id,
-      ...mapValues(PHOTO_PARTS, ({ of }) => of(photo)),
-    })),
+    fields: fieldsOf(record.visit),
+    signer: typedSignerOf(record.visit),
+    photos: livePhotos(record.photos).map(partsOf),
+    siteCheck: siteCheck(record),
+    // What the earlier photo is paired with in its own visit is not printed here.
+    earlierPhotos: pairsOf(record).map(({ earlier }) => partsOf({ ...earlier, pairedWith: null })),
   };
   return JSON.stringify(content);
 }
@@ -58,6 +73,12 @@ function photoChanges(before: Content['photos'], now: Content['photos']): string
     .map(([, { label }]) => label);
 }
 
+function hasHistoryChanged(before: Content, now: Content): boolean {
+  if (before.siteCheck === undefined) return false;
+  const changes = photoChanges(before.earlierPhotos ?? [], now.earlierPhotos ?? []);
+  return changes.length > 0 || !isEqual(before.siteCheck, now.siteCheck);
+}
+
 /** Names what differs from the content that was signed. */
 function changesSince(signed: string | null, record: VisitRecord): string[] {
   if (signed === null) return [];
@@ -66,7 +87,10 @@ function changesSince(signed: string | null, record: VisitRecord): string[] {
   const textOf = (content: Content, name: FieldName): string => tidyField(name, content.fields[name] ?? '');
   const fields = FIELD_NAMES.filter((name) => textOf(before, name) !== textOf(now, name));
   const labels = fields.map((name) => VISIT_FIELDS[name].label);
-  return [...new Set([...labels, ...photoChanges(before.photos, now.photos)])];
+  const own = [...new Set([...labels, ...photoChanges(before.photos, now.photos)])];
+  // A finalized report keeps what it printed of other visits, whatever becomes of them.
+  const isJudged = own.length === 0 && record.visit.status === 'draft';
+  return isJudged && hasHistoryChanged(before, now) ? [LAST_VISIT] : own;
 }
 
 /** A signature counts only for the content that was signed, and counts again when a change is taken back. */
@@ -95,6 +119,14 @@ export function signerOf(record: VisitRecord): string {
 export function lapseText(record: VisitRecord): string | null {
   const changes = changesSince(record.visit.signedContent, record);
   if (changes.length === 0) return null;
-  const ways = compact(['Sign again', !changes.includes(ADDRESS) && 'or undo the change']);
+  const ways = compact([
+    'Sign again',
+    ![ADDRESS, LAST_VISIT].some((label) => changes.includes(label)) && 'or undo the change',
+  ]);
   return `The signature no longer holds. Changed after signing: ${changes.join(', ')}. ${ways.join(', ')}.`;
+}
+
+/** What the stored signature says of the last visit. Undefined if there is none, or it is from before such checks. */
+export function signedSiteCheck({ signedContent: signed }: Visit): SiteCheck | null | undefined {
+  return signed === null ? undefined : parsed(signed).siteCheck;
 }

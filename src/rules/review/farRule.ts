@@ -5,7 +5,8 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { FAR_DISTANCE_M, MAX_SITE_WIDTH_M, OTHER_SITE_M } from '@/constants/limits';
 import { metresBetween } from '@/rules/location/coordinates';
-import { gap, spotOf, type Located, type Spot } from '@/rules/location/spots';
+import { gap, spotOf, type Spot } from '@/rules/location/spots';
+import type { Located } from '@/types/place.types';
 
 // The promise: the photos that are not far form one site, at most 1 km wide, with all that lies within 100 m
 // of them. The order of the photos and mocked positions play no part in finding it.

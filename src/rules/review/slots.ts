@@ -48,11 +48,14 @@ export function patchPhoto(photos: Photo[], id: string, changes: Partial<Photo>)
   return photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo));
 }
 
-/** A new take carries on its lineage's caption and rank. A first take goes last. */
+/** A new take carries on its lineage's caption, pairing and rank. A first take goes last. */
 export function addPending(photos: Photo[], photo: Photo): Photo[] {
   const earlier = photos.find(({ lineageId }) => lineageId === photo.lineageId);
   const rank = earlier?.rank ?? Math.max(0, ...photos.map((other) => other.rank)) + 1;
-  return [...photos, { ...photo, caption: earlier?.caption ?? null, rank }];
+  return [
+    ...photos,
+    { ...photo, caption: earlier?.caption ?? null, pairedWith: (earlier ?? photo).pairedWith, rank },
+  ];
 }
 
 /** Every lineage, removed ones too. Ranks that format 1 left equal go by the order of taking. */
@@ -114,6 +117,12 @@ export function captionLineage(photos: Photo[], lineageId: string, typed: string
   const caption = tidyLine(Array.from(tidyLine(typed)).slice(0, MAX_CAPTION_LENGTH).join('')) || null;
   return photos.map((photo) =>
     photo.lineageId === lineageId && photo.caption !== caption ? { ...photo, caption } : photo,
+  );
+}
+
+export function pairLineage(photos: Photo[], lineageId: string, pairedWith: string | null): Photo[] {
+  return photos.map((photo) =>
+    photo.lineageId === lineageId && photo.pairedWith !== pairedWith ? { ...photo, pairedWith } : photo,
   );
 }
 

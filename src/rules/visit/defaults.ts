@@ -1,5 +1,5 @@
 import type { InspectorProfile } from '@/types/profile.types';
-import type { VisitFields } from '@/types/visit.types';
+import type { Visit, VisitFields } from '@/types/visit.types';
 import { BLANK_FIELDS, FIELD_NAMES, fieldProblem, tidyField } from './visitFields';
 
 /** Each default in the profile, with the field that it fills. */
@@ -9,9 +9,13 @@ export const DEFAULT_FIELDS = [
   ['branchCode', 'branchCode'],
 ] as const;
 
+/** What a repeat visit takes over. */
+const REPEATED_FIELDS = ['activity', 'borrower', 'loanAccountNo', 'loanAmountText', 'loanType'] as const;
+
 /** Settings keeps a default as it is typed, valid or not. Only valid ones fill a new visit. */
-export function prefilledFields(profile: InspectorProfile): VisitFields {
+export function prefilledFields(profile: InspectorProfile, repeated?: Visit): VisitFields {
   const fields = { ...BLANK_FIELDS };
+  for (const name of REPEATED_FIELDS) fields[name] = tidyField(name, repeated?.[name] ?? '');
   for (const [key, name] of DEFAULT_FIELDS) {
     if (!fieldProblem(name, profile[key])) fields[name] = tidyField(name, profile[key]);
   }

@@ -1,5 +1,6 @@
-// What a visit holds until it is signed, and until it is finalized.
+// What a visit holds unless it is a repeat, until it is signed, and until it is finalized.
 
+export const FIRST_VISIT = { repeatedVisitId: null, repeatedAccountNo: null, hasPrintedPairs: false };
 export const UNSIGNED = {
   signaturePath: null,
   signerName: null,
@@ -10,6 +11,7 @@ export const UNSIGNED = {
 };
 export const UNREPORTED = {
   pdfPath: null,
+  printedHistory: null,
   pendingPdfPath: null,
   pdfCopied: false,
   pdfCopiedTo: null,

@@ -26,6 +26,8 @@ export interface Shot {
   lens?: Pick<Photo, 'zoom' | 'isFront'>;
   /** For a retake: the lineage whose current take the new photo replaces. */
   lineageId?: string;
+  /** For a first take: the lineage of the last visit's photo that it repeats. */
+  pairedWith?: string;
   /** Resolves to the camera's file. */
   takePicture: () => Promise<string>;
   /** Asked last. A retake that was left meanwhile must not replace anything. */
@@ -45,6 +47,7 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     formerSlot: null,
     removedAs: null,
     caption: null,
+    pairedWith: shot.pairedWith ?? null,
     landmark: shot.shownAddress?.place.landmark ?? null,
     address: shot.shownAddress?.place.address ?? null,
     addressSource: shot.shownAddress?.source ?? 'none',

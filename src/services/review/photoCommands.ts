@@ -3,6 +3,7 @@ import {
   deletePhoto,
   liveTake,
   movePhoto,
+  pairLineage,
   patchPhoto,
   placePhoto,
 } from '@/rules/review/slots';
@@ -70,6 +71,11 @@ export async function shiftPhoto(
 /** `typed` is read when the write's turn comes, so that a burst of keystrokes costs few writes. */
 export async function saveCaption(visits: VisitStore, photo: Photo, typed: () => string): Promise<void> {
   await commit(visits, photo.visitId, (photos) => captionLineage(photos, photo.lineageId, typed()));
+}
+
+/** Pairs a photo with the last visit's photo of that lineage, or with none. */
+export async function pairPhoto(visits: VisitStore, photo: Photo, pairedWith: string | null): Promise<void> {
+  await commit(visits, photo.visitId, (photos) => pairLineage(photos, photo.lineageId, pairedWith));
 }
 
 /** Accepts a photo that looks blurred or dark. With `isQualityAccepted` false, takes that back. */

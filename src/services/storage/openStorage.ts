@@ -22,7 +22,7 @@ export async function openStorage(): Promise<StorageServices> {
   const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
   const visits = new VisitStore(database);
   holdReserve();
-  const renewed = renewSearchTexts(database).then((wasDue) => wasDue && visits.refreshLists());
+  const renewed = renewSearchTexts(database).then((wasDue) => (wasDue ? visits.refreshDerived() : undefined));
   bestEffort('renew the search texts', renewed);
   return { database, profile, visits, folders: new VisitFolders(visits) };
 }

@@ -1,5 +1,6 @@
 import type { SQLiteBindValue } from 'expo-sqlite';
 import mapValues from 'lodash/mapValues';
+import { accountKey } from '@/rules/visit/account';
 import { searchTextOf } from '@/rules/visit/search';
 import type { Photo } from '@/types/photo.types';
 import type { DeletionTarget, PhotoPaths } from '@/types/storage.types';
@@ -90,7 +91,12 @@ export async function writeChanges(sql: Sql, before: VisitRecord | null, after: 
   );
 
   const text = searchTextOf(after);
-  if (text !== (before ? searchTextOf(before) : '')) {
-    await sql.runAsync('UPDATE visits SET searchText = ? WHERE id = ?', [text, after.visit.id]);
+  const { id, loanAccountNo } = after.visit;
+  if (
+    text !== (before ? searchTextOf(before) : '') ||
+    loanAccountNo !== (before?.visit.loanAccountNo ?? null)
+  ) {
+    const key = accountKey(loanAccountNo);
+    await sql.runAsync('UPDATE visits SET searchText = ?, accountKey = ? WHERE id = ?', [text, key, id]);
   }
 }

@@ -6,6 +6,7 @@ import { createObservable, type Observable, type Writable } from '@/utils/observ
 import { Refusal } from '@/utils/refusal';
 import { inTransaction, type Database, type Sql } from './database';
 import { dropVisitRows } from './dropVisitRows';
+import { asksAnew, canDependOn, withHistory } from './history';
 import { isDeletedId, selectLeastMissedPictures, selectRecord, writeChanges } from './visitRows';
 
 /** Undefined while loading, null for a visit that does not exist, or the reason it could not be read. */
@@ -73,6 +74,14 @@ export class VisitStore {
     this.revision.set(this.revision.get() + 1);
   }
 
+  /** After the visits' search texts and account keys were written anew. */
+  refreshDerived(): Promise<void> {
+    this.refreshLists();
+    return this.database(async (sql) => {
+      for (const record of await this.withNewHistories(sql, () => true)) this.show(record.visit.id, record);
+    });
+  }
+
   wasDeleted(visitId: string): Promise<boolean> {
     return this.database((sql) => isDeletedId(sql, visitId));
   }
@@ -123,7 +132,7 @@ export class VisitStore {
     return this.database(async (sql) => {
       const before = await this.current(sql, visitId);
       if (!before) throw new Refusal(VISIT_GONE);
-      const after = change(before);
+      const after = { history: before.history, ...change(before) };
       if (isSame(before, after)) return before;
       if (showEarly) this.show(visitId, after);
       await this.commit(sql, visitId, before, after);
@@ -138,18 +147,32 @@ export class VisitStore {
     after: VisitRecord | null,
   ): Promise<void> {
     if (after === before) return;
+    let [stored, others] = [after, [] as VisitRecord[]];
     try {
-      await inTransaction(sql, () =>
-        after ? writeChanges(sql, before, after) : dropVisitRows(sql, visitId),
-      );
+      await inTransaction(sql, async () => {
+        await (after ? writeChanges(sql, before, after) : dropVisitRows(sql, visitId));
+        if (after && asksAnew(before?.visit, after.visit)) stored = await withHistory(sql, after);
+        others = await this.withNewHistories(sql, (visit) => canDependOn(visit, visitId));
+      });
     } catch (error) {
       this.show(visitId, before);
       throw error;
     }
     const isDeleted = after?.visit.status === 'erasing';
     if (isDeleted) this.deletions += 1;
-    this.show(visitId, isDeleted ? null : after);
+    this.show(visitId, isDeleted ? null : stored);
+    for (const other of others) this.show(other.visit.id, other);
     this.refreshLists();
+  }
+
+  /** The watched records that `isConcerned` picks, as they are now. */
+  private withNewHistories(sql: Sql, isConcerned: (visit: Visit) => boolean): Promise<VisitRecord[]> {
+    const records = [...this.watched.values()].map(({ state }) => state.get());
+    return Promise.all(
+      records.flatMap((record) =>
+        record && !(record instanceof Error) && isConcerned(record.visit) ? withHistory(sql, record) : [],
+      ),
+    );
   }
 
   private startWatching(visitId: string): { state: Writable<WatchedRecord>; watchers: number } {
@@ -164,7 +187,9 @@ export class VisitStore {
 
   private async current(sql: Sql, visitId: string): Promise<VisitRecord | null> {
     const known = this.watched.get(visitId)?.state.get();
-    return known === undefined || known instanceof Error ? selectRecord(sql, visitId) : known;
+    if (known !== undefined && !(known instanceof Error)) return known;
+    const record = await selectRecord(sql, visitId);
+    return record && withHistory(sql, record);
   }
 
   private show(visitId: string, record: VisitRecord | null): void {

@@ -1,5 +1,6 @@
 import { holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
-import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
+import { FIRST_VISIT, UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
+import { linkTo } from '@/rules/visit/repeat';
 import { FIELD_NAMES, fieldsOf, storedFields } from '@/rules/visit/visitFields';
 import { currentMoment, withClockNow } from '@/services/shared/clock';
 import type { StorageServices } from '@/services/storage/openStorage';
@@ -9,7 +10,15 @@ import type { Visit, VisitFields } from '@/types/visit.types';
 function newVisit(id: string, fields: VisitFields): Visit {
   const { at, tzOffset } = currentMoment();
   const times = { createdAt: at, createdOffset: tzOffset, updatedAt: at, clock: { spans: [], events: {} } };
-  const visit: Visit = { id, status: 'draft', ...storedFields(fields), ...UNSIGNED, ...UNREPORTED, ...times };
+  const visit: Visit = {
+    id,
+    status: 'draft',
+    ...storedFields(fields),
+    ...FIRST_VISIT,
+    ...UNSIGNED,
+    ...UNREPORTED,
+    ...times,
+  };
   return withClockNow({ visit, photos: [] }, 'started').visit;
 }
 
@@ -18,6 +27,8 @@ export interface FormEntries {
   typed: Partial<VisitFields>;
   /** Stored only because of typing, and never saved on purpose. */
   isProvisional: boolean;
+  /** For Visit again: the visit that a new one starts from. */
+  repeated?: Visit;
 }
 
 /**
@@ -29,7 +40,8 @@ export async function saveFields(
   visitId: string,
   latest: () => FormEntries,
 ): Promise<void> {
-  const prefilled = prefilledFields(profile.get());
+  const { repeated } = latest();
+  const prefilled = prefilledFields(profile.get(), repeated);
   await visits.editOrCreate(
     visitId,
     (record) => {
@@ -41,6 +53,6 @@ export async function saveFields(
       const isSame = FIELD_NAMES.every((name) => fields[name] === record.visit[name]);
       return isSame ? record : patchVisit(record, { ...fields, updatedAt: new Date().toISOString() });
     },
-    () => newVisit(visitId, prefilled),
+    () => ({ ...newVisit(visitId, prefilled), ...linkTo(repeated) }),
   );
 }

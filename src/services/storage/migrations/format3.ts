@@ -3,11 +3,13 @@ import { DELETED_VISITS } from './format3/deletedVisits';
 import { CLOCK } from './format3/clock';
 import { MARKS } from './format3/marks';
 import { NAMES } from './format3/names';
+import { PLUS_CODES } from './format3/plusCodes';
+import { REPEATS } from './format3/repeats';
 import { SEARCH_FOLDING } from './format3/searchFolding';
 import { SIGNATURES } from './format3/signatures';
 
 // SQL only, so that no later change to a rule can change what this migration stores.
-const STEPS = [NAMES, SIGNATURES, DELETED_VISITS, SEARCH_FOLDING, MARKS, CLOCK];
+const STEPS = [NAMES, SIGNATURES, DELETED_VISITS, SEARCH_FOLDING, MARKS, CLOCK, PLUS_CODES, REPEATS];
 
 export async function toFormat3(sql: Sql): Promise<void> {
   for (const statements of STEPS) await sql.execAsync(statements);

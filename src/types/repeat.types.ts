@@ -1,0 +1,48 @@
+import type { Photo } from './photo.types';
+import type { Located, Moment } from './place.types';
+
+/** Where an earlier visit's live photos were taken. */
+export interface EarlierSite {
+  id: string;
+  started: Moment;
+  photos: Located[];
+}
+
+export interface RepeatedVisit extends EarlierSite {
+  /** The live ones, in their order. */
+  photos: Photo[];
+}
+
+/** What other visits say about this one. It is read with the record, kept up to date, and never written. */
+export interface History {
+  /** Null too once that visit is deleted, or the link has ended. */
+  repeated: RepeatedVisit | null;
+  /** For a draft that repeats none: the finalized visits of its loan account, latest first. */
+  ofAccount: EarlierSite[];
+}
+
+/** Whether a visit is where the last one was. */
+export type SiteCheck =
+  | { outcome: 'deleted' }
+  | ({ visitId: string; started: Moment; isLatest: boolean } & (
+      { outcome: 'same' | 'elsewhere'; metres: number } | { outcome: 'noPlaceNow' | 'noPlaceThen' }
+    ));
+
+/** What a report says of the earlier photo of a pair. */
+export interface PrintedPair {
+  /** Of this visit's photo. */
+  lineageId: string;
+  taken: Moment;
+  caption: string | null;
+  flags: string[];
+  /** The report's own small copy. Null if the earlier photo's file could not be read. */
+  picture: { path: string; width: number; height: number } | null;
+}
+
+/** All that a report prints of other visits. It is stored, since they can change or go afterwards. */
+export interface PrintedHistory {
+  check: SiteCheck;
+  /** The ink is from before the check was part of what is signed. */
+  isOutsideSignature: boolean;
+  pairs: PrintedPair[];
+}
