@@ -1,7 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { setOnline } from './phone/network';
 import { phone } from './phone/state';
-import { openCamera, relaunch, sees, setAppState, take, tap, wait } from './screens';
+import { launch, openCamera, sees, setAppState, take, tap, wait } from './screens';
 
 const differences = () => within(screen.getByTestId('take-differences'));
 
@@ -14,8 +14,10 @@ async function moveTo(changes: object) {
 test('a retake on the next day is named and dated in the comparison', async () => {
   await openCamera();
   await take('gate', 'yard', 'shed');
+  screen.unmount();
+  jest.clearAllTimers();
   jest.setSystemTime(Date.now() + 86_400_000);
-  await relaunch();
+  await launch();
   await tap(/^Stock audit/, 'Photos (3)', /^Photo 2/, 'Retake');
   await wait(3_000);
   await take('yard');

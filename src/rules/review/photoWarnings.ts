@@ -14,8 +14,6 @@ import { fixAdvice } from './fixAdvice';
 import { livePhotos, takesOf } from './slots';
 import { timeWarnings } from './timeWarnings';
 
-export type { PhotoWarning };
-
 export const UNKNOWN_ACCURACY_TEXT = 'Accuracy unknown';
 
 /** Each kind of warning, worst first, with how to say that one photo has it and that several have. */

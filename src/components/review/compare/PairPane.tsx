@@ -79,14 +79,7 @@ export function PairPane({
           onDoubleTapStart={lead}
           onUpdate={onUpdate}
         >
-          <View
-            testID={`take-${name.toLowerCase()}`}
-            accessible
-            role="img"
-            aria-label={label}
-            style={size}
-            onLayout={zoom.realign}
-          >
+          <View testID={`take-${name.toLowerCase()}`} accessible role="img" aria-label={label} style={size}>
             <Turned size={size} turns={turns}>
               <StoredImage
                 path={largeImageOf(photo)}
@@ -114,7 +107,11 @@ export function PairPane({
         label={isFullScreen ? 'Show both' : `${label} in full screen`}
         icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
         style={styles.tool}
-        onPress={onToggleFullScreen}
+        onPress={() => {
+          // A picture that is still gliding would be read in the directions of its next layout.
+          zoom.lead(null);
+          onToggleFullScreen();
+        }}
       />
     </View>
   );

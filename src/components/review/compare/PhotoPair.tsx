@@ -50,6 +50,6 @@ export function PhotoPair({ sides, zoom, enlarged, onEnlarge }: PhotoPairProps):
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, gap: GAP, marginHorizontal: GAP },
+  panes: { flex: 1, gap: GAP, marginHorizontal: GAP, marginBottom: GAP },
   beside: { flexDirection: 'row' },
 });

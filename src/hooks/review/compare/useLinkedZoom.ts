@@ -1,6 +1,8 @@
+import isEqual from 'lodash/isEqual';
 import { useCallback, useRef, useState } from 'react';
 import type { CommonZoomState, ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { BUTTON_ZOOM, ZOOMED_SCALE } from '@/constants/zoom';
+import type { Size } from '@/types/geometry.types';
 
 /** The point of an upright picture that is in the middle, as shares of its size, so that it fits a pane of any size. */
 interface Spot {
@@ -20,10 +22,8 @@ export interface LinkedZoom {
   toggle: () => void;
   attach: (name: string, pane: Pane | null) => void;
   /** The pane under the inspector's fingers leads, and the other follows it. */
-  lead: (name: string) => void;
+  lead: (name: string | null) => void;
   moved: (name: string, state: CommonZoomState<number>) => void;
-  /** Brings every pane back to the shared spot, after a change of layout. */
-  realign: () => void;
 }
 
 function show({ zoom, isTurned }: Pane, { scale, x, y }: Spot): void {
@@ -35,6 +35,7 @@ function show({ zoom, isTurned }: Pane, { scale, x, y }: Spot): void {
 /** Keeps several zoomable pictures on the same spot. */
 export function useLinkedZoom(): LinkedZoom {
   const panes = useRef(new Map<string, Pane>());
+  const sizes = useRef(new Map<string, Size[]>());
   const leader = useRef<string>(null);
   const spot = useRef<Spot>({ scale: 1, x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -45,30 +46,31 @@ export function useLinkedZoom(): LinkedZoom {
     panes.current.forEach((pane, name) => name !== leader.current && show(pane, next));
   }, []);
   const moved = useCallback<LinkedZoom['moved']>(
-    (name, { scale, translateX, translateY, childSize }) => {
+    (name, { scale, translateX, translateY, childSize, containerSize }) => {
+      const pane = panes.current.get(name);
+      if (!pane) return;
+      // A pane that is new, or has a new size, goes to the shared spot.
+      if (!isEqual(sizes.current.get(name), [childSize, containerSize])) {
+        sizes.current.set(name, [childSize, containerSize]);
+        leader.current = null;
+        show(pane, spot.current);
+      }
       if (name !== leader.current) return;
       const [across, down] = [translateX / childSize.width, translateY / childSize.height];
-      goTo(
-        panes.current.get(name)?.isTurned ? { scale, x: down, y: -across } : { scale, x: across, y: down },
-      );
+      goTo(pane.isTurned ? { scale, x: down, y: -across } : { scale, x: across, y: down });
     },
     [goTo],
   );
-  const moveAll = (next: Spot): void => {
+  const toggle = (): void => {
     leader.current = null;
-    goTo(next);
+    goTo({ scale: isZoomed ? 1 : BUTTON_ZOOM, x: 0, y: 0 });
   };
 
   return {
     isZoomed,
     moved,
-    toggle: () => moveAll({ scale: isZoomed ? 1 : BUTTON_ZOOM, x: 0, y: 0 }),
+    toggle,
     attach: (name, pane) => void (pane ? panes.current.set(name, pane) : panes.current.delete(name)),
     lead: (name) => void (leader.current = name),
-    realign() {
-      leader.current = null;
-      // The library learns its new size in a layout event of its own.
-      requestAnimationFrame(() => moveAll(spot.current));
-    },
   };
 }
