@@ -1,7 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createQueue, settled } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
-import { MIGRATIONS, type Migration } from './migrations';
 import { withReserve } from './reserve';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
@@ -11,6 +10,8 @@ export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' 
  * other back or open a second connection, on which foreign keys are off.
  */
 export type Database = <T>(task: (sql: Sql) => Promise<T>) => Promise<T>;
+
+export type Migration = (sql: Sql) => Promise<unknown>;
 
 export async function inTransaction(sql: Sql, work: () => Promise<unknown>): Promise<void> {
   await sql.execAsync('BEGIN IMMEDIATE');
@@ -39,13 +40,13 @@ export async function migrate(sql: Sql, migrations: readonly Migration[]): Promi
   }
 }
 
-export async function openDatabase(): Promise<Database> {
+export async function openDatabase(migrations: readonly Migration[]): Promise<Database> {
   // On Android, a start that is tried again would otherwise share a connection that closes with the first.
   const sql = await openDatabaseAsync('inspections.db', { useNewConnection: true });
   // secure_delete: a deleted visit's loan details do not linger in free pages.
   await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   // An update must open on a full phone too, or nothing could be deleted from it.
-  await withReserve(() => migrate(sql, MIGRATIONS));
+  await withReserve(() => migrate(sql, migrations));
   const queue = createQueue();
   return (task) => queue(() => task(sql));
 }

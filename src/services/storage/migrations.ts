@@ -1,9 +1,7 @@
-import type { Sql } from './database';
+import type { Migration } from './database';
 import { FORMAT_1 } from './migrations/format1';
 import { toFormat2 } from './migrations/format2';
 import { toFormat3 } from './migrations/format3';
-
-export type Migration = (sql: Sql) => Promise<unknown>;
 
 /**
  * Migration n takes the database from `user_version` n - 1 to n, in one transaction. Add to the end; a

@@ -2,6 +2,7 @@ import { bestEffort } from '@/services/shared/errorLog';
 import { claimStorage } from './claimStorage';
 import { openDatabase, type Database } from './database';
 import { files } from './files';
+import { MIGRATIONS } from './migrations';
 import { openProfileStore, type ProfileStore } from './profileStore';
 import { holdReserve } from './reserve';
 import { renewSearchTexts } from './searchTexts';
@@ -19,7 +20,7 @@ export interface StorageServices {
 export async function openStorage(): Promise<StorageServices> {
   await claimStorage();
   await bestEffort('empty the caches', files.discardAll());
-  const [database, profile] = await Promise.all([openDatabase(), openProfileStore()]);
+  const [database, profile] = await Promise.all([openDatabase(MIGRATIONS), openProfileStore()]);
   const visits = new VisitStore(database);
   holdReserve();
   const renewed = renewSearchTexts(database).then((wasDue) => (wasDue ? visits.refreshDerived() : undefined));
