@@ -1,4 +1,4 @@
-import { expose, transfer } from 'comlink';
+import { expose, proxy, transfer } from 'comlink';
 import { JPEG_QUALITY, STAMPED_EDGE_PX, THUMBNAIL_EDGE_PX } from '@/constants/limits';
 import { lumaOfRgba } from '@/rules/stamp/luma';
 import { layoutMarks, turnedSize } from '@/rules/stamp/marks';
@@ -6,11 +6,10 @@ import { measureQuality, sampleSteps } from '@/rules/stamp/measureQuality';
 import type { Size } from '@/types/geometry.types';
 import type { MarkFigure, Marks } from '@/types/marks.types';
 import type { PhotoQuality } from '@/types/photo.types';
-import type { StampedImages } from '@/types/stamp.types';
 import { createCanvas, type Canvas } from '@/utils/canvas';
 import { shrinkSteps } from '@/utils/size';
 
-// A browser's thread for pixels. It keeps nothing between calls, and uses up the bitmaps that it is given.
+// A browser's thread for pixels. It uses up the bitmaps that it is given.
 
 /** Frees the pixels now rather than at some later collection. */
 function release({ canvas }: Canvas): void {
@@ -27,7 +26,8 @@ function resized(source: ImageBitmap | OffscreenCanvas, steps: Size[]): Canvas {
   return smaller;
 }
 
-function turned(photo: ImageBitmap, turns: number): Canvas {
+function turned(upright: Canvas, turns: number): Canvas {
+  const photo = upright.canvas;
   const { width, height } = turnedSize(photo, turns);
   const context = createCanvas(width, height, { alpha: false });
   // In whole numbers, so that pixels are copied and not blended.
@@ -35,6 +35,7 @@ function turned(photo: ImageBitmap, turns: number): Canvas {
   context.setTransform(cos, sin, -sin, cos, width / 2, height / 2);
   context.drawImage(photo, -photo.width / 2, -photo.height / 2);
   context.resetTransform();
+  release(upright);
   return context;
 }
 
@@ -52,28 +53,55 @@ async function jpegOf({ canvas }: Canvas): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-const pixelWork = {
-  async open(file: Blob): Promise<{ original: ImageBitmap; photo: ImageBitmap }> {
-    const original = await createImageBitmap(file);
-    const photo = resized(original, shrinkSteps(original, STAMPED_EDGE_PX)).canvas.transferToImageBitmap();
-    return transfer({ original, photo }, [original, photo]);
-  },
+/** A decoded original and its copy at the stamp's size. */
+class OpenPhoto {
+  private context: Canvas;
+  readonly size: Size;
 
-  measure(original: ImageBitmap): PhotoQuality {
-    const sample = resized(original, sampleSteps(original));
-    original.close();
-    return measureQuality(lumaOfRgba(sample.getImageData(0, 0, sample.canvas.width, sample.canvas.height)));
-  },
+  constructor(private readonly original: ImageBitmap) {
+    this.context = resized(original, shrinkSteps(original, STAMPED_EDGE_PX));
+    this.size = { width: this.context.canvas.width, height: this.context.canvas.height };
+  }
 
-  async stamp(photo: ImageBitmap, marks: Marks, band: ImageBitmap): Promise<StampedImages> {
-    const context = turned(photo, marks.turns);
+  takeOriginal(): ImageBitmap {
+    // A canvas draws only once it is read, which must be before its source is handed over.
+    this.context.getImageData(0, 0, 1, 1);
+    return transfer(this.original, [this.original]);
+  }
+
+  /** Answers with the stamped picture, for the thumbnail. */
+  async draw(marks: Marks, band: ImageBitmap): Promise<ImageBitmap> {
+    if (marks.turns !== 0) this.context = turned(this.context, marks.turns);
+    const { context } = this;
     for (const figure of layoutMarks(marks, context.canvas)) paintFigure(context, figure);
     context.drawImage(band, 0, context.canvas.height - band.height);
-    [photo, band].forEach((bitmap) => bitmap.close());
-    const small = resized(context.canvas, shrinkSteps(context.canvas, THUMBNAIL_EDGE_PX));
-    const [stamped, thumbnail] = await Promise.all([jpegOf(context), jpegOf(small)]);
-    release(context);
-    return transfer({ stamped, thumbnail }, [stamped.buffer, thumbnail.buffer]);
+    band.close();
+    const picture = await createImageBitmap(context.canvas);
+    return transfer(picture, [picture]);
+  }
+
+  encode(): Promise<Uint8Array<ArrayBuffer>> {
+    return jpegOf(this.context);
+  }
+
+  close(): void {
+    release(this.context);
+    this.original.close();
+  }
+}
+
+function usedUp(picture: ImageBitmap, steps: Size[]): Canvas {
+  const context = resized(picture, steps);
+  picture.close();
+  return context;
+}
+
+const pixelWork = {
+  open: async (file: Blob) => proxy(new OpenPhoto(await createImageBitmap(file))),
+  thumbnail: (picture: ImageBitmap) => jpegOf(usedUp(picture, shrinkSteps(picture, THUMBNAIL_EDGE_PX))),
+  measure(picture: ImageBitmap): PhotoQuality {
+    const sample = usedUp(picture, sampleSteps(picture));
+    return measureQuality(lumaOfRgba(sample.getImageData(0, 0, sample.canvas.width, sample.canvas.height)));
   },
 };
 export type PixelWork = typeof pixelWork;

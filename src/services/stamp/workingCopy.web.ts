@@ -1,4 +1,4 @@
-import { transfer, wrap, type Remote } from 'comlink';
+import { releaseProxy, transfer, wrap, type Remote } from 'comlink';
 import { turnedSize } from '@/rules/stamp/marks';
 import { layoutBand } from '@/rules/stamp/stampBand';
 import { bestEffort } from '@/services/shared/errorLog';
@@ -15,7 +15,7 @@ import type { PixelWork } from './pixelWorker';
 
 type Call = <T>(call: (work: Remote<PixelWork>) => Promise<T>) => Promise<T>;
 
-/** It starts at once, so that it is there when the connection is gone. One that stopped is replaced. */
+/** It starts at once, so that it is there when the connection is gone. One that failed to load is replaced. */
 function startWorker(): Call {
   const start = (): { work: Remote<PixelWork>; stopped: Promise<Event> } => {
     const worker = new Worker(new URL('./pixelWorker', window.location.href));
@@ -33,8 +33,8 @@ function startWorker(): Call {
   };
 }
 
-// Two, so that the check runs beside the stamp.
-const [inStampWorker, inCheckWorker] = [startWorker(), startWorker()];
+// The check and the thumbnail run beside the stamp.
+const [inMainWorker, inSideWorker] = [startWorker(), startWorker()];
 
 const handedOver = (bitmap: ImageBitmap): ImageBitmap => transfer(bitmap, [bitmap]);
 
@@ -60,10 +60,11 @@ function paintBand(band: BandLayout): ImageBitmap {
 
 export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy> {
   const file = await storedFile(originalPath);
-  const { original, photo } = await inStampWorker((work) => work.open(file));
+  const photo = await inMainWorker((work) => work.open(file));
+  const size = await photo.size;
   return {
     async sample() {
-      const quality = inCheckWorker((work) => work.measure(handedOver(original)));
+      const quality = inSideWorker(async (work) => work.measure(handedOver(await photo.takeOriginal())));
       settled(quality);
       return { measure: () => quality };
     },
@@ -71,9 +72,19 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
     cleanCopy: async () => null,
     async stamp(facts) {
       await bestEffort('load the fonts', loadFonts());
-      const band = paintBand(layoutBand(facts, turnedSize(photo, facts.marks.turns)));
-      return inStampWorker((work) => work.stamp(handedOver(photo), facts.marks, handedOver(band)));
+      const band = paintBand(layoutBand(facts, turnedSize(size, facts.marks.turns)));
+      const [thumbnail, stamped] = await Promise.all([
+        inSideWorker(async (work) =>
+          work.thumbnail(handedOver(await photo.draw(facts.marks, handedOver(band)))),
+        ),
+        photo.encode(),
+      ]);
+      return { stamped, thumbnail };
     },
-    close: () => [original, photo].forEach((bitmap) => bitmap.close()),
+    close: () =>
+      void bestEffort(
+        'close a photo',
+        photo.close().finally(() => photo[releaseProxy]()),
+      ),
   };
 }
