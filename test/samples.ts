@@ -64,6 +64,7 @@ const PHOTO: Photo = {
   isQualityAccepted: false,
   needsSweep: false,
   galleryAssetId: null,
+  sentCopies: [],
 };
 
 /** With an up-to-date stamp, unless `changes` say otherwise. */

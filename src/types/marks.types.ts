@@ -17,3 +17,12 @@ export interface Marks {
 /** A drawing instruction. A ring is the outline of the ellipse in its box, with the stroke centred on it. */
 export type MarkFigure =
   ({ kind: 'ring'; color: string; strokeWidth: number } & Box) | ({ kind: 'box'; color: string } & Box);
+
+/** A copy of a photo that left the app, or may: a PDF counts from when it is made. */
+export interface SentCopy {
+  way: 'share' | 'gallery' | 'download' | 'pdf';
+  /** The boxes that it had. */
+  hidden: Box[];
+  /** Of a PDF. Null stands for any PDF of the visit from before these records were kept. */
+  pdfPath: string | null;
+}

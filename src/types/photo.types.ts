@@ -1,6 +1,6 @@
 import type { Size } from './geometry.types';
 import type { ClockVerdict } from './clock.types';
-import type { Marks } from './marks.types';
+import type { Marks, SentCopy } from './marks.types';
 import type { CoordFormat } from './place.types';
 
 /** What the shutter freezes. Only `timeError` changes afterwards. */
@@ -72,6 +72,7 @@ export interface Photo extends StampFacts {
   /** Set while a new stamp is due, or the photo's folder may hold files that this row does not point to. */
   needsSweep: boolean;
   galleryAssetId: string | null;
+  sentCopies: SentCopy[];
 }
 
 export type StampedPhoto = Photo & Size & { stampedPath: string };

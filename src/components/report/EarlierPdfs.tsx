@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { useNotices } from '@/contexts/NoticeContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
 import { nameOf } from '@/rules/shared/paths';
+import { sharePdf } from '@/services/report/sendOut';
 import { earlierPdfs } from '@/services/storage/pdfFiles';
-import { shareFile } from '@/services/shared/shareFile';
 import type { StoredPdf } from '@/types/report.types';
 import type { Visit } from '@/types/visit.types';
 import { PdfName } from './PdfName';
@@ -19,6 +20,7 @@ interface EarlierPdfsProps {
 
 /** The reports from before the visit was reopened. Draws nothing if there are none. */
 export function EarlierPdfs({ visit, openSheet, disabled }: EarlierPdfsProps): ReactNode {
+  const { visits } = useServices();
   const { attempt } = useNotices();
   const [pdfs, setPdfs] = useState<StoredPdf[]>([]);
   const load = useEffectEvent(() => attempt('list the earlier PDFs', () => earlierPdfs(visit).then(setPdfs)));
@@ -37,7 +39,7 @@ export function EarlierPdfs({ visit, openSheet, disabled }: EarlierPdfsProps): R
             label={`Share earlier PDF ${nameOf(pdf.path)}`}
             icon="share"
             disabled={disabled}
-            onPress={() => openSheet('share the report', () => shareFile(pdf.path))}
+            onPress={() => openSheet('share the report', () => sharePdf(visits, visit.id, pdf.path))}
           />
         </View>
       ))}

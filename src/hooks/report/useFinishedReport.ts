@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
 import { wholePdf } from '@/services/storage/pdfFiles';
 import { previewOf, type ReportPreview } from '@/services/report/reportPreview';
-import { shareFile } from '@/services/shared/shareFile';
+import { sharePdf } from '@/services/report/sendOut';
 import type { StoredPdf } from '@/types/report.types';
 import { Refusal } from '@/utils/refusal';
 
@@ -37,7 +37,7 @@ export function useFinishedReport(visitId: string, pdfPath: string, openSheet: O
   return {
     preview,
     pdf,
-    share: withPdf('share the report', () => shareFile(pdfPath)),
+    share: withPdf('share the report', () => sharePdf(services.visits, visitId, pdfPath)),
     save: withPdf('save to storage', () => services.copies.copy(visitId, 'request').then(notify)),
     changeFolder: withPdf('save the PDF', () => services.copies.changeFolder(visitId).then(notify)),
   };

@@ -1,7 +1,8 @@
 import { hemispheres, pointOf, splitAngle } from '@/rules/location/coordinates';
 import { captureMoment, wallClock } from '@/rules/shared/time';
 import type { Size } from '@/types/geometry.types';
-import type { ShutterFacts } from '@/types/photo.types';
+import type { ShutterFacts, StampFacts } from '@/types/photo.types';
+import { isMarked, MARKED_TEXT } from './marks';
 import { MOCKED_TEXT, timeMark } from './stampText';
 
 // The maintained EXIF libraries only read, and the old writers loop over the whole image in JavaScript.
@@ -67,7 +68,9 @@ function gpsDirectory(facts: ShutterFacts): Directory | null {
   };
 }
 
-function exifSegment(facts: ShutterFacts, size: Size): number[] {
+type ExifFacts = Omit<StampFacts, 'landmark' | 'address'>;
+
+function exifSegment(facts: ExifFacts, size: Size): number[] {
   const { day, time } = wallClock(captureMoment(facts));
   const photo: Directory = {
     0x9000: raw(codes('0232')), // ExifVersion
@@ -80,9 +83,11 @@ function exifSegment(facts: ShutterFacts, size: Size): number[] {
     0xa003: long(size.height),
   };
   const gps = gpsDirectory(facts);
-  const marks = [facts.mocked && MOCKED_TEXT, timeMark(facts)].filter(Boolean);
+  const notes = [facts.mocked && MOCKED_TEXT, timeMark(facts), isMarked(facts.marks) && MARKED_TEXT].filter(
+    Boolean,
+  );
   const root = (photoAt: number, gpsAt: number): Directory => ({
-    ...(marks.length > 0 && { 0x010e: ascii(marks.join(', ')) }), // ImageDescription
+    ...(notes.length > 0 && { 0x010e: ascii(notes.join(', ')) }), // ImageDescription
     0x0112: short(1), // Orientation
     0x011a: rational([72, 1]), // XResolution
     0x011b: rational([72, 1]), // YResolution
@@ -101,7 +106,7 @@ function exifSegment(facts: ShutterFacts, size: Size): number[] {
 }
 
 /** Gives a whole JPEG the stamp's place and time, in place of any EXIF that its encoder wrote. */
-export function withExif(jpeg: Uint8Array, facts: ShutterFacts, size: Size): Uint8Array<ArrayBuffer> {
+export function withExif(jpeg: Uint8Array, facts: ExifFacts, size: Size): Uint8Array<ArrayBuffer> {
   const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.length);
   const skip = (from: number, marker: number): number =>
     jpeg[from + 1] === marker ? skip(from + 2 + view.getUint16(from + 2), marker) : from;

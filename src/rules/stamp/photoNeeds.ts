@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { pointOf } from '@/rules/location/coordinates';
+import { isKept, keptPhoto } from '@/rules/review/slots';
 import type { Photo, StampInputs } from '@/types/photo.types';
 
 /** The shutter's other facts are left out, since they never change. */
@@ -23,6 +24,14 @@ export function withStampInputs(photos: Photo[], id: string, changes: Partial<Ph
   return photos.map((photo) => {
     const changed = { ...photo, ...changes };
     return photo.id !== id || isEqual(changed, photo) ? photo : { ...changed, needsSweep: true };
+  });
+}
+
+/** The photos that a stored change added, or whose stamp it put out of date. */
+export function newlyDue(before: Photo[], after: Photo[]): Photo[] {
+  return after.filter((photo) => {
+    const earlier = keptPhoto(before, photo.id);
+    return isKept(photo) && (!earlier || !isEqual(stampInputsOf(earlier), stampInputsOf(photo)));
   });
 }
 

@@ -66,6 +66,7 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     isQualityAccepted: false,
     needsSweep: true,
     galleryAssetId: null,
+    sentCopies: [],
   };
 }
 
@@ -100,7 +101,6 @@ export async function settlePending({ visits }: Services, photo: Photo, isWanted
 async function salvage(services: Services, photo: Photo): Promise<void> {
   if (await originalProblem(photo)) return dropPhoto(services, photo);
   await settlePending(services, photo, false);
-  bestEffort('stamp a photo', services.stamps.ensure(photo));
 }
 
 /** Resolves once the original is stored. Stamping follows in the background. */
@@ -129,6 +129,5 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
     await bestEffort('salvage a photo', salvage(services, photo));
     throw error;
   }
-  bestEffort('stamp a photo', services.stamps.ensure(photo));
   if (!isPlaced) throw new Refusal('The new photo was not added to the visit. It is in Removed.');
 }

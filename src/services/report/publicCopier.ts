@@ -2,6 +2,7 @@ import { folderText, pdfStatus, photosStatus } from '@/rules/report/savedCopies'
 import { livePhotos, patchPhoto } from '@/rules/review/slots';
 import { bestEffort } from '@/services/shared/errorLog';
 import { describeFailure } from '@/services/shared/failures';
+import type { Stamper } from '@/services/stamp/stamper';
 import { patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createQueue } from '@/utils/async';
@@ -9,6 +10,7 @@ import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
 import { publicStorage } from './publicStorage';
 import type { FolderPrompt } from './publicStorage.types';
+import { requireSendablePdf, stampToSend } from './sendOut';
 
 /** Puts a finalized visit's photos and PDF where other apps can reach them. */
 export class PublicCopier {
@@ -16,7 +18,10 @@ export class PublicCopier {
   readonly mayPrompt = createObservable(false);
   private readonly oneAtATime = createQueue();
 
-  constructor(private readonly visits: VisitStore) {}
+  constructor(
+    private readonly visits: VisitStore,
+    private readonly stamps: Stamper,
+  ) {}
 
   async copyFinalized(visitId: string): Promise<void> {
     if (!publicStorage.isAutomatic) return;
@@ -52,6 +57,7 @@ export class PublicCopier {
 
   private async copyPdf(record: VisitRecord, prompt: FolderPrompt): Promise<string> {
     const { pdfPath, pdfCopied } = record.visit;
+    if (pdfPath) await requireSendablePdf(this.visits, record.visit.id, pdfPath);
     const copy = pdfPath && (await publicStorage.savePdf(pdfPath, prompt, pdfCopied));
     if (!copy) return pdfCopied ? 'No folder was picked' : 'PDF not saved: no folder was picked';
     const copied = await this.note(record, { pdfCopied: true, pdfCopiedTo: copy.folderName });
@@ -68,9 +74,11 @@ export class PublicCopier {
     if ((await publicStorage.galleryAccess(mayAsk)) !== 'granted') {
       return 'Photos not saved: allow the gallery in the system settings';
     }
+    const source = { visits: this.visits, stamps: this.stamps };
+    const way = route === 'download' ? 'download' : 'gallery';
     let copied = record;
-    for (const { id, visitId, stampedPath } of due) {
-      const galleryAssetId = stampedPath && (await publicStorage.savePhoto(stampedPath));
+    for (const { id, visitId } of due) {
+      const galleryAssetId = await publicStorage.savePhoto(await stampToSend(source, { id, visitId }, way));
       copied = await this.visits.updatePhotoRows(visitId, (all) => patchPhoto(all, id, { galleryAssetId }));
     }
     return photosStatus(copied, route).text;

@@ -1,22 +1,28 @@
-import { STAMPED_EDGE_PX } from '@/constants/limits';
 import { reportHtml } from '@/rules/report/reportHtml';
 import { livePhotos } from '@/rules/review/slots';
-import { largeImageOf } from '@/rules/shared/paths';
+import { isStampCurrent } from '@/rules/stamp/photoNeeds';
 import { files } from '@/services/storage/files';
+import type { Photo, StampedPhoto } from '@/types/photo.types';
 import type { Moment } from '@/types/place.types';
+import type { ReportPhoto } from '@/types/report.types';
 import type { VisitRecord } from '@/types/visit.types';
+import { Refusal } from '@/utils/refusal';
 
-/** The HTML that is printed, and shown as the preview. Every live photo must be stamped. */
+export const CHANGED = 'The visit changed while its report was being made. Generate it again.';
+
+/** Only an up-to-date stamp is ever printed. */
+async function reportPhotoOf(photo: Photo): Promise<ReportPhoto> {
+  if (!isStampCurrent(photo)) throw new Refusal(CHANGED);
+  const { stampedPath, width, height } = photo as StampedPhoto;
+  return { photo, source: await files.htmlSource(stampedPath), width, height };
+}
+
+/** The HTML that is printed, and shown as the preview. Get each live photo's `currentStamp` first. */
 export async function composeReport(
   { visit, photos }: VisitRecord,
   signature: string | null,
   generated: Moment,
 ): Promise<string> {
-  const shown = livePhotos(photos).map(async (photo) => ({
-    photo,
-    source: await files.htmlSource(largeImageOf(photo)),
-    width: photo.width ?? STAMPED_EDGE_PX,
-    height: photo.height ?? STAMPED_EDGE_PX,
-  }));
+  const shown = livePhotos(photos).map(reportPhotoOf);
   return reportHtml({ visit, photos: await Promise.all(shown), signature, generated });
 }

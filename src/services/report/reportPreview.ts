@@ -2,16 +2,14 @@ import compact from 'lodash/compact';
 import { REPORT_LAYOUT } from '@/rules/report/page';
 import { livePhotos } from '@/rules/review/slots';
 import type { Services } from '@/services/services.types';
-import { bestEffort, logFailure } from '@/services/shared/errorLog';
-import { currentStamp } from '@/services/stamp/currentStamp';
+import { logFailure } from '@/services/shared/errorLog';
+import { currentStamp, StampRefusal } from '@/services/stamp/currentStamp';
 import { composeReport } from './reportContent';
 import { readSignature } from './signatures';
 
 const OLD_LAYOUT =
   'An earlier version made this PDF. It is unchanged, so it looks different from this preview.';
 const SIGNATURE_LOST = 'The signature’s file is missing, so the preview lacks it. The PDF itself is signed.';
-const NO_PREVIEW =
-  'The preview cannot be shown: a file that it needs could not be read. The PDF does not need it.';
 
 export interface ReportPreview {
   html: string | null;
@@ -23,9 +21,7 @@ export interface ReportPreview {
 export async function previewOf({ visits, stamps }: Services, visitId: string): Promise<ReportPreview> {
   try {
     const { visit, photos } = await visits.require(visitId);
-    await Promise.all(
-      livePhotos(photos).map((photo) => bestEffort('stamp a photo', currentStamp({ visits, stamps }, photo))),
-    );
+    await Promise.all(livePhotos(photos).map((photo) => currentStamp({ visits, stamps }, photo)));
     const generated = {
       at: visit.finalizedAt ?? visit.updatedAt,
       tzOffset: visit.finalizedOffset ?? visit.createdOffset,
@@ -37,6 +33,7 @@ export async function previewOf({ visits, stamps }: Services, visitId: string): 
     };
   } catch (error) {
     logFailure('show the preview', error);
-    return { html: null, caveats: [NO_PREVIEW] };
+    const cause = error instanceof StampRefusal ? error.message : 'A file that it needs could not be read';
+    return { html: null, caveats: [`The preview cannot be shown. ${cause}. The PDF does not need it.`] };
   }
 }

@@ -4,9 +4,10 @@ import { signerProblem, storedSigner } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
 import { folderOf, reportPathOf } from '@/rules/shared/paths';
 import { isStampCurrent } from '@/rules/stamp/photoNeeds';
+import { withSentCopy } from '@/rules/stamp/sentCopies';
 import { UNSIGNED } from '@/rules/visit/draftState';
 import { fieldsOf, firstProblem } from '@/rules/visit/visitFields';
-import { currentMoment } from '@/services/shared/clock';
+import { currentMoment, withClockNow } from '@/services/shared/clock';
 import { bestEffort } from '@/services/shared/errorLog';
 import { describeFailure } from '@/services/shared/failures';
 import { newId } from '@/services/shared/ids';
@@ -23,15 +24,13 @@ import { Refusal } from '@/utils/refusal';
 import { printPdf } from './printer';
 import type { PublicCopier } from './publicCopier';
 import { publicStorage } from './publicStorage';
-import { composeReport } from './reportContent';
+import { CHANGED, composeReport } from './reportContent';
 import { heldInk } from './signatures';
 
 export type ReportProgress =
   | { step: 'stamping' | 'printing' }
   /** With `photoId` when one photo is the cause. */
   | { step: 'failed'; message: string; photoId?: string };
-
-const CHANGED = 'The visit changed while its report was being made. Generate it again.';
 
 const stampsOf = ({ photos }: VisitRecord): string =>
   livePhotos(photos)
@@ -99,8 +98,10 @@ export class Reporter {
     const report = (progress?: ReportProgress): void => void (isWanted() && this.report(visitId, progress));
     try {
       report({ step: 'stamping' });
-      const asked = await this.visits.require(visitId);
-      requireReportable(asked);
+      const asked = await this.visits.edit(visitId, (record) => {
+        requireReportable(record);
+        return withClockNow(record);
+      });
       const [signature] = await Promise.all([signatureToPrint(asked), this.finishStamps(asked)]);
       report({ step: 'printing' });
       await this.printAndCommit(visitId, signature, (record) => isWanted() && isStillAsAsked(asked, record));
@@ -129,14 +130,20 @@ export class Reporter {
     signature: string | null,
     isStillDue: (record: VisitRecord) => boolean,
   ): Promise<void> {
-    const printed = await this.visits.require(visitId);
+    const printed = withClockNow(await this.visits.require(visitId), 'generated');
     if (!isStillDue(printed)) throw new Refusal(CHANGED);
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
     const pdfUri = await printPdf(await composeReport(printed, signature, generated));
     const finalize = (record: VisitRecord): VisitRecord => {
       if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
-      return patchVisit(record, finalizing(record, pdfPath, generated));
+      const { clock, createdAt, signedAt } = printed.visit;
+      const timed = patchVisit(record, { clock, createdAt, signedAt });
+      const photos = livePhotos(record.photos).reduce(
+        (all, photo) => withSentCopy(all, photo, 'pdf', pdfPath),
+        record.photos,
+      );
+      return { ...patchVisit(timed, finalizing(timed, pdfPath, generated)), photos };
     };
     try {
       await this.folders.guard(visitId, async ({ visit }) => {

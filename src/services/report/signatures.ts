@@ -3,7 +3,7 @@ import { signatureHolds, signedContent, signerOf } from '@/rules/report/signedCo
 import { storedSigner } from '@/rules/report/signer';
 import { signaturePathOf } from '@/rules/shared/paths';
 import { UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
-import { currentMoment } from '@/services/shared/clock';
+import { currentMoment, withClockNow } from '@/services/shared/clock';
 import { newId } from '@/services/shared/ids';
 import { files } from '@/services/storage/files';
 import type { StorageServices } from '@/services/storage/openStorage';
@@ -54,7 +54,7 @@ export class SignatureStore {
         requireDraft(record);
         const signer = storedSigner(record.visit, typedSigner ?? signerOf(record));
         const named = patchVisit(record, isCleared ? { ...UNSIGNED, ...signer } : signer);
-        if (path) return patchVisit(named, signing(named, path));
+        if (path) return withClockNow(patchVisit(named, signing(named, path)), 'signed');
         // Only a name that was typed beside the ink becomes the ink's.
         const isRenamed = isSigned(ink) && signatureHolds(named);
         return isRenamed ? patchVisit(named, { signedContent: signedContent(named) }) : named;

@@ -14,7 +14,7 @@ export function startReports(
   { visits, folders }: StorageServices,
   { stamps }: StampServices,
 ): ReportServices {
-  const copies = new PublicCopier(visits);
+  const copies = new PublicCopier(visits, stamps);
   const signatures = new SignatureStore(visits, folders);
   return {
     copies,

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import { Platform } from 'react-native';
 import { keptPhoto, patchPhoto } from '@/rules/review/slots';
 import { cleanPathOf, stampPaths } from '@/rules/shared/paths';
 import { withExif } from '@/rules/stamp/exif';
@@ -50,11 +51,13 @@ export class PhotoFiles {
     const size = await wholeJpegSize(sourceOf(stamped));
     if (!size) throw new Error('the stamped image was cut off');
     const stampedFrom = stampInputsOf(drawn);
+    // EXIF's altitude is above the sea. Android and browsers give the height above the ellipsoid.
+    const altitudeM = Platform.OS === 'ios' ? drawn.altitudeM : null;
     await this.add(drawn, async (photo) => {
       if (!isEqual(stampInputsOf(photo), stampedFrom)) return {};
       const paths = stampPaths(drawn, newId());
       const writes = [
-        files.write(paths.stampedPath, withExif(stamped, drawn, size)),
+        files.write(paths.stampedPath, withExif(stamped, { ...drawn, altitudeM }, size)),
         files.write(paths.thumbPath, thumbnail),
       ];
       // The folder stays guarded until each write has ended, also when the other failed.

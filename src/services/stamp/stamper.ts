@@ -1,7 +1,9 @@
 import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
+import { Platform } from 'react-native';
 import { lacksAddress } from '@/rules/location/photoAddress';
 import { keptPhoto } from '@/rules/review/slots';
+import { newlyDue } from '@/rules/stamp/photoNeeds';
 import type { AddressAnswer } from '@/services/location/addressBook';
 import { bestEffort } from '@/services/shared/errorLog';
 import { describeFailure } from '@/services/shared/failures';
@@ -25,7 +27,7 @@ interface Entry {
   earlierFailures: number;
 }
 
-/** The one loop that checks and stamps photos, a step at a time. */
+/** The one loop that checks and stamps photos, a step at a time. It wakes by itself when a row comes to need it. */
 export class Stamper {
   /** By photo id, like the two maps. */
   readonly failures = createObservable<Record<string, StampFailure>>({});
@@ -34,7 +36,13 @@ export class Stamper {
   private isRunning = false;
   private shotEnded = Promise.resolve();
 
-  constructor(private readonly tools: JobTools) {}
+  constructor(private readonly tools: JobTools) {
+    const { lastChange } = tools.visits;
+    lastChange.subscribe(() => {
+      const { before, after } = lastChange.get();
+      for (const photo of newlyDue(before, after)) bestEffort('stamp a photo', this.ensure(photo));
+    });
+  }
 
   /** Resolves once the photo has a whole, up-to-date stamp, or is erased. A failure is also retried later. */
   ensure(key: PhotoKey, waiter: keyof typeof PRIORITIES = 'screen', earlierFailures = 0): Promise<void> {
@@ -67,9 +75,9 @@ export class Stamper {
 
   private join(key: PhotoKey, earlierFailures: number): Entry {
     const job = new PhotoJob(key, this.tools);
-    // Android's geocoder blocks the thread that decodes, so a lone photo is checked before its lookup. Those
-    // behind others begin theirs now, or each would sit out a hanging geocoder in turn.
-    if (this.line.size > 0) void settled(job.lookUp());
+    // Android's geocoder blocks the thread that decodes, so there a lone photo is checked before its lookup.
+    // Those behind it cannot wait, or each would sit out a hanging geocoder in turn.
+    if (Platform.OS !== 'android' || this.line.size > 0) void settled(job.lookUp());
     const entry = { job, priority: 0, waiters: [], isWaitingForAddress: false, earlierFailures };
     this.line.set(key.id, entry);
     clearTimeout(this.retries.get(key.id));

@@ -89,4 +89,5 @@ export const PHOTO_COLUMNS: Columns<Photo> = {
   isQualityAccepted: 'flag',
   needsSweep: 'flag',
   galleryAssetId: 'value',
+  sentCopies: 'json',
 };

@@ -33,6 +33,8 @@ const isSame = (a: VisitRecord, b: VisitRecord): boolean =>
 export class VisitStore {
   /** Counts committed changes, for lists to refresh by. */
   readonly revision = createObservable(0);
+  /** The photos of the visit that was last changed, around that change. */
+  readonly lastChange = createObservable<{ before: Photo[]; after: Photo[] }>({ before: [], after: [] });
   /** Counts the visits deleted since the start. */
   deletions = 0;
   private readonly watched = new Map<string, { state: Writable<WatchedRecord>; watchers: number }>();
@@ -162,6 +164,7 @@ export class VisitStore {
     if (isDeleted) this.deletions += 1;
     this.show(visitId, isDeleted ? null : stored);
     for (const other of others) this.show(other.visit.id, other);
+    this.lastChange.set({ before: before?.photos ?? [], after: after?.photos ?? [] });
     this.refreshLists();
   }
 

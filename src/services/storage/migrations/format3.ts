@@ -7,9 +7,20 @@ import { PLUS_CODES } from './format3/plusCodes';
 import { REPEATS } from './format3/repeats';
 import { SEARCH_FOLDING } from './format3/searchFolding';
 import { SIGNATURES } from './format3/signatures';
+import { SENT_COPIES } from './format3/sentCopies';
 
 // SQL only, so that no later change to a rule can change what this migration stores.
-const STEPS = [NAMES, SIGNATURES, DELETED_VISITS, SEARCH_FOLDING, MARKS, CLOCK, PLUS_CODES, REPEATS];
+const STEPS = [
+  NAMES,
+  SIGNATURES,
+  DELETED_VISITS,
+  SEARCH_FOLDING,
+  MARKS,
+  CLOCK,
+  PLUS_CODES,
+  REPEATS,
+  SENT_COPIES,
+];
 
 export async function toFormat3(sql: Sql): Promise<void> {
   for (const statements of STEPS) await sql.execAsync(statements);
