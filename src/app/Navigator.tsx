@@ -11,6 +11,7 @@ import type { Routes } from '@/types/navigation.types';
 import { browserLinks } from './browserLinks';
 import { CameraScreen } from './CameraScreen';
 import { CompareScreen } from './CompareScreen';
+import { MarkScreen } from './MarkScreen';
 import { PreviewScreen } from './PreviewScreen';
 import { RemovedPhotoScreen } from './RemovedPhotoScreen';
 import { RemovedScreen } from './RemovedScreen';
@@ -66,6 +67,7 @@ export function Navigator(): ReactNode {
         <Stack.Group screenOptions={NO_SWIPE_BACK}>
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Mark" component={MarkScreen} />
           <Stack.Screen name="Retake" component={RetakeScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
           <Stack.Screen name="RemovedPhoto" component={RemovedPhotoScreen} />

@@ -61,6 +61,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
       {!isKeyboardUp && (
         <PreviewActions
           onDelete={() => remove(photo)}
+          onMark={() => navigation.navigate('Mark', { visitId, lineageId: photo.lineageId })}
           onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
         />
       )}

@@ -12,6 +12,7 @@ const PARENTS: Record<Name, Name | null> = {
   Camera: 'VisitForm',
   Review: 'Camera',
   Preview: 'Review',
+  Mark: 'Preview',
   Retake: 'Preview',
   Compare: 'Preview',
   Removed: 'Review',

@@ -36,6 +36,9 @@ export function textWidth(points: number): number {
 /** Keeps lines of text readable in a window of any width. */
 export const columnStyle: ViewStyle = { width: '100%', maxWidth: 600, alignSelf: 'center' };
 
+/** Out of sight, but there for a screen reader. */
+export const onlyReadStyle = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' } as const;
+
 export function placedAt({ x, y, width, height }: Box): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }

@@ -12,6 +12,7 @@ export type Routes = {
   Camera: InVisit;
   Review: InVisit;
   Preview: OnPhoto;
+  Mark: OnPhoto;
   /** `isRepeat` when it follows straight on another retake. */
   Retake: OnPhoto & { isRepeat?: 'yes' };
   Compare: OnPhoto & { previousId: string };

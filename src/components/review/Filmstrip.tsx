@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/shared/Label';
-import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
-import { smallImageOf } from '@/rules/shared/paths';
 import { palette } from '@/theme/colors';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
+import { FillingPicture } from './FillingPicture';
+
+const BORDER = 3;
+const PICTURE = { width: TOUCH_TARGET - 2 * BORDER, height: TOUCH_TARGET - 2 * BORDER };
 
 type ShowPhoto = (photo?: Photo) => void;
 
@@ -26,7 +28,7 @@ const Frame = memo(function Frame({
       style={[styles.frame, isCurrent && styles.current]}
       onPress={() => onPick(photo)}
     >
-      <StoredImage path={smallImageOf(photo)} resizeMode="cover" />
+      <FillingPicture photo={photo} size={PICTURE} />
       <Label bold size={12} maxFontSizeMultiplier={1} style={styles.number}>
         {photo.slot}
       </Label>
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     borderRadius: RADIUS,
-    borderWidth: 3,
+    borderWidth: BORDER,
     borderColor: palette.navy,
     overflow: 'hidden',
   },

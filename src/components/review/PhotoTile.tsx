@@ -3,24 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
-import { StoredImage } from '@/components/shared/StoredImage';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import { fillingTile } from '@/rules/review/tilePicture';
-import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
 import { isLost, progressText, withFailure } from '@/rules/stamp/photoStatus';
 import { briefText } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
-import { placedAt, RADIUS } from '@/theme/metrics';
+import { RADIUS } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo, StampFailure } from '@/types/photo.types';
 import type { PhotoWarning } from '@/types/warning.types';
-import { knownSize } from '@/utils/size';
+import { FillingPicture } from './FillingPicture';
 
 // The words lie over the picture, so they follow large text only part of the way. Preview has them in full.
 export const TILE_TEXT = { maxFontSizeMultiplier: 1.5 };
-/** A thumbnail looks soft in a tile wider than this. */
-const WIDE_TILE = 240;
 
 interface PhotoTileProps {
   photo: Photo;
@@ -36,17 +31,13 @@ export function PhotoTile({ photo, size, warnings, failure, onOpen, onRetake }: 
   const texts = withFailure(warnings, failure).map(({ text }) => text);
   const progress = progressText(photo, failure);
   const caption = photo.caption ?? (onRetake ? 'Add caption' : 'No caption');
-  const isSharp = size.width > WIDE_TILE && photo.stampedPath !== null;
   const name = [`Photo ${photo.slot}`, photo.caption, briefText(photo), progress, ...texts]
     .filter(Boolean)
     .join(', ');
   return (
     <View style={styles.tile}>
       <Tappable testID={`photo-tile-${photo.slot}`} aria-label={name} style={styles.fill} onPress={onOpen}>
-        <View style={knownSize(photo) ? placedAt(fillingTile(photo, size)) : StyleSheet.absoluteFill}>
-          <StoredImage path={smallImageOf(photo)} resizeMode="cover" />
-          {isSharp && <StoredImage path={largeImageOf(photo)} resizeMode="cover" />}
-        </View>
+        <FillingPicture photo={photo} size={size} />
         <View style={styles.badges}>
           <Pill tone="white" {...TILE_TEXT}>
             {photo.slot}

@@ -10,12 +10,14 @@ import { useZoomBounds } from '@/hooks/review/useZoomBounds';
 import { useZoomPaging, type Paging } from '@/hooks/review/useZoomPaging';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
 import { cleanImageOf, largeImageOf, smallImageOf } from '@/rules/shared/paths';
+import { markedSize, unturnedSize } from '@/rules/stamp/marks';
 import { progressText } from '@/rules/stamp/photoStatus';
 import { palette } from '@/theme/colors';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo, StampFailure } from '@/types/photo.types';
-import { containIn, fullScreenFit, knownSize, onItsSide } from '@/utils/size';
+import { containIn, fullScreenFit, onItsSide } from '@/utils/size';
+import { StampedImage } from './StampedImage';
 import { Turned } from './Turned';
 import { ViewerTools, type FullScreen } from './ViewerTools';
 
@@ -46,7 +48,7 @@ function Pages(props: PhotoViewerProps & { area: Size }): ReactNode {
   const stride = area.width + PAGE_GAP;
   const { isZoomed, swipes, slide, handlers } = useZoomPaging(stride, paging);
   const fitOf = (shown: Photo): { size: Size; turns: number } => {
-    const shape = knownSize(shown) ?? area;
+    const shape = (showsOriginal ? unturnedSize(shown) : markedSize(shown)) ?? area;
     return fullScreen.isOn ? fullScreenFit(shape, area) : { size: containIn(shape, area), turns: 0 };
   };
   const fitted = fitOf(photo);
@@ -59,6 +61,7 @@ function Pages(props: PhotoViewerProps & { area: Size }): ReactNode {
     const top = (fitted.size.height - area.height) / 2;
     const name = isCurrent && ({ testID, accessible: true, role: 'img', 'aria-label': label } as const);
     const { turns } = fitOf(shown);
+    const upright = turns ? onItsSide(area) : area;
     const clean = isCurrent && isZoomed ? shown.originalPath : cleanImageOf(shown);
     const path = showsOriginal ? clean : largeImageOf(shown);
     // An original at full size takes 50 MB, which only zooming is worth.
@@ -66,9 +69,12 @@ function Pages(props: PhotoViewerProps & { area: Size }): ReactNode {
     return (
       <View key={shown.id} collapsable={false} style={[styles.page, area, { left, top }]} {...name}>
         <Turned size={area} turns={turns}>
-          <StoredImage
+          <StampedImage
+            photo={shown}
+            area={upright}
+            isBare={showsOriginal}
             path={path}
-            zoomArea={isDetailed ? (turns ? onItsSide(area) : area) : undefined}
+            zoomArea={isDetailed ? upright : undefined}
             placeholder={(isCurrent && shown.thumbPath) || undefined}
             failure={showsOriginal && <MissingOriginal />}
           />

@@ -6,7 +6,7 @@ import { announce } from '@/contexts/NoticeContext';
 import { useBack } from '@/hooks/shared/useBack';
 import { useIsWide } from '@/hooks/shared/useIsWide';
 import { palette } from '@/theme/colors';
-import { columnStyle, GUTTER, TOUCH_TARGET } from '@/theme/metrics';
+import { columnStyle, GUTTER, onlyReadStyle, TOUCH_TARGET } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { Label } from './Label';
 import { NoticeBar } from './NoticeBar';
@@ -64,7 +64,7 @@ export function Screen(props: ScreenProps): ReactNode {
               role="heading"
               aria-live="polite"
               maxFontSizeMultiplier={1.5}
-              style={isRail ? styles.onlyRead : styles.fill}
+              style={isRail ? onlyReadStyle : styles.fill}
             >
               {title}
             </Label>
@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
   },
   headerWithoutBack: { paddingLeft: GUTTER + 4 },
   rail: { flexDirection: 'column' },
-  onlyRead: { width: 1, height: 1, overflow: 'hidden' },
   beneath: { flexGrow: 0 },
   panel: { flexGrow: 1, justifyContent: 'flex-end' },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: GUTTER },

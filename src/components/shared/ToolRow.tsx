@@ -13,11 +13,12 @@ export const switchedOn = (isOn: boolean): object =>
 interface ToolProps extends TappableProps {
   label: string;
   icon: IconName;
+  isIconTurned?: boolean;
   /** For a tool that stays on. */
   isOn?: boolean;
 }
 
-export function Tool({ label, icon, isOn, ...props }: ToolProps): ReactNode {
+export function Tool({ label, icon, isIconTurned, isOn, ...props }: ToolProps): ReactNode {
   const color = isOn ? 'white' : 'navy';
   return (
     <Tappable
@@ -25,7 +26,9 @@ export function Tool({ label, icon, isOn, ...props }: ToolProps): ReactNode {
       {...props}
       style={[styles.tool, isOn && styles.on]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <View style={isIconTurned && styles.turned}>
+        <Icon name={icon} size={22} color={color} />
+      </View>
       <Label bold size={12} color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Label>
@@ -33,14 +36,23 @@ export function Tool({ label, icon, isOn, ...props }: ToolProps): ReactNode {
   );
 }
 
-/** An off-white row of labelled tools, which share its width. */
+/** An off-white row of labelled tools, which share its width and wrap under large text. */
 export function ToolRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', padding: 3, backgroundColor: palette.paper },
-  tool: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', paddingVertical: 4, borderRadius: RADIUS },
+  row: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, backgroundColor: palette.paper },
+  tool: {
+    flexGrow: 1,
+    minWidth: '19%',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+  },
+  turned: { transform: [{ rotate: '90deg' }] },
   on: { backgroundColor: palette.navy },
   label: { textAlign: 'center' },
 });

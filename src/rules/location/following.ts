@@ -14,6 +14,7 @@ export const STAGES: Record<keyof Routes, Stage> = {
   Retake: 'camera',
   Review: 'review',
   Preview: 'review',
+  Mark: 'review',
   Compare: 'review',
   Removed: 'review',
   RemovedPhoto: 'review',

@@ -1,12 +1,12 @@
 import { PHONE_FRAME } from '@/constants/limits';
+import { markedSize } from '@/rules/stamp/marks';
 import { BAND_SHARE } from '@/rules/stamp/stampBand';
 import type { Box, Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
-import { knownSize } from '@/utils/size';
 
 /** What a tile shows of a photo: all above the band, whose text would be too small to read. */
 export function aboveBand(photo: Photo): Size {
-  const { width, height } = knownSize(photo) ?? PHONE_FRAME;
+  const { width, height } = markedSize(photo) ?? PHONE_FRAME;
   return { width, height: height * (1 - BAND_SHARE) };
 }
 

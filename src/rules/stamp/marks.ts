@@ -39,6 +39,12 @@ export function unturnedSize(photo: Photo): Size | null {
   return stamped && turnedSize(stamped, photo.stampedFrom?.marks.turns ?? 0);
 }
 
+/** The shape of a photo as its marks turn it, which its stamp may not show yet. Null until it is stamped. */
+export function markedSize(photo: Photo): Size | null {
+  const unturned = unturnedSize(photo);
+  return unturned && turnedSize(unturned, photo.marks.turns);
+}
+
 function placed(shape: MarkShape, turns: number, image: Size): Box {
   const { x, y, width, height } = turnedBox(shape, turns);
   return {

@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom, type CommonZoomState } from 'react-native-zoom-toolkit';
+import { StampedImage } from '@/components/review/StampedImage';
 import { Turned } from '@/components/review/Turned';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
@@ -10,11 +11,12 @@ import { StoredImage } from '@/components/shared/StoredImage';
 import { MAX_ZOOM } from '@/constants/zoom';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
+import { markedSize } from '@/rules/stamp/marks';
 import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
-import { containIn, fullScreenFit, knownSize, onItsSide } from '@/utils/size';
+import { containIn, fullScreenFit, onItsSide } from '@/utils/size';
 
 export interface PairSide {
   /** One word, such as "Previous". */
@@ -48,10 +50,11 @@ export function PairPane({
   onToggleFullScreen,
 }: PairPaneProps): ReactNode {
   const { name, label, photo, brief, status } = side;
-  const shape = knownSize(photo) ?? likelyShape;
+  const shape = markedSize(photo) ?? likelyShape;
   const { size, turns } = isFullScreen
     ? fullScreenFit(shape, area)
     : { size: containIn(shape, area), turns: 0 };
+  const upright = turns ? onItsSide(size) : size;
   const [isDrawn, setIsDrawn] = useState(false);
   // The words and the thumbnail show first: the zoom's gestures take a while to set up.
   const isZoomable = useDeferredValue(true, false);
@@ -81,10 +84,12 @@ export function PairPane({
         >
           <View testID={`take-${name.toLowerCase()}`} accessible role="img" aria-label={label} style={size}>
             <Turned size={size} turns={turns}>
-              <StoredImage
+              <StampedImage
+                photo={photo}
+                area={upright}
                 path={largeImageOf(photo)}
                 onSettled={() => setIsDrawn(true)}
-                zoomArea={turns ? onItsSide(size) : size}
+                zoomArea={upright}
               />
             </Turned>
           </View>

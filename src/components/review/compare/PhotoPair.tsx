@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { PHONE_FRAME } from '@/constants/limits';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
+import { markedSize } from '@/rules/stamp/marks';
 import type { Size } from '@/types/geometry.types';
-import { containIn, knownSize } from '@/utils/size';
+import { containIn } from '@/utils/size';
 import { PairPane, type PairSide } from './PairPane';
 
 interface PhotoPairProps {
@@ -27,7 +28,7 @@ function halvesOf(area: Size, shape: Size): { half: Size; isBeside: boolean } {
 /** Two photos in panes of one size, beside or above each other, whichever shows them larger. */
 export function PhotoPair({ sides, zoom, enlarged, onEnlarge }: PhotoPairProps): ReactNode {
   const [area, onLayout] = useMeasuredSize();
-  const shape = knownSize(sides[0].photo) ?? PHONE_FRAME;
+  const shape = markedSize(sides[0].photo) ?? PHONE_FRAME;
   const halves = area && halvesOf(area, shape);
   const shown = sides.filter(({ name }) => enlarged === null || enlarged === name);
 

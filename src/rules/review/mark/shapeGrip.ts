@@ -1,0 +1,81 @@
+import type { Box, Point, Size } from '@/types/geometry.types';
+import type { MarkShape } from '@/types/marks.types';
+import { distance, middleOf } from './canvasView';
+import { boxAround, boxBetween } from './shapeBoxes';
+
+/** On the screen: half a thumb around a handle, and a little around a shape. */
+const HANDLE_REACH = 24;
+const SHAPE_REACH = 8;
+
+/** What is under a finger. All lengths are the canvas's pixels. */
+export interface Scene {
+  shapes: MarkShape[];
+  picked: number | null;
+  tool: MarkShape['kind'];
+}
+
+/** What a drag changes: a whole shape, or one corner of a shape or of a new one (no `index`). */
+export type Grip = { index: number; whole: Box } | { index: number | null; corner: Point; opposite: Point };
+
+function isInside(point: Point, box: Box, reach: number): boolean {
+  'worklet';
+  const middle = middleOf(box);
+  return (
+    Math.abs(point.x - middle.x) <= box.width / 2 + reach &&
+    Math.abs(point.y - middle.y) <= box.height / 2 + reach
+  );
+}
+
+function isOnRing(point: Point, box: Box, reach: number): boolean {
+  'worklet';
+  const middle = middleOf(box);
+  const radii = Math.hypot((point.x - middle.x) / (box.width / 2), (point.y - middle.y) / (box.height / 2));
+  return radii > 0 && Math.abs(1 - 1 / radii) * distance(point, middle) <= reach;
+}
+
+/** The smallest shape at `point`. To the Hide tool a circle is hollow, so that a box can be put inside one. */
+export function shapeAt(point: Point, { shapes, picked, tool }: Scene, scale: number): number | null {
+  'worklet';
+  const reach = SHAPE_REACH / scale;
+  let found: number | null = null;
+  let smallest = Infinity;
+  shapes.forEach((shape, index) => {
+    const isHollow = shape.kind === 'circle' && tool === 'hide' && index !== picked;
+    const isHit = isHollow ? isOnRing(point, shape, reach) : isInside(point, shape, reach);
+    if (!isHit || shape.width * shape.height > smallest) return;
+    found = index;
+    smallest = shape.width * shape.height;
+  });
+  return found;
+}
+
+function handleAt(point: Point, box: Box, scale: number): { corner: Point; opposite: Point } | null {
+  'worklet';
+  const middle = middleOf(box);
+  const corner = {
+    x: point.x < middle.x ? box.x : box.x + box.width,
+    y: point.y < middle.y ? box.y : box.y + box.height,
+  };
+  // The middle of a small shape must still move it.
+  if (distance(point, corner) > Math.min(HANDLE_REACH / scale, distance(point, middle))) return null;
+  return { corner, opposite: { x: 2 * middle.x - corner.x, y: 2 * middle.y - corner.y } };
+}
+
+/** A drag from a handle of the picked shape resizes it, from a shape moves that, and from anywhere else draws. */
+export function gripAt(point: Point, scene: Scene, scale: number): Grip {
+  'worklet';
+  const picked = scene.shapes[scene.picked ?? -1];
+  const handle = picked && handleAt(point, picked, scale);
+  if (handle) return { index: scene.picked, ...handle };
+  const index = shapeAt(point, scene, scale);
+  const whole = scene.shapes[index ?? -1];
+  return whole && index !== null ? { index, whole } : { index: null, corner: point, opposite: point };
+}
+
+/** The box that a grip makes once its finger has gone `by`. */
+export function draggedBox(grip: Grip, by: Point, canvas: Size): Box {
+  'worklet';
+  const from = 'whole' in grip ? middleOf(grip.whole) : grip.corner;
+  const to = { x: from.x + by.x, y: from.y + by.y };
+  return 'whole' in grip ? boxAround(to, grip.whole, canvas) : boxBetween(grip.opposite, to, canvas);
+}
