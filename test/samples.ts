@@ -62,6 +62,7 @@ const PHOTO: Photo = {
   brightness: null,
   sharpness: null,
   isQualityAccepted: false,
+  needsHiding: false,
   needsSweep: false,
   galleryAssetId: null,
   sentCopies: [],

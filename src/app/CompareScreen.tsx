@@ -84,6 +84,11 @@ function Compare({ navigation, route, record }: VisitScreenProps<'Compare'>): Re
             onKeepPrevious={() => keep(previous, PREVIOUS_KEPT)}
             onKeepNew={() => keep(next, NEW_KEPT)}
             onRetakeAgain={retakeAgain}
+            onMark={
+              isNewLive && next.needsHiding
+                ? () => navigation.navigate('Mark', { visitId, lineageId })
+                : undefined
+            }
           />
         )
       }

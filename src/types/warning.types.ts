@@ -3,6 +3,7 @@ import type { LocationAccess } from './access.types';
 export type WarningKind =
   | 'lost'
   | 'stampFailed'
+  | 'unhidden'
   | 'dark'
   | 'blurred'
   | 'wrongTime'
@@ -21,7 +22,7 @@ export interface PhotoWarning {
   text: string;
   advice: string;
   /** What the inspector can do about it now. */
-  remedy: 'retake' | 'refresh' | null;
+  remedy: 'retake' | 'refresh' | 'mark' | null;
 }
 
 /** What the phone can do now. It changes a warning's advice and remedy, never whether there is one. */

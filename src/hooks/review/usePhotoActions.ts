@@ -1,6 +1,12 @@
 import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { acceptQuality, removePhoto, restorePhoto, shiftPhoto } from '@/services/review/photoCommands';
+import {
+  dismissWarning,
+  removePhoto,
+  restorePhoto,
+  shiftPhoto,
+  type DismissibleWarning,
+} from '@/services/review/photoCommands';
 import { erasePhoto } from '@/services/storage/erase';
 import type { Photo } from '@/types/photo.types';
 
@@ -10,7 +16,7 @@ export interface PhotoActions {
   restore: (photo: Photo) => Promise<boolean>;
   erase: (photo: Photo) => Promise<boolean>;
   shift: (photo: Photo, places: number) => Promise<boolean>;
-  keepAsItIs: (photo: Photo) => Promise<boolean>;
+  keepAsItIs: (photo: Photo, warning: DismissibleWarning) => Promise<boolean>;
 }
 
 /** `onUndone` lets the screen that deleted a photo show it again. */
@@ -53,11 +59,11 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
         const slot = await shiftPhoto(visits, photo, places);
         if (slot !== null) announce(`Moved to place ${slot}`);
       }),
-    keepAsItIs: (photo) =>
+    keepAsItIs: (photo, warning) =>
       change('dismiss the warning', async () => {
-        await acceptQuality(visits, photo);
+        await dismissWarning(visits, photo, warning);
         notify('Warning dismissed', () =>
-          attempt('bring the warning back', () => acceptQuality(visits, photo, false)),
+          attempt('bring the warning back', () => dismissWarning(visits, photo, warning, false)),
         );
       }),
   };

@@ -11,6 +11,7 @@ import type { VisitRecord } from '@/types/visit.types';
 import type { Circumstances, PhotoWarning, WarningKind } from '@/types/warning.types';
 import { metresFromSite } from './farRule';
 import { fixAdvice } from './fixAdvice';
+import { hidingWarning } from './hidingWarning';
 import { livePhotos, takesOf } from './slots';
 import { timeWarnings } from './timeWarnings';
 
@@ -20,6 +21,7 @@ export const UNKNOWN_ACCURACY_TEXT = 'Accuracy unknown';
 const KINDS: Record<WarningKind, [one: string, several: string]> = {
   lost: ['is missing its file', 'are missing their files'],
   stampFailed: ['has no stamp yet', 'have no stamp yet'],
+  unhidden: ['may show what its previous take hid', 'may show what their previous takes hid'],
   dark: ['is too dark', 'are too dark'],
   blurred: ['looks blurred', 'look blurred'],
   wrongTime: ['has a wrong time', 'have a wrong time'],
@@ -90,6 +92,7 @@ export function reviewWarnings(
   circumstances: Circumstances,
 ): PhotoWarning[] {
   const all = [
+    hidingWarning(photo),
     qualityWarning(photo),
     ...placeAndTimeWarnings(photo, livePhotos(photos)),
     addressWarning(photo, circumstances),

@@ -5,6 +5,7 @@ import { MAX_CAPTION_LENGTH, MAX_PHOTOS, PHOTO_LIMIT_MESSAGE } from '@/constants
 import { tidyLine } from '@/rules/shared/typedText';
 import type { Photo } from '@/types/photo.types';
 import { Refusal } from '@/utils/refusal';
+import { needsHidingAfter } from './hidingWarning';
 
 // Each function takes all of a visit's photos and returns them changed. Untouched photos keep their
 // identity, which is how storage knows what to write.
@@ -94,7 +95,13 @@ export function placePhoto(photos: Photo[], id: string): Photo[] {
   }
   const current = liveTake(photos, photo.lineageId);
   const rest = current ? setAside(photos, current, 'replaced') : photos;
-  const placed = patchPhoto(rest, id, { state: 'live', removalNo: null, removedAs: null, formerSlot: null });
+  const placed = patchPhoto(rest, id, {
+    state: 'live',
+    removalNo: null,
+    removedAs: null,
+    formerSlot: null,
+    needsHiding: needsHidingAfter(photo, current),
+  });
   return arranged(placed, lineagesInOrder(photos));
 }
 

@@ -64,6 +64,7 @@ function pendingPhoto(shot: Shot, facts: ShutterFacts): Photo {
     brightness: null,
     sharpness: null,
     isQualityAccepted: false,
+    needsHiding: false,
     needsSweep: true,
     galleryAssetId: null,
     sentCopies: [],

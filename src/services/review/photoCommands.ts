@@ -78,11 +78,15 @@ export async function pairPhoto(visits: VisitStore, photo: Photo, pairedWith: st
   await commit(visits, photo.visitId, (photos) => pairLineage(photos, photo.lineageId, pairedWith));
 }
 
-/** Accepts a photo that looks blurred or dark. With `isQualityAccepted` false, takes that back. */
-export async function acceptQuality(
+export type DismissibleWarning = 'quality' | 'hiding';
+
+/** Silences a warning that the inspector may overrule. With `isDismissed` false, brings it back. */
+export async function dismissWarning(
   visits: VisitStore,
   photo: PhotoKey,
-  isQualityAccepted = true,
+  warning: DismissibleWarning,
+  isDismissed = true,
 ): Promise<void> {
-  await commit(visits, photo.visitId, (photos) => patchPhoto(photos, photo.id, { isQualityAccepted }));
+  const change = warning === 'quality' ? { isQualityAccepted: isDismissed } : { needsHiding: !isDismissed };
+  await commit(visits, photo.visitId, (photos) => patchPhoto(photos, photo.id, change));
 }

@@ -87,6 +87,7 @@ export const PHOTO_COLUMNS: Columns<Photo> = {
   brightness: 'value',
   sharpness: 'value',
   isQualityAccepted: 'flag',
+  needsHiding: 'flag',
   needsSweep: 'flag',
   galleryAssetId: 'value',
   sentCopies: 'json',

@@ -13,6 +13,8 @@ interface TakeChoiceProps {
   onKeepPrevious: () => void;
   onKeepNew: () => void;
   onRetakeAgain: () => void;
+  /** Given when the previous take hid something. */
+  onMark?: () => void;
 }
 
 /** In both layouts only words lie where the shutter was, under a finger that may press again. */
@@ -21,6 +23,7 @@ export function TakeChoice({
   onKeepPrevious,
   onKeepNew,
   onRetakeAgain,
+  onMark,
 }: TakeChoiceProps): ReactNode {
   const words = <TakeDifferences differences={differences} />;
   const keepButtons = (
@@ -33,12 +36,16 @@ export function TakeChoice({
     <>
       <View style={styles.wideWords}>{words}</View>
       {keepButtons}
-      <Button label="Retake again" onPress={onRetakeAgain} />
+      <ButtonRow>
+        {onMark && <Button label="Mark" icon="edit" style={styles.keep} onPress={onMark} />}
+        <Button label="Retake again" style={styles.keep} onPress={onRetakeAgain} />
+      </ButtonRow>
     </>
   ) : (
     <>
       {keepButtons}
       <View style={styles.foot}>
+        {onMark && <Button label="Mark" style={styles.again} onPress={onMark} />}
         <View style={styles.words}>{words}</View>
         <Button
           aria-label="Retake again"

@@ -3,6 +3,7 @@ import { DELETED_VISITS } from './format3/deletedVisits';
 import { CLOCK } from './format3/clock';
 import { MARKS } from './format3/marks';
 import { NAMES } from './format3/names';
+import { NEEDS_HIDING } from './format3/needsHiding';
 import { PLUS_CODES } from './format3/plusCodes';
 import { REPEATS } from './format3/repeats';
 import { SEARCH_FOLDING } from './format3/searchFolding';
@@ -20,6 +21,7 @@ const STEPS = [
   PLUS_CODES,
   REPEATS,
   SENT_COPIES,
+  NEEDS_HIDING,
 ];
 
 export async function toFormat3(sql: Sql): Promise<void> {

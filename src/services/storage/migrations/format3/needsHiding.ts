@@ -1,0 +1,1 @@
+export const NEEDS_HIDING = 'ALTER TABLE photos ADD COLUMN needsHiding INTEGER NOT NULL DEFAULT 0';
