@@ -1,17 +1,24 @@
 import assert from 'node:assert/strict';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
 import { qualityOf } from '@/rules/stamp/quality';
+import { sharePdf } from '@/services/report/sendOut';
 import { reopenVisit } from '@/services/report/signatures';
 import { removePhoto, restorePhoto, saveCaption, shiftPhoto } from '@/services/review/photoCommands';
+import { saveMarks } from '@/services/review/saveMarks';
+import { sharePhoto } from '@/services/review/sharePhoto';
 import type { Services } from '@/services/services.types';
 import { erasePhoto, eraseRemovedPhotos } from '@/services/storage/erase';
+import { earlierPdfs } from '@/services/storage/pdfFiles';
 import { listRemovedOfFinalized } from '@/services/storage/queries';
-import { fillIn, FIX, newPhone, settle, shoot, shown, VISIT } from '../field';
+import type { Marks } from '@/types/marks.types';
+import type { Photo } from '@/types/photo.types';
+import { fillIn, FIX, newPhone, pass, settle, shoot, shown, VISIT } from '../field';
 import { createStarter, newRuntime } from '../phone/runtime';
 import { collectUnusedWrappers, rows } from '../phone/sqlite';
-import { phone, storedPaths } from '../phone/state';
+import { DOCUMENTS, phone, storedPaths } from '../phone/state';
 import { FIELDS } from '../samples';
 import { storeAsFormat1 } from './format1';
+import { HiddenParts, marksFor, UNMARKED } from './hidden';
 import { captioned, EMPTY, erased, lineageOf, moved, placed, setAside, viewOf, type Model } from './model';
 
 // The real services on real SQLite, beside the model.
@@ -27,6 +34,8 @@ export const STEPS = {
   caption: 3,
   refresh: 12,
   check: 3,
+  mark: 14,
+  share: 6,
   sign: 6,
   erase: 12,
   eraseRemoved: 36,
@@ -79,6 +88,8 @@ const storedOriginals = () =>
 export class Run {
   private app!: Services;
   private model = EMPTY;
+  private readonly hidden = new HiddenParts();
+  private readonly damaged: Photo[] = [];
   private shots = 0;
   private releaseStamps = () => {};
   private readonly latitudes: Record<string, number> = {};
@@ -158,6 +169,10 @@ export class Run {
       case 'refresh':
         phone.isOnline = true;
         return { work: async () => void app.stamps.refreshAddress(photo).catch(() => {}), after: model };
+      case 'mark':
+        return { work: () => this.mark(photo, marksFor(pick)), after: model };
+      case 'share':
+        return { work: () => this.share(photo, pick % 2 === 0), after: model };
       case 'check':
         this.releaseStamps();
         return { work: () => this.checkAll(), after: model };
@@ -176,6 +191,27 @@ export class Run {
     }
   }
 
+  private mark(photo: Photo, marks: Marks) {
+    return this.hidden.whileMarking(shown(photo.originalPath).name, marks, saveMarks(this.app, photo, marks));
+  }
+
+  /** Sends the photo and every earlier PDF, while any held stamp is still in the making. */
+  private async share(photo: Photo, damagesStamp: boolean) {
+    if (damagesStamp && phone.disk.delete(DOCUMENTS + photo.stampedPath)) this.damaged.push(photo);
+    const sheet = async (opening: Promise<void>) => {
+      const outcome = Promise.allSettled([opening]);
+      await settle();
+      this.releaseStamps();
+      await pass(2_000);
+      return (await outcome)[0];
+    };
+    const shared = await sheet(sharePhoto(this.app, photo));
+    for (const { path } of await earlierPdfs((await this.app.visits.require(VISIT)).visit)) {
+      await sheet(sharePdf(this.app.visits, VISIT, path));
+    }
+    if (shared.status === 'rejected') throw shared.reason;
+  }
+
   private async checkAll() {
     const { photos } = await this.app.visits.require(VISIT);
     for (const photo of livePhotos(photos)) await this.app.stamps.ensure(photo);
@@ -189,6 +225,8 @@ export class Run {
   }
 
   private async migration(): Promise<Plan> {
+    // Format 1 has no marks.
+    for (const photo of (await this.app.visits.require(VISIT)).photos) await this.mark(photo, UNMARKED);
     await this.finish();
     await this.kill();
     await storeAsFormat1();
@@ -239,6 +277,7 @@ export class Run {
       (error) => error,
     );
     await settle();
+    this.hidden.verifySent();
     const [isHit, isKilled] = [wasHit(), phone.isKilled];
     if (!isHit) {
       Object.assign(phone, { fault: null, freeBytes: 8e9 });
@@ -313,6 +352,11 @@ export class Run {
     if (rows('SELECT status FROM visits')[0].status === 'finalized') await reopenVisit(this.app, VISIT);
     await this.match(allowed);
     this.verifyChecks(false);
+    // As opening Review does: nothing in a row says that its file was damaged.
+    for (const photo of this.damaged.splice(0)) await this.app.stamps.ensure(photo);
+    await settle();
+    this.hidden.verifySent();
+    this.hidden.verifyStored();
 
     await this.app.folders.sweepOnce(VISIT);
     const [{ signaturePath }] = rows('SELECT signaturePath FROM visits');

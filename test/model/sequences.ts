@@ -6,7 +6,17 @@ const KINDS = Object.keys(STEPS) as Turn['kind'][];
 
 const turn = fc
   .record({
-    kind: fc.constantFrom(...KINDS, 'capture', 'capture', 'retake', 'delete', 'restore', 'move'),
+    kind: fc.constantFrom(
+      ...KINDS,
+      'capture',
+      'capture',
+      'retake',
+      'delete',
+      'restore',
+      'move',
+      'mark',
+      'share',
+    ),
     pick: fc.nat(59),
     holdsStamps: fc.constantFrom(false, false, false, true),
     remounts: fc.constantFrom(false, false, false, true),
