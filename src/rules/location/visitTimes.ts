@@ -3,7 +3,7 @@ import type { ClockNotes, ClockSpan, VisitEvent } from '@/types/clock.types';
 import type { Photo, ShutterFacts } from '@/types/photo.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { joinSpans } from './clockSpans';
-import { correctionOf, errorShown, isWrong, verdictOn } from './clockVerdict';
+import { correctionOf, isWrong, verdictOn } from './clockVerdict';
 
 // A visit's own times are corrected as soon as their span is measured. A photo keeps the time that was
 // stamped, and gets a mark instead.
@@ -52,9 +52,9 @@ export function withClock(
   };
 }
 
-/** Whether `seen` tells a draft something about a wrong clock that it has not stored. */
+/** Whether `seen` tells a draft something about the clock that it has not stored. */
 export function hasClockNews({ status, clock }: Visit, seen: ClockSpan[]): boolean {
   const spans = joinSpans(clock.spans, seen);
   const gist = (all: ClockSpan[]): unknown => all.map(({ id, errorMs, isAgreed }) => [id, errorMs, isAgreed]);
-  return status === 'draft' && errorShown(spans) !== undefined && !isEqual(gist(spans), gist(clock.spans));
+  return status === 'draft' && !isEqual(gist(spans), gist(clock.spans));
 }

@@ -154,7 +154,7 @@ export class Locator {
     }
   }
 
-  /** A wrong clock is stored with the visit at once, since the next start may be indoors. */
+  /** What was seen of the clock is stored at once, since the app may be closed before the next photo. */
   private keepClock({ visit }: VisitRecord): void {
     const update = (record: VisitRecord): VisitRecord =>
       hasClockNews(record.visit, this.clock.spans()) ? withClockNow(record) : record;
