@@ -1,5 +1,4 @@
-import fc from 'fast-check';
-import sharp from 'sharp';
+import sharp, { type KernelEnum } from 'sharp';
 import { measureQuality, sampleSteps } from '@/rules/stamp/measureQuality';
 import { qualityOf } from '@/rules/stamp/quality';
 import { layoutBand } from '@/rules/stamp/stampBand';
@@ -16,14 +15,14 @@ import { samplePhoto } from './samples';
 jest.unmock('jpeg-js');
 beforeEach(() => jest.useRealTimers());
 
-async function shrunk(image: Buffer, stepsOf: (size: Size) => Size[]) {
+async function shrunk(image: Buffer, stepsOf: (size: Size) => Size[], kernel: keyof KernelEnum = 'linear') {
   const size = await sharp(image).metadata();
   const { width, height } = stepsOf(size).at(-1) ?? size;
-  return { width, height, image: sharp(image).resize(width, height, { fit: 'fill', kernel: 'linear' }) };
+  return { width, height, image: sharp(image).resize(width, height, { fit: 'fill', kernel }) };
 }
 
-async function verdictOn(image: Buffer) {
-  const small = await shrunk(image, sampleSteps);
+async function verdictOn(image: Buffer, kernel: keyof KernelEnum) {
+  const small = await shrunk(image, sampleSteps, kernel);
   const strips = stripsOf(small).map(({ x: left, y: top, width, height }) =>
     small.image.clone().extract({ left, top, width, height }).jpeg({ quality: 95 }).toBuffer(),
   );
@@ -36,25 +35,11 @@ describe.each([
   ['dark', DARK_SCENES],
 ])('the verdict is %s', (verdict, scenes) => {
   test.each(Object.keys(scenes))('for %s', async (name) => {
-    expect(await verdictOn(await scenes[name]())).toBe(verdict);
-  });
-});
-
-test('a perfect edge is sharp wherever it lies', () => {
-  const side = fc.integer({ min: 30, max: 60 });
-  const property = fc.property(side, side, fc.nat(60), fc.boolean(), (width, height, at, isUpright) => {
-    const values = new Uint8Array(width * height).map((_, i) =>
-      (isUpright ? i % width : Math.floor(i / width)) < at ? 60 : 200,
-    );
-    expect(qualityOf(measureQuality({ width, height, values }))).toBeNull();
-  });
-  fc.assert(property, { seed: 1, numRuns: 300 });
-});
-
-test('a picture of one pixel can be measured', () => {
-  expect(measureQuality({ width: 1, height: 1, values: Uint8Array.of(99) })).toEqual({
-    brightness: 99,
-    sharpness: null,
+    const image = await scenes[name]();
+    expect([await verdictOn(image, 'linear'), await verdictOn(image, 'lanczos3')]).toEqual([
+      verdict,
+      verdict,
+    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Region } from 'sharp';
 import { blurredScene, darkScene, plainScene, quarteredScene, siteScene } from './scenes';
 
 // Generated photos for the check of blur and darkness, by the verdict that each deserves.
@@ -37,15 +37,31 @@ export async function shakenScene(index: number, angle: number): Promise<Buffer>
   );
 }
 
-async function shallowFocus(): Promise<Buffer> {
-  const area = { left: 200, top: 400, width: 500, height: 450 };
-  const subject = await sharp(await siteScene(1, WIDTH, HEIGHT))
+/** A part of `subject`, set into `ground`. */
+async function inset(ground: Promise<Buffer>, subject: Promise<Buffer>, area: Region): Promise<Buffer> {
+  const input = await sharp(await subject)
     .extract(area)
     .toBuffer();
-  return sharp(await blurredScene(1))
-    .composite([{ input: subject, ...area }])
+  return sharp(await ground)
+    .composite([{ input, ...area }])
     .jpeg({ quality: 90 })
     .toBuffer();
+}
+
+const LARGE_AREA = { left: 200, top: 400, width: 500, height: 450 };
+const SMALL_AREA = { left: 330, top: 480, width: 280, height: 280 };
+
+/** Text from edge to edge at 1200×1600, blurred by `sigma` pixels. */
+async function fullPage(fontSize: number, sigma: number): Promise<Buffer> {
+  const words = 'the borrower declares that the stock listed here is held at the site and is insured '.repeat(
+    3,
+  );
+  const lines = repeat(
+    Math.ceil(1600 / (1.4 * fontSize)),
+    (i) => `<text y="${(i + 1) * 1.4 * fontSize}">${words.slice((i * 17) % 80)}</text>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1600" font-family="serif" font-size="${fontSize}"><rect width="100%" height="100%" fill="#fff"/>${lines}</svg>`;
+  return sharp(Buffer.from(svg)).blur(sigma).jpeg({ quality: 90 }).toBuffer();
 }
 
 const repeat = (count: number, draw: (index: number) => string): string =>
@@ -70,12 +86,21 @@ const SLATS = repeat(
   50,
   (i) => `<rect x="-600" y="${i * 50 - 600}" width="2100" height="16" opacity="0.5"/>`,
 );
+const GOODS = repeat(
+  400,
+  (i) =>
+    `<circle cx="${(i * 211) % WIDTH}" cy="${(i * 337) % HEIGHT}" r="${12 + (i % 17)}" fill="hsl(${i * 47} 50% ${25 + (i % 4) * 12}%)"/>`,
+);
+const NIGHT = '<rect width="100%" height="100%" fill="#0C0A08"/>';
 
 export const SHARP_SCENES: Scenes = {
   site: () => siteScene(0, WIDTH, HEIGHT),
   'large site': () => siteScene(3, 2048, 1536),
   'low resolution': () => siteScene(2, 320, 240),
-  'shallow focus': shallowFocus,
+  'shallow focus': () => inset(blurredScene(1), siteScene(1, WIDTH, HEIGHT), LARGE_AREA),
+  'small subject on a soft ground': () => inset(blurredScene(1), photographed(WALL + GOODS), SMALL_AREA),
+  'shop window at night': () => inset(darkScene(1), photographed(WALL + GOODS), LARGE_AREA),
+  'full page': () => fullPage(28, 1),
   'flat colour': () => plainScene('blue'),
   'flat navy': () => photographed('<rect width="100%" height="100%" fill="#023047"/>'),
   'four colours': () => quarteredScene(1200, 800).jpeg().toBuffer(),
@@ -93,6 +118,10 @@ export const SHARP_SCENES: Scenes = {
 
 export const BLURRED_SCENES: Scenes = {
   'out of focus': () => blurredScene(),
+  'far out of focus': async () =>
+    sharp(await siteScene(2, WIDTH, HEIGHT))
+      .blur(35)
+      .toBuffer(),
   'out of focus, with noise': async () => withNoise(await blurredScene(4)),
   'document out of focus': async () =>
     withNoise(
@@ -100,6 +129,9 @@ export const BLURRED_SCENES: Scenes = {
         .blur(6)
         .toBuffer(),
     ),
+  ...Object.fromEntries(
+    [22, 28, 40].map((fontSize) => [`full page of ${fontSize} px text`, () => fullPage(fontSize, 5)]),
+  ),
   ...Object.fromEntries(
     [0, 25, 45, 90, 115, 160].map((angle, index) => [`shaken at ${angle}°`, () => shakenScene(index, angle)]),
   ),
@@ -112,9 +144,12 @@ export const DARK_SCENES: Scenes = {
     sharp(await siteScene(1, WIDTH, HEIGHT))
       .linear(0.2)
       .toBuffer(),
-  'one lamp': () =>
+  'one lamp': () => photographed(`${NIGHT}<circle cx="600" cy="300" r="170" fill="#FFF3C4"/>`),
+  'dim lamp': () => photographed(`${NIGHT}<circle cx="600" cy="300" r="170" fill="#C8A060"/>`),
+  window: () =>
     photographed(
-      '<rect width="100%" height="100%" fill="#0C0A08"/><circle cx="600" cy="300" r="170" fill="#FFF3C4"/>',
+      `${NIGHT}<rect x="250" y="200" width="420" height="520" fill="#C9D8E8"/><path d="M460 200v520M250 400h420" stroke="#111" stroke-width="18"/>`,
     ),
+  'small screen': () => inset(darkScene(1), photographed(WALL + PAGE), { ...SMALL_AREA, height: 200 }),
   'covered lens': () => photographed('<rect width="100%" height="100%"/>'),
 };

@@ -2,7 +2,7 @@ import type { Photo, PhotoQuality } from '@/types/photo.types';
 import type { PhotoWarning } from '@/types/warning.types';
 
 const DARK_BELOW = 26;
-const BLURRED_BELOW = 0.42;
+const BLURRED_BELOW = 0.345;
 // Two takes of one scene differ this much by framing alone.
 const SHARPNESS_MARGIN = 0.08;
 const LIGHT_RATIO = 1.5;
