@@ -4,7 +4,8 @@ import exifr from 'exifr';
 import { signatureHolds } from '@/rules/report/signedContent';
 import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/review/slots';
 import { readSignature, reopenVisit } from '@/services/report/signatures';
-import { qualityOf } from '@/rules/stamp/quality';
+import { needsOf } from '@/rules/stamp/photoNeeds';
+import { progressText, uncheckedFailures } from '@/rules/stamp/photoStatus';
 import { patchVisit } from '@/services/storage/visitStore';
 import { startServices } from '@/services/start';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
@@ -196,12 +197,10 @@ test('what 0.2.0 stored opens whole', async () => {
     true,
     expect.stringMatching(/^M\d/),
   ]);
-  expect(
-    livePhotos(done.photos).map((photo) => [photo.caption, qualityOf(photo), photo.isQualityAccepted]),
-  ).toEqual([
-    ['கடை முகப்பு', null, false],
-    [null, 'blurred', true],
-    [null, null, false],
+  expect(livePhotos(done.photos).map((photo) => [photo.caption, photo.isQualityAccepted])).toEqual([
+    ['கடை முகப்பு', false],
+    [null, true],
+    [null, false],
   ]);
   const [deleted, replaced] = removedPhotos(done.photos);
   expect([deleted.removedAs, replaced.removedAs]).toEqual(['deleted', 'replaced']);
@@ -212,4 +211,27 @@ test('what 0.2.0 stored opens whole', async () => {
   await app.folders.sweepOnce(done.visit.id);
   expect(storedPaths()).toEqual(files);
   expect(await listVisits(app.database, 9, 'गणेश 000123 pune')).toMatchObject([{ id: done.visit.id }]);
+});
+
+test("0.2.0's photos lose their old measures and are due a check if reopened, and an accepted warning stays accepted", async () => {
+  await install('0.2.0');
+  const app = await restart();
+  const [, { id }] = await listVisits(app.database, 9);
+  const finalized = await app.visits.require(id);
+  const failures = uncheckedFailures(finalized, []);
+  expect(
+    livePhotos(finalized.photos).map((photo) => [
+      photo.brightness,
+      photo.sharpness,
+      progressText(photo, failures[photo.id]),
+    ]),
+  ).toEqual(Array(3).fill([null, null, null]));
+
+  await reopenVisit(app, id);
+  const reopened = livePhotos((await app.visits.require(id)).photos);
+  expect(reopened.map((photo) => [needsOf(photo, true, false), photo.isQualityAccepted])).toEqual([
+    [['check'], false],
+    [['check'], true],
+    [['check'], false],
+  ]);
 });

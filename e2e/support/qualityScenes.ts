@@ -89,7 +89,7 @@ const SLATS = repeat(
 const GOODS = repeat(
   400,
   (i) =>
-    `<circle cx="${(i * 211) % WIDTH}" cy="${(i * 337) % HEIGHT}" r="${12 + (i % 17)}" fill="hsl(${i * 47} 50% ${25 + (i % 4) * 12}%)"/>`,
+    `<circle cx="${(i * 211) % WIDTH}" cy="${(i * 337) % HEIGHT}" r="${12 + (i % 17)}" fill="hsl(${i * 47} 50% ${25 + (i % 4) * 12}%)" stroke="#222" stroke-width="3"/>`,
 );
 const NIGHT = '<rect width="100%" height="100%" fill="#0C0A08"/>';
 

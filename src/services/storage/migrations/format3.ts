@@ -5,6 +5,7 @@ import { MARKS } from './format3/marks';
 import { NAMES } from './format3/names';
 import { NEEDS_HIDING } from './format3/needsHiding';
 import { PLUS_CODES } from './format3/plusCodes';
+import { QUALITY } from './format3/quality';
 import { REPEATS } from './format3/repeats';
 import { SEARCH_FOLDING } from './format3/searchFolding';
 import { SIGNATURES } from './format3/signatures';
@@ -22,6 +23,7 @@ const STEPS = [
   REPEATS,
   SENT_COPIES,
   NEEDS_HIDING,
+  QUALITY,
 ];
 
 export async function toFormat3(sql: Sql): Promise<void> {
