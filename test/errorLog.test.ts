@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { logFailure, readErrorLog } from '@/services/shared/errorLog';
 
@@ -40,4 +41,16 @@ test('the log is the same whoever is named in a message, however the name is spe
     expect(await about(one)).toBe(await about(other));
   });
   await fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('a line that an earlier release stored loses its names too', async () => {
+  const start = '2027-01-05T10:00:00.000Z | app 0.2.0 | android 34 | save the PDF | ';
+  await AsyncStorage.setItem('errorLog', `${start}TypeError ERR_FILE: Unable to open … ramesh kumar …`);
+  expect(await readErrorLog()).toEqual([`${start}TypeError ERR_FILE: Unable to open …`]);
+});
+
+test('a long failure that repeats keeps one line', async () => {
+  const error = new Error('unsupported '.repeat(9) + 'unavailable in '.repeat(20));
+  for (let time = 0; time < 3; time += 1) await logged(error);
+  expect((await readErrorLog()).filter((line) => line.includes('unavailable in'))).toHaveLength(1);
 });

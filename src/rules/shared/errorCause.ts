@@ -1,3 +1,5 @@
+import truncate from 'lodash/truncate';
+
 // Libraries quote what they were given, and a name can look like any word. So only words of this list are kept.
 
 const SAFE_WORDS = new Set(
@@ -30,11 +32,11 @@ export function withoutPrivateText(message: string): string {
   const isSafe = (word: string, index: number): boolean =>
     SAFE_WORDS.has(word.replace(/^\(|[).,:;]+$/g, '').toLowerCase()) ||
     ERROR_NUMBER.test(words.slice(Math.max(0, index - 2), index + 1).join(' '));
-  return words
+  const kept = words
     .map((word, index) => (isSafe(word, index) ? word : '…'))
     .join(' ')
-    .replace(/…(?: …)+/g, '…')
-    .slice(0, MAX_LENGTH);
+    .replace(/…(?: …)+/g, '…');
+  return truncate(kept, { length: MAX_LENGTH, separator: ' ', omission: '' });
 }
 
 /** An error's name and code are a library's constants, if they look like one. */
@@ -45,4 +47,10 @@ export function causeOf(error: unknown): string {
     /^E(?:RR)?_[A-Z_]+$/.exec(`${code}`) ?? [],
   ];
   return `${kind.flat().join(' ')}: ${withoutPrivateText(`${message}`)}`;
+}
+
+/** A cause that was stored, perhaps by an earlier release that kept more. */
+export function storedCause(text: string): string {
+  const [, name, code, message = text] = /^(\S+)(?: (\S+))?: (.*)$/.exec(text) ?? [];
+  return causeOf({ name, code, message });
 }

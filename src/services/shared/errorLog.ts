@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { APP_VERSION } from '@/constants/version';
-import { causeOf } from '@/rules/shared/errorCause';
+import { causeOf, storedCause } from '@/rules/shared/errorCause';
 import { createQueue, settled } from '@/utils/async';
 import { Refusal } from '@/utils/refusal';
 
@@ -22,7 +22,8 @@ function merged(earlier: string[], later: string[]): string[] {
 }
 
 async function storedLines(): Promise<string[]> {
-  return (await AsyncStorage.getItem(KEY))?.split('\n') ?? [];
+  const lines = (await AsyncStorage.getItem(KEY))?.split('\n') ?? [];
+  return lines.map((line) => line.replace(/\| ([^|]*)$/, (_, cause: string) => `| ${storedCause(cause)}`));
 }
 
 async function flush(): Promise<void> {
