@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { LastVisitWarnings } from '@/components/review/LastVisitWarnings';
 import { PhotoGrid } from '@/components/review/PhotoGrid';
 import { RefreshAllButton } from '@/components/review/RefreshAllButton';
 import { Button, ButtonRow, SmallButton } from '@/components/shared/Button';
@@ -51,6 +52,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
           {`${photos.length}/${MAX_PHOTOS}`}
         </Label>
       }
+      details={<LastVisitWarnings record={record} />}
       footer={
         <>
           <RefreshAllButton

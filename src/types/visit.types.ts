@@ -69,4 +69,6 @@ export interface VisitSummary extends Pick<
 > {
   photoCount: number;
   firstAddress: string | null;
+  /** How many later visits have a report that shows this one's photos. */
+  laterReportCount: number;
 }

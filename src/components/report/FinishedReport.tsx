@@ -20,6 +20,7 @@ import { HtmlPages } from './HtmlPages';
 import { PdfName } from './PdfName';
 import { ReopenDialog } from './ReopenDialog';
 import { SavedCopies } from './SavedCopies';
+import { VisitAgainButton } from './VisitAgainButton';
 
 const MAX_PAGE_ZOOM = 3;
 
@@ -62,7 +63,10 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
             <Button label="Reopen as draft" disabled={isCopying} onPress={() => setIsAsking(true)} />
             <Button label="Save to storage" disabled={isCopying} onPress={report.save} />
           </ButtonRow>
-          <Button label="Share" kind="main" icon="share" disabled={isCopying} onPress={report.share} />
+          <ButtonRow>
+            <VisitAgainButton visitId={visitId} disabled={isCopying} />
+            <Button label="Share" kind="main" icon="share" disabled={isCopying} onPress={report.share} />
+          </ButtonRow>
         </>
       }
     >

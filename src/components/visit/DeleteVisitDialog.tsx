@@ -16,6 +16,8 @@ export function DeleteVisitDialog({
   const services = useServices();
   const { attempt, notify } = useNotices();
   const names = [titleOf(visit), ...subjectOf(visit)];
+  const laterCopies =
+    visit.laterReportCount > 0 ? ' Later reports keep copies of its photos, under “Then and now”.' : '';
 
   const answer = async (isConfirmed: boolean): Promise<void> => {
     onClose();
@@ -27,7 +29,7 @@ export function DeleteVisitDialog({
     <ConfirmDialog
       isDestructive
       title="Delete this visit?"
-      text={`${names.join('\n')}\n\nIt will be erased from the app, with its photos and reports. Files already copied to the gallery or downloads are kept.`}
+      text={`${names.join('\n')}\n\nIt will be erased from the app, with its photos and reports. Files already copied to the gallery or downloads are kept.${laterCopies}`}
       confirmLabel="Delete"
       onAnswer={answer}
     />

@@ -11,16 +11,18 @@ import { livePhotos } from '@/rules/review/slots';
 import { FIELD_NAMES, type FieldName } from '@/rules/visit/visitFields';
 import { GUTTER } from '@/theme/metrics';
 import type { ScreenProps } from '@/types/navigation.types';
-import type { VisitRecord } from '@/types/visit.types';
+import type { Visit, VisitRecord } from '@/types/visit.types';
+import { LinkEndedWarning } from './LinkEndedWarning';
+import { RepeatNote } from './RepeatNote';
 import { VisitField } from './VisitField';
 
-/** `record` is absent until a new visit is stored. */
-type VisitFormProps = ScreenProps<'VisitForm'> & { record?: VisitRecord };
+/** `record` is absent until a new visit is stored. `repeated` is the visit that it starts from. */
+type VisitFormProps = ScreenProps<'VisitForm'> & { record?: VisitRecord; repeated?: Visit };
 
-export function VisitForm({ navigation, route, record }: VisitFormProps): ReactNode {
+export function VisitForm({ navigation, route, record, repeated }: VisitFormProps): ReactNode {
   const { visitId, isNew, from } = route.params;
   const { notifyAhead } = useNotices();
-  const form = useVisitForm(visitId, record?.visit, Boolean(isNew));
+  const form = useVisitForm(visitId, record?.visit, Boolean(isNew), repeated);
   const inputs = useRef<Partial<Record<FieldName, FieldHandle | null>>>({});
   const focus = (name: FieldName | undefined): void => name && inputs.current[name]?.focus();
 
@@ -67,6 +69,7 @@ export function VisitForm({ navigation, route, record }: VisitFormProps): ReactN
       }
     >
       <ScrollingBody>
+        <RepeatNote record={record} repeated={repeated} />
         {FIELD_NAMES.map((name, index) => (
           <Fragment key={name}>
             <VisitField
@@ -80,6 +83,7 @@ export function VisitForm({ navigation, route, record }: VisitFormProps): ReactN
               onBlur={() => form.leave(name)}
               onSubmitEditing={() => focus(FIELD_NAMES[index + 1])}
             />
+            {name === 'loanAccountNo' && record && <LinkEndedWarning visit={record.visit} />}
             {name === 'activity' && (
               <Chips
                 labels={form.recentActivities}

@@ -32,12 +32,17 @@ export interface VisitForm {
 }
 
 /** Every change is stored as it is typed. A new visit exists while it holds something typed. */
-export function useVisitForm(visitId: string, stored: Visit | undefined, isNew: boolean): VisitForm {
+export function useVisitForm(
+  visitId: string,
+  stored: Visit | undefined,
+  isNew: boolean,
+  repeated?: Visit,
+): VisitForm {
   const services = useServices();
   const { profile, database } = services;
   const { attempt, notify } = useNotices();
   const [typed, setTyped] = useState<Partial<VisitFields>>({});
-  const entries = useRef<FormEntries>({ typed, isProvisional: isNew });
+  const entries = useRef<FormEntries>({ typed, isProvisional: isNew, repeated });
   const [judged, setJudged] = useState<FieldName[]>([]);
   const [recentActivities, setRecentActivities] = useState<string[]>([]);
 
@@ -53,7 +58,7 @@ export function useVisitForm(visitId: string, stored: Visit | undefined, isNew: 
     }, []),
   );
 
-  const base = stored ? fieldsOf(stored) : prefilledFields(profile.get());
+  const base = stored ? fieldsOf(stored) : prefilledFields(profile.get(), repeated);
   const fields = { ...base, ...typed };
   const latest = (): VisitFields => ({ ...base, ...entries.current.typed });
   const show = (name: FieldName, text: string): void => {

@@ -1,8 +1,9 @@
+import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
 import { FAR_DISTANCE_M } from '@/constants/limits';
 import { distanceText, metresBetween } from '@/rules/location/coordinates';
 import { gap, realSpots, type Spot } from '@/rules/location/spots';
-import { isLinked } from '@/rules/visit/repeat';
+import { isLinked, photosWithLostPair } from '@/rules/visit/repeat';
 import type { Located } from '@/types/place.types';
 import type { EarlierSite, SiteCheck } from '@/types/repeat.types';
 import type { VisitRecord } from '@/types/visit.types';
@@ -38,4 +39,15 @@ export function siteCheck({ visit, photos, history }: VisitRecord, fix?: Located
 export function elsewhereText(record: VisitRecord, fix?: Located | null): string | null {
   const check = siteCheck(record, fix);
   return check?.outcome === 'elsewhere' ? `${distanceText(check.metres)} from the last visit` : null;
+}
+
+/** What Review and the summary before signing say of a draft as a whole. */
+export function lastVisitWarnings(record: VisitRecord): string[] {
+  if (record.visit.status !== 'draft') return [];
+  const slots = photosWithLostPair(record).map(({ slot }) => slot);
+  const lost =
+    slots.length === 1
+      ? `Photo ${slots[0]} is no longer paired: its earlier photo was deleted`
+      : `Photos ${slots.join(', ')} are no longer paired: their earlier photos were deleted`;
+  return compact([elsewhereText(record), slots.length > 0 && lost]);
 }

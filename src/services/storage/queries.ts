@@ -17,7 +17,9 @@ export function listVisits(database: Database, limit: number, query = ''): Promi
       `SELECT id, status, ${NAMES}, createdAt, createdOffset,
          (SELECT count(slot) FROM photos WHERE visitId = visits.id) AS photoCount,
          (SELECT address FROM photos WHERE visitId = visits.id AND slot > 0 AND address IS NOT NULL
-          ORDER BY slot LIMIT 1) AS firstAddress
+          ORDER BY slot LIMIT 1) AS firstAddress,
+         (SELECT count(*) FROM visits AS later INDEXED BY repeat_visits
+          WHERE later.repeatedVisitId = visits.id AND later.hasPrintedPairs AND later.status != 'erasing') AS laterReportCount
        FROM visits INDEXED BY visit_search
        WHERE ${'instr(searchText, ?) AND '.repeat(terms.length)}status != 'erasing' ORDER BY seq DESC LIMIT ?`,
       [...terms, limit],
