@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { OpenWarnings } from '@/components/report/OpenWarnings';
 import { SignaturePad } from '@/components/report/SignaturePad';
@@ -24,6 +24,7 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
   const signerField = useRef<FieldHandle>(null);
   const [isAsking, setIsAsking] = useState(false);
   const visitId = record.visit.id;
+  useEffect(() => reports.prepare(visitId), [reports, visitId]);
 
   const saveIfNamed = async (): Promise<boolean> => {
     if (!signature.signerProblem) return signature.save();

@@ -7,8 +7,8 @@ type OnPhoto = InVisit & { lineageId: string };
 export type Routes = {
   Visits: undefined;
   Settings: undefined;
-  /** `isNew` until it is saved with Save Draft or Next. `from` when Review opened it, to come back. */
-  VisitForm: InVisit & { isNew?: 'yes'; from?: 'Review' };
+  /** `isNew` until it is saved with Save Draft or Next. `from` when Review opened it, to come back. `repeats` is the visit that a new one starts from. */
+  VisitForm: InVisit & { isNew?: 'yes'; from?: 'Review'; repeats?: string };
   Camera: InVisit;
   Review: InVisit;
   Preview: OnPhoto;

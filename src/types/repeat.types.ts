@@ -1,3 +1,4 @@
+import type { Size } from './geometry.types';
 import type { Photo } from './photo.types';
 import type { Located, Moment } from './place.types';
 
@@ -28,15 +29,19 @@ export type SiteCheck =
       { outcome: 'same' | 'elsewhere'; metres: number } | { outcome: 'noPlaceNow' | 'noPlaceThen' }
     ));
 
-/** What a report says of the earlier photo of a pair. */
-export interface PrintedPair {
-  /** Of this visit's photo. */
-  lineageId: string;
+/** What a report says of one photo of a pair. */
+export interface PairText {
+  title: string;
   taken: Moment;
   caption: string | null;
+  notes: string[];
   flags: string[];
-  /** The report's own small copy. Null if the earlier photo's file could not be read. */
-  picture: { path: string; width: number; height: number } | null;
+}
+
+export interface PrintedPair {
+  /** `copy` lies beside the PDF. It is null if the earlier photo's file could not be read. */
+  earlier: PairText & { copy: (Size & { path: string }) | null };
+  now: PairText & { photoId: string };
 }
 
 /** All that a report prints of other visits. It is stored, since they can change or go afterwards. */

@@ -60,7 +60,8 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
 export interface VisitRecord {
   visit: Visit;
   photos: Photo[];
-  history?: History;
+  /** Undefined only where earlier visits play no part. It is not optional, so that no copy drops it unseen. */
+  history: History | undefined;
 }
 
 export interface VisitSummary extends Pick<

@@ -36,7 +36,7 @@ function judged(photo: Photo, spans: ClockSpan[]): Photo {
 
 /** Brings a draft's times up to date with the spans `seen` by the running app. `event` is happening now. */
 export function withClock(
-  { visit, photos }: VisitRecord,
+  { visit, photos, history }: VisitRecord,
   seen: ClockSpan[],
   event?: VisitEvent,
 ): VisitRecord {
@@ -49,6 +49,7 @@ export function withClock(
   return {
     visit: { ...visit, clock, createdAt, signedAt },
     photos: photos.map((photo) => judged(photo, spans)),
+    history,
   };
 }
 

@@ -1,6 +1,7 @@
 import { FIELD_NAMES, fieldsOf, VISIT_FIELDS, type FieldName } from '@/rules/visit/visitFields';
 import type { ReportContent } from '@/types/report.types';
 import { clockRows, eventTimeText } from './clockRows';
+import { lastVisitRows } from './lastVisitRow';
 import { BODY, INK, type Sheet } from './page';
 import { siteRows } from './siteRows';
 import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
@@ -22,7 +23,7 @@ function header({ visit, generated }: ReportContent): Sheet {
   return [...setLines([title, date], BODY.x, BODY.y), ruleAt(BODY.y + HEADER_HEIGHT - 2, 2, INK.heading)];
 }
 
-function tableRows(content: ReportContent): [label: string, value: string][] {
+function tableRows(content: ReportContent): [label: string, value: string, isFlag?: boolean][] {
   const { visit, photos } = content;
   const fields = fieldsOf(visit);
   const rowOf = (name: FieldName): [string, string] => [VISIT_FIELDS[name].label, fields[name] || '–'];
@@ -34,6 +35,7 @@ function tableRows(content: ReportContent): [label: string, value: string][] {
     ...clockRows(content),
     ...FIELD_NAMES.filter((name) => name !== 'remarks').map(rowOf),
     ...siteRows(photos.map(({ photo }) => photo)),
+    ...lastVisitRows(content),
     // Last, since they can run over pages, and the rest belongs on the first.
     rowOf('remarks'),
   ];
@@ -43,8 +45,8 @@ function tableRows(content: ReportContent): [label: string, value: string][] {
 export function detailSheets(content: ReportContent): Sheet[] {
   const sheets = [header(content)];
   let y = BODY.y + HEADER_HEIGHT;
-  for (const [label, text] of tableRows(content)) {
-    const value = { text, size: TEXT_SIZE, color: INK.text };
+  for (const [label, text, isFlag] of tableRows(content)) {
+    const value = { text, size: TEXT_SIZE, bold: isFlag, color: isFlag ? INK.flag : INK.text };
     const waiting = wrapLines(value, BODY.width - LABEL_WIDTH - 2 * PADDING);
     for (let heading = label; waiting.length > 0;) {
       const room = Math.floor((BOTTOM - y - 2 * PADDING) / heightOf([value]));

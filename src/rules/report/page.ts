@@ -2,7 +2,7 @@ import { SCRIPT_FONTS } from '@/theme/fonts';
 import type { Box, Size } from '@/types/geometry.types';
 
 /** Stored with each PDF. Raise it with any change to what is printed: the preview of older ones then says so. */
-export const REPORT_LAYOUT = 2;
+export const REPORT_LAYOUT = 3;
 
 export const A4_POINTS: Size = { width: 595, height: 842 };
 /** A little short of A4: a sheet one millimetre too tall would spill onto a blank page. */

@@ -61,12 +61,12 @@ function drawingsOf(block: Block, y: number, height: number): Drawing[] {
   ];
 }
 
-/** Two photos to a sheet. The signature shares the last one, so it never stands on a page alone. */
+/** Two photos to a sheet. The signature shares the report's last one, so it never stands on a page alone. */
 export function photoSheets(content: ReportContent): Sheet[] {
   const visitPhotos = content.photos.map(({ photo }) => photo);
   const blocks = content.photos.map((shot) => blockOf(shot, visitPhotos));
   return chunk(blocks, 2).map((pair, index, pairs) => {
-    const isLast = index === pairs.length - 1;
+    const isLast = index === pairs.length - 1 && !content.history?.pairs.length;
     const reserved = (pair.length - 1) * GAP + (isLast ? GAP + signatureHeight(content) : 0);
     const heights = heightsOf(pair, BODY.height - reserved);
     const topOf = (position: number): number => BODY.y + sum(heights.slice(0, position)) + position * GAP;

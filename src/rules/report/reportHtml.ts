@@ -3,6 +3,7 @@ import type { ReportContent } from '@/types/report.types';
 import { detailSheets, REPORT_TITLE } from './detailSheets';
 import { footer } from './footer';
 import { INK, REPORT_FONTS, SHEET, type Drawing, type Sheet } from './page';
+import { pairSheets } from './pairSheets';
 import { photoSheets } from './photoSheets';
 import { SIGNATURE_STROKE_WIDTH } from './signature';
 
@@ -49,7 +50,7 @@ function markup(drawing: Drawing): string {
 }
 
 export function reportSheets(content: ReportContent): Sheet[] {
-  const sheets = [...detailSheets(content), ...photoSheets(content)];
+  const sheets = [...detailSheets(content), ...photoSheets(content), ...pairSheets(content)];
   return sheets.map((sheet, index) => [
     ...sheet,
     ...footer(content.visit, `${index + 1} of ${sheets.length}`),

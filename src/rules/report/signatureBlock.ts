@@ -2,7 +2,7 @@ import type { ReportContent } from '@/types/report.types';
 import { eventTimeText } from './clockRows';
 import { BODY, INK, type Drawing, type TextLine } from './page';
 import { SIGNATURE_BOX } from './signature';
-import { signerOf } from './signedContent';
+import { inkSignerOf } from './signedContent';
 import { fitLines, ruleAt, setLines } from './textBlock';
 
 const GAP = 6;
@@ -15,7 +15,7 @@ export function signatureBlock(content: ReportContent, top: number): Drawing[] {
   if (signature === null) return [ruleAt(top), ...setLines([plain('Not signed')], BODY.x, top + GAP)];
 
   const { signedAt: at, signedOffset: tzOffset, inspectorName, pfNumber } = visit;
-  const signer = signerOf({ visit, photos: content.photos.map(({ photo }) => photo) });
+  const signer = inkSignerOf(visit);
   const height = signatureHeight(content) - GAP;
   const scale = height / SIGNATURE_BOX.height;
   const indent = SIGNATURE_BOX.width * scale + 2 * GAP;

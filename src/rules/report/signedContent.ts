@@ -88,9 +88,9 @@ function changesSince(signed: string | null, record: VisitRecord): string[] {
   const fields = FIELD_NAMES.filter((name) => textOf(before, name) !== textOf(now, name));
   const labels = fields.map((name) => VISIT_FIELDS[name].label);
   const own = [...new Set([...labels, ...photoChanges(before.photos, now.photos)])];
-  // A finalized report keeps what it printed of other visits, whatever becomes of them.
-  const isJudged = own.length === 0 && record.visit.status === 'draft';
-  return isJudged && hasHistoryChanged(before, now) ? [LAST_VISIT] : own;
+  // Other changes move the check along with them. A finalized report keeps what it printed of other visits.
+  const isJudged = own.every((label) => label === ADDRESS) && record.visit.status === 'draft';
+  return isJudged && hasHistoryChanged(before, now) ? [...own, LAST_VISIT] : own;
 }
 
 /** A signature counts only for the content that was signed, and counts again when a change is taken back. */
@@ -105,14 +105,16 @@ export function isStillAsAsked(asked: VisitRecord, now: VisitRecord): boolean {
   return signatureHolds(asked) === signatureHolds(now) && changes.every((change) => change === ADDRESS);
 }
 
-/**
- * Whose name goes beside the pad. Ink that holds brings its own, whatever was typed while it did not.
- * Otherwise it is the inspector, under their present name, unless another was typed.
- */
+/** The name that stood beside the stored ink, whatever was typed while that did not hold. */
+export function inkSignerOf(visit: Visit): string {
+  const typed = visit.signedContent === null ? typedSignerOf(visit) : parsed(visit.signedContent).signer;
+  return typed ?? visit.inspectorName;
+}
+
+/** Whose name goes beside the pad: that of ink which holds, or else the inspector's, unless another was typed. */
 export function signerOf(record: VisitRecord): string {
-  const { signedContent: signed, inspectorName } = record.visit;
-  const typed = signed && signatureHolds(record) ? parsed(signed).signer : typedSignerOf(record.visit);
-  return typed ?? inspectorName;
+  const { visit } = record;
+  return signatureHolds(record) ? inkSignerOf(visit) : (typedSignerOf(visit) ?? visit.inspectorName);
 }
 
 /** Why a stored signature no longer holds. Null if it does, or there is none. */

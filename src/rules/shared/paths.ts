@@ -36,6 +36,10 @@ export function reportPathOf(visit: Visit, generated: Moment, version: string): 
   return `${visitFolder(visit.id)}/report_${version}/Visit_${visit.branchCode}_${formatForFileName(generated)}.pdf`;
 }
 
+/** The earlier photo of a report's pair. It comes and goes with the PDF's folder. */
+export const pairCopyPathOf = (pdfPath: string, index: number): string =>
+  `${folderOf(pdfPath)}/then_${index + 1}.jpg`;
+
 /** The smallest picture without the band that fills a screen. */
 export const cleanImageOf = (photo: Photo): string => photo.cleanPath ?? photo.originalPath;
 /** What will print; until the stamp is made, the photo without it. */

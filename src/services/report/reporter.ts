@@ -18,13 +18,16 @@ import { wholePdf } from '@/services/storage/pdfFiles';
 import type { VisitFolders } from '@/services/storage/visitFolders';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Moment } from '@/types/place.types';
+import type { PrintedHistory } from '@/types/repeat.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
+import { PairCopies, type PairCopy } from './pairCopies';
 import { printPdf } from './printer';
 import type { PublicCopier } from './publicCopier';
 import { publicStorage } from './publicStorage';
 import { CHANGED, composeReport } from './reportContent';
+import { historyToPrint } from './reportHistory';
 import { heldInk } from './signatures';
 
 export type ReportProgress =
@@ -62,12 +65,20 @@ async function signatureToPrint(record: VisitRecord): Promise<string | null> {
 }
 
 /** A signature that no longer holds is not in the PDF, and no change can be taken back any more. */
-function finalizing(record: VisitRecord, pdfPath: string, generated: Moment): Partial<Visit> {
+function finalizing(
+  record: VisitRecord,
+  pdfPath: string,
+  generated: Moment,
+  history: PrintedHistory | null,
+): Partial<Visit> {
   return {
     ...(signatureHolds(record) ? storedSigner(record.visit, signerOf(record)) : UNSIGNED),
     status: 'finalized',
     pdfPath,
     pendingPdfPath: null,
+    printedHistory: history,
+    hasPrintedPairs:
+      record.visit.hasPrintedPairs || (history?.pairs ?? []).some(({ earlier }) => earlier.copy),
     reportLayout: REPORT_LAYOUT,
     copiesDue: publicStorage.isAutomatic,
     updatedAt: generated.at,
@@ -81,13 +92,25 @@ export class Reporter {
   /** By visit id, while a report is being made or has failed. */
   readonly progress = createObservable<Record<string, ReportProgress | undefined>>({});
   private readonly runs = new Map<string, object>();
+  private readonly pairCopies: PairCopies;
 
   constructor(
     private readonly visits: VisitStore,
     private readonly folders: VisitFolders,
     private readonly stamps: Stamper,
     private readonly copies: PublicCopier,
-  ) {}
+  ) {
+    this.pairCopies = new PairCopies({ visits, stamps });
+  }
+
+  /** Makes a repeat visit's small pictures ahead of its report. Returns the way to let go of them. */
+  prepare(visitId: string): () => void {
+    bestEffort(
+      'prepare the report',
+      this.visits.require(visitId).then((record) => this.pairCopies.of(record)),
+    );
+    return () => void (this.runs.size === 0 && this.pairCopies.release());
+  }
 
   /** Never rejects: the outcome is in the visit's status, or in `progress`. */
   async finalize(visitId: string): Promise<void> {
@@ -102,14 +125,24 @@ export class Reporter {
         requireReportable(record);
         return withClockNow(record);
       });
-      const [signature] = await Promise.all([signatureToPrint(asked), this.finishStamps(asked)]);
+      const [signature, copies] = await Promise.all([
+        signatureToPrint(asked),
+        this.pairCopies.of(asked),
+        this.finishStamps(asked),
+      ]);
       report({ step: 'printing' });
-      await this.printAndCommit(visitId, signature, (record) => isWanted() && isStillAsAsked(asked, record));
+      await this.printAndCommit(
+        visitId,
+        signature,
+        copies,
+        (record) => isWanted() && isStillAsAsked(asked, record),
+      );
       report();
     } catch (error) {
       return report(await failureOf(error));
     } finally {
       if (isWanted()) this.runs.delete(visitId);
+      if (this.runs.size === 0) this.pairCopies.release();
     }
     await this.copies.copyFinalized(visitId);
   }
@@ -128,13 +161,15 @@ export class Reporter {
   private async printAndCommit(
     visitId: string,
     signature: string | null,
+    copies: PairCopy[],
     isStillDue: (record: VisitRecord) => boolean,
   ): Promise<void> {
     const printed = withClockNow(await this.visits.require(visitId), 'generated');
     if (!isStillDue(printed)) throw new Refusal(CHANGED);
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
-    const pdfUri = await printPdf(await composeReport(printed, signature, generated));
+    const history = historyToPrint(printed, pdfPath, copies);
+    const pdfUri = await printPdf(await composeReport(printed, signature, generated, history.shown));
     const finalize = (record: VisitRecord): VisitRecord => {
       if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
       const { clock, createdAt, signedAt } = printed.visit;
@@ -143,13 +178,14 @@ export class Reporter {
         (all, photo) => withSentCopy(all, photo, 'pdf', pdfPath),
         record.photos,
       );
-      return { ...patchVisit(timed, finalizing(timed, pdfPath, generated)), photos };
+      return { ...patchVisit(timed, finalizing(timed, pdfPath, generated, history.stored)), photos };
     };
     try {
       await this.folders.guard(visitId, async ({ visit }) => {
         if (visit.pendingPdfPath) await files.removeFolder(folderOf(visit.pendingPdfPath));
         // Named before it is moved in, so that after a kill it cannot pass for an earlier report.
         await this.visits.edit(visitId, (record) => patchVisit(record, { pendingPdfPath: pdfPath }));
+        await history.storeCopies();
         await files.adopt(pdfUri, pdfPath);
         if (!(await wholePdf(pdfPath))) throw new Error('the PDF was cut off');
         await this.visits.edit(visitId, finalize);

@@ -99,6 +99,11 @@ function usedUp(picture: ImageBitmap, steps: Size[]): Canvas {
 const pixelWork = {
   open: async (file: Blob) => proxy(new OpenPhoto(await createImageBitmap(file))),
   thumbnail: (picture: ImageBitmap) => jpegOf(usedUp(picture, shrinkSteps(picture, THUMBNAIL_EDGE_PX))),
+  async shrink(file: Blob, edge: number): Promise<Size & { bytes: Uint8Array<ArrayBuffer> }> {
+    const picture = await createImageBitmap(file);
+    const small = usedUp(picture, shrinkSteps(picture, edge));
+    return { width: small.canvas.width, height: small.canvas.height, bytes: await jpegOf(small) };
+  },
   measure(picture: ImageBitmap): PhotoQuality {
     const sample = usedUp(picture, sampleSteps(picture));
     return measureQuality(lumaOfRgba(sample.getImageData(0, 0, sample.canvas.width, sample.canvas.height)));

@@ -1,4 +1,4 @@
-import { releaseProxy, transfer, wrap, type Remote } from 'comlink';
+import { releaseProxy, transfer } from 'comlink';
 import { turnedSize } from '@/rules/stamp/marks';
 import { layoutBand } from '@/rules/stamp/stampBand';
 import { bestEffort } from '@/services/shared/errorLog';
@@ -8,33 +8,10 @@ import { fontFamily } from '@/theme/metrics';
 import type { BandLayout, WorkingCopy } from '@/types/stamp.types';
 import { settled } from '@/utils/async';
 import { createCanvas } from '@/utils/canvas';
-import type { PixelWork } from './pixelWorker';
+import { inMainWorker, inSideWorker } from './workers.web';
 
 // view-shot redraws the page with html2canvas, which blocks it for half a second a photo. Here workers
 // handle the photo, and the page paints only the band, with the fonts that the overlay has.
-
-type Call = <T>(call: (work: Remote<PixelWork>) => Promise<T>) => Promise<T>;
-
-/** It starts at once, so that it is there when the connection is gone. One that failed to load is replaced. */
-function startWorker(): Call {
-  const start = (): { work: Remote<PixelWork>; stopped: Promise<Event> } => {
-    const worker = new Worker(new URL('./pixelWorker', window.location.href));
-    const stopped = new Promise<Event>((resolve) => (worker.onerror = resolve));
-    void stopped.then(() => ((running = null), worker.terminate()));
-    return { work: wrap(worker), stopped };
-  };
-  let running: ReturnType<typeof start> | null = start();
-  return (call) => {
-    const { work, stopped } = (running ??= start());
-    return Promise.race([
-      call(work),
-      stopped.then(() => Promise.reject(new Error('the stamping worker stopped'))),
-    ]);
-  };
-}
-
-// The check and the thumbnail run beside the stamp.
-const [inMainWorker, inSideWorker] = [startWorker(), startWorker()];
 
 const handedOver = (bitmap: ImageBitmap): ImageBitmap => transfer(bitmap, [bitmap]);
 

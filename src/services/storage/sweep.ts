@@ -13,9 +13,10 @@ async function removeStrays(folder: string, isStray: (path: string) => boolean):
 }
 
 /** A photo whose stamp is still to come keeps its flag, by which the next start would find it. */
-function afterSweeping({ visit, photos }: VisitRecord, swept: Photo[]): VisitRecord {
+function afterSweeping({ visit, photos, history }: VisitRecord, swept: Photo[]): VisitRecord {
   const isDone = (photo: Photo): boolean => swept.some(({ id }) => id === photo.id) && isStampCurrent(photo);
   return {
+    history,
     visit: visit.pendingPdfPath ? { ...visit, pendingPdfPath: null } : visit,
     photos: photos.map((photo) => (isDone(photo) ? { ...photo, needsSweep: false } : photo)),
   };

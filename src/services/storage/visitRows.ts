@@ -32,6 +32,7 @@ export async function selectRecord(sql: Sql, visitId: string): Promise<VisitReco
     visit && {
       visit: fromRow(VISIT_COLUMNS, visit),
       photos: photos.map((row) => fromRow(PHOTO_COLUMNS, row)),
+      history: undefined,
     }
   );
 }

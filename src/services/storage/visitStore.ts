@@ -108,7 +108,12 @@ export class VisitStore {
     return this.database(async (sql) => {
       const before = await this.current(sql, visitId);
       if (!before && (await isDeletedId(sql, visitId))) throw new Refusal(VISIT_GONE);
-      await this.commit(sql, visitId, before, change(before ?? { visit: create(), photos: [] }));
+      await this.commit(
+        sql,
+        visitId,
+        before,
+        change(before ?? { visit: create(), photos: [], history: undefined }),
+      );
     });
   }
 
@@ -134,7 +139,7 @@ export class VisitStore {
     return this.database(async (sql) => {
       const before = await this.current(sql, visitId);
       if (!before) throw new Refusal(VISIT_GONE);
-      const after = { history: before.history, ...change(before) };
+      const after = change(before);
       if (isSame(before, after)) return before;
       if (showEarly) this.show(visitId, after);
       await this.commit(sql, visitId, before, after);

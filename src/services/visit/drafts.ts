@@ -19,7 +19,7 @@ function newVisit(id: string, fields: VisitFields): Visit {
     ...UNREPORTED,
     ...times,
   };
-  return withClockNow({ visit, photos: [] }, 'started').visit;
+  return withClockNow({ visit, photos: [], history: undefined }, 'started').visit;
 }
 
 export interface FormEntries {

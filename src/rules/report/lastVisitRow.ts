@@ -1,0 +1,36 @@
+import compact from 'lodash/compact';
+import { FAR_DISTANCE_M } from '@/constants/limits';
+import { distanceText } from '@/rules/location/coordinates';
+import { formatDay } from '@/rules/shared/time';
+import type { SiteCheck } from '@/types/repeat.types';
+import type { ReportContent } from '@/types/report.types';
+
+const UNCHECKED = 'The distance could not be checked';
+
+function findingOf(check: SiteCheck): string {
+  switch (check.outcome) {
+    case 'deleted':
+      return `${UNCHECKED}: the last visit was deleted`;
+    case 'noPlaceNow':
+      return `${UNCHECKED}: no photo of this visit has a real location`;
+    case 'noPlaceThen':
+      return `${UNCHECKED}: no photo of that visit has a real location`;
+    case 'elsewhere':
+      return `Elsewhere: ${distanceText(check.metres)} from the last visit`;
+    case 'same':
+      return check.metres <= FAR_DISTANCE_M
+        ? `Same place: ${distanceText(check.metres)} from the last visit`
+        : `${distanceText(check.metres)} from the last visit. It may be the same place, given the accuracy of the photos.`;
+  }
+}
+
+/** Page 1's row on the last visit. A first visit has none. */
+export function lastVisitRows({ history }: ReportContent): [label: string, value: string, isFlag: boolean][] {
+  if (!history) return [];
+  const { check, isOutsideSignature } = history;
+  const day =
+    check.outcome !== 'deleted' &&
+    formatDay(check.started) + (check.isLatest ? '' : ' (the nearest visit to this account, not its latest)');
+  const lines = compact([day, findingOf(check), isOutsideSignature && 'This check was added after signing.']);
+  return [['Last visit', lines.join('\n'), check.outcome === 'elsewhere']];
+}

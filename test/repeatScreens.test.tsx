@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { rows } from './phone/sqlite';
+import { phone } from './phone/state';
+import { fill, openCamera, sees, take, tap, wait } from './screens';
+
+const LOAN = {
+  'Borrower or site': 'Ganesh Traders',
+  'Loan account number': '0012 3456',
+  'Loan amount': '1,50,000',
+  'Loan type': 'Cash credit',
+};
+const valueOf = (label: string) => screen.getByLabelText(label).props.value;
+const visitCount = () => rows('SELECT id FROM visits').length;
+
+async function finalizeFirstVisit() {
+  await openCamera();
+  await take('old');
+  await tap('Back');
+  await fill({ ...LOAN, Remarks: 'Walls up' });
+  await tap('Photos (1)', 'Continue', 'Skip');
+}
+
+test('Visit again fills the form, leaves no draft untouched, and goes on with the one that is open', async () => {
+  await finalizeFirstVisit();
+  await tap('Visit again');
+  const labels = [...Object.keys(LOAN), 'Activity', 'Inspector name', 'Remarks'];
+  expect(labels.map(valueOf)).toEqual([...Object.values(LOAN), 'Stock audit', 'Test Inspector', '']);
+  expect(sees(/^Repeats the visit of 06 Jan 2027/)).toBe(true);
+  await tap('Back');
+  expect(visitCount()).toBe(1);
+
+  await tap('Visit again');
+  await fill({ Remarks: 'Roof on' });
+  await tap('Back', 'Visit again');
+  expect([valueOf('Remarks'), visitCount(), sees(/^Repeats the visit of/)]).toEqual(['Roof on', 2, true]);
+});
+
+test('another account ends the link and says so, and Visit again then starts anew', async () => {
+  await finalizeFirstVisit();
+  await tap('Visit again');
+  await fill({ 'Loan account number': '9988 7766' });
+  expect([sees(/link to the last visit has ended/), sees(/^Repeats/)]).toEqual([true, false]);
+  await tap('Back', 'Visit again');
+  expect(valueOf('Loan account number')).toBe('0012 3456');
+});
+
+test('Review and the summary say that the visit is elsewhere', async () => {
+  await finalizeFirstVisit();
+  await tap('Visit again');
+  phone.position = { ...phone.position, latitude: 18.5204 + 2_300 / 111_195 };
+  await tap('Next');
+  await wait(3_000);
+  await take('new');
+  await tap('Review');
+  expect(sees('2.3 km from the last visit')).toBe(true);
+  await tap('Continue');
+  expect(sees('2.3 km from the last visit')).toBe(true);
+});
