@@ -15,8 +15,9 @@ const SHARP_SUBJECT_REGIONS = 3;
 const LIT_SUBJECT_REGIONS = 4;
 /** The best of many regions reads high by chance. */
 const SUBJECT_SHARPNESS_WEIGHT = 0.9;
-/** A smeared patch of light is no subject. */
+// A smeared patch of light is no subject, nor is a window with nothing in it but bars.
 const LIT_SUBJECT_SHARPNESS = 0.31;
+const LIT_SUBJECT_VARIETY = 0.04;
 /** A subject amid darkness needs about twice the light that a whole frame does. */
 const SUBJECT_LIGHT_WEIGHT = 0.45;
 
@@ -58,7 +59,11 @@ export function measureQuality(luma: Luma): PhotoQuality {
   );
   const subjectLevel = reachedBy(
     LIT_SUBJECT_REGIONS,
-    regions.filter(({ sharpness }) => sharpness >= LIT_SUBJECT_SHARPNESS).map(({ level }) => level),
+    regions
+      .filter(
+        ({ sharpness, variety }) => sharpness >= LIT_SUBJECT_SHARPNESS && variety >= LIT_SUBJECT_VARIETY,
+      )
+      .map(({ level }) => level),
   );
   return {
     brightness: Math.max(frameBrightness(luma), SUBJECT_LIGHT_WEIGHT * (subjectLevel ?? 0)),

@@ -20,6 +20,8 @@ export interface Region {
   sharpness: number;
   /** The mean level of its darkest cell. */
   level: number;
+  /** Its weakest direction's contrast, as a share of its strongest's. */
+  variety: number;
 }
 
 const meanLevel = (cells: Cell[]): number => sumBy(cells, 'levelSum') / (sumBy(cells, 'pixelCount') || 1);
@@ -51,7 +53,9 @@ function regionOf(cells: Cell[]): Region | null {
   // A shaken photo has crisp streaks, and a lamp a crisp rim, so only edges in every direction prove anything.
   if (measured.length < BEND_SCALES.length) return null;
   if (sumBy(cells, 'burntOutCount') > MOST_BURNT_OUT * sumBy(cells, 'pixelCount')) return null;
+  const contrasts = BEND_SCALES.map((_, at) => sumBy(cells, (cell) => cell.directions[at]!.contrast));
   return {
+    variety: Math.min(...contrasts) / Math.max(...contrasts),
     sharpness: Math.min(...measured),
     level: Math.min(...cells.map((cell) => meanLevel([cell]))),
   };
