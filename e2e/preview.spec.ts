@@ -9,7 +9,7 @@ import { blurredScene, colourAt, darkScene } from './support/scenes';
 const FRAMES = [1, 2, 3, 4, 5, 6].map((slot) => new RegExp(`^Show photo ${slot}`));
 const CONTROLS = [
   ...['Back', 'All details', 'More', 'Full screen', 'Previous photo', 'Next photo'],
-  ...['Delete', 'Retake'],
+  ...['Delete', 'Mark', 'Retake'],
 ];
 
 const status = (app: Inspector): Locator => app.page.getByTestId('preview-status');

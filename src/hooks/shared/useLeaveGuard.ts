@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 interface LeaveGuard {
   /** Set while the inspector must be asked. */
@@ -16,6 +17,12 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   usePreventRemove(hasChanges, ({ data: { action } }) =>
     isSaved.current ? navigation.dispatch(action) : setHeld(action),
   );
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasChanges) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasChanges]);
   return {
     answer:
       held &&
