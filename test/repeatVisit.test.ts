@@ -36,6 +36,9 @@ const INK = 'M10 10l0.1 0L200 90';
 const DAY_MS = 86_400_000;
 const HIDDEN = { turns: 0, shapes: [{ kind: 'hide', x: 0.1, y: 0.1, width: 0.3, height: 0.3 }] } as const;
 const north = (metres: number, changes = {}) => ({ ...FIX, lat: FIX.lat + metres / 111_195, ...changes });
+// Stamps that are still being made would count against the next test's phone.
+afterEach(settle);
+
 const lastPrinted = () => phone.printed.at(-1)!.html;
 
 /** As an open screen holds it. */
