@@ -64,6 +64,7 @@ test.each([
   { country: 'India' },
   { region: 'Rift Valley', country: 'Kenya' },
   { formattedAddress: 'Nevada, USA', region: 'Nevada', country: 'United States' },
+  { formattedAddress: 'C2HX+7M Nevada, USA', street: 'C2HX+7M', region: 'Nevada', country: 'United States' },
   { name: 'Bayern', region: 'Bayern', country: 'Deutschland' },
   { formattedAddress: '7JCM+2X, महाराष्ट्र, भारत', region: 'महाराष्ट्र', country: 'भारत' },
   { street: 'Unnamed Road', region: 'Goa', country: 'India' },
@@ -81,6 +82,9 @@ test.each([
   [{ formattedAddress: 'C2HX+7M، العليا، الرياض' }, 'العليا، الرياض'],
   [{ formattedAddress: 'C2HX+7M - Al Quoz - Dubai' }, 'Al Quoz - Dubai'],
   [{ name: 'C2HX+7M Wadgaon', street: 'C2HX+7M', city: 'Wadgaon' }, 'Wadgaon'],
+  [{ name: 'C2HX+7M Rampur, Sitapur', city: 'Rampur', subregion: 'Sitapur' }, 'Rampur, Sitapur'],
+  [{ formattedAddress: 'C2HX+7M', city: 'Wadgaon', country: 'India' }, 'Wadgaon, India'],
+  [{ formattedAddress: 'Wadgaon (C2HX+7M), Pune' }, 'Wadgaon, Pune'],
 ])('%j is the address %s, with no landmark', (found, address) =>
   expect(placeFromAddress(found)).toEqual({ landmark: null, address }),
 );

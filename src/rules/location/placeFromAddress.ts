@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
+import mapValues from 'lodash/mapValues';
 import uniq from 'lodash/uniq';
 import { tidyLine } from '@/rules/shared/typedText';
 import type { Place } from '@/types/place.types';
@@ -18,7 +19,8 @@ type Part =
 /** A phone geocoder's answer. Only Android fills `formattedAddress`. */
 export type GeocodedAddress = Partial<Record<Part | 'formattedAddress', string | null>>;
 
-const PLUS_CODE = /\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b/g;
+const CODE = String.raw`\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b`;
+const PLUS_CODE = new RegExp(`\\(${CODE}\\)|${CODE}`, 'g');
 /** Latin, Arabic and Chinese commas, and the dash of the Gulf's addresses. */
 const BETWEEN_PARTS = /(\s*[,،，、]\s*|\s+-\s+)/;
 /** Words that only say what a number counts: `D.No. 4-7-210`, `Gat No. 214`, `1st Floor`. */
@@ -54,31 +56,33 @@ function withoutPlusCodes(text: string): string {
     .join('');
 }
 
+const partsOf = (text: string): string[] => text.split(BETWEEN_PARTS).filter((_, index) => index % 2 === 0);
+
 /** Says no more than the geocoder's own region and country, in whatever spelling. */
 function isWide(address: string, found: GeocodedAddress): boolean {
   const wide = compact([found.region, found.country]);
   const isLocal = (part?: string | null): boolean => !!part && ![...wide, UNNAMED_ROAD].includes(part);
-  const parts = address
-    .split(BETWEEN_PARTS)
-    .filter((part, index) => index % 2 === 0 && part !== UNNAMED_ROAD);
+  const parts = partsOf(address).filter((part) => part !== UNNAMED_ROAD);
   const hasLocalField = [found.street, found.district, found.city, found.subregion, found.postalCode].some(
     isLocal,
   );
   return !parts.some(isLocal) || (!hasLocalField && parts.length <= wide.length);
 }
 
-export function placeFromAddress(found: GeocodedAddress): Place | null {
+export function placeFromAddress(answer: GeocodedAddress): Place | null {
+  const found: GeocodedAddress = mapValues(answer, (text) => withoutPlusCodes(text ?? ''));
   const street = joined([found.streetNumber, found.street], ' ');
   // A town's name is not unique in its state, so the district (`subregion`) stays.
   const areas = [found.district, found.city, found.subregion];
   const region = joined([found.region, found.postalCode], ' ');
   const composed = joined([street, ...areas, region, found.country], ', ');
-  const address = withoutPlusCodes(found.formattedAddress || composed);
-  // `name` is often only a house number, a plus code or a part of the address.
-  const name = withoutPlusCodes(found.name ?? '');
+  const address = found.formattedAddress || composed;
+  // `name` is often only a house number or a part of the address.
+  const name = found.name ?? '';
   const streets = [street, found.street, joined([found.street, found.streetNumber], ' '), UNNAMED_ROAD];
-  const isLandmark =
-    !isDoorNumber(name) && ![...streets, ...areas, found.region, found.country].includes(name);
+  const isOwn = (text: string): boolean =>
+    ![...streets, ...areas, found.region, found.country].includes(text);
+  const isLandmark = !isDoorNumber(name) && isOwn(name) && partsOf(name).some(isOwn);
   if (address === '' || (isWide(address, found) && !isLandmark)) return null;
   return { landmark: isLandmark ? name : null, address };
 }
