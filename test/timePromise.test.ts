@@ -78,6 +78,15 @@ test.each([
   expect([times['photo 2'], text.includes('Flagged: Time may be wrong')]).toEqual([UNSURE, true]);
 });
 
+test('a photo from before a sleep as long as the error is flagged, though fixes agreed with the clock', async () => {
+  const world = await clockWorld(20 * MINUTE);
+  await world.fixes('phone');
+  await world.photo();
+  await world.lock(20 * MINUTE);
+  await world.fixes('gps');
+  expect((await world.report()).times).toMatchObject({ 'visit started': UNSURE, 'photo 1': UNSURE });
+});
+
 test('a clock that is set, but not right, gives no GPS time until fixes measure it again', async () => {
   const world = await withKnownError(-3 * DAY);
   await world.setClock(-3 * DAY + 9 * HOUR);

@@ -36,9 +36,9 @@ function mayBeWrong(path: ClockSpan[], isWitnessEarlier: boolean): boolean {
   steps.forEach((span, index) => {
     const jump = jumpBetween(steps[index - 1] ?? witness, span, isWitnessEarlier);
     const slack = clamp(Math.abs(errorMs) * CORRECTION_SHARE, FIX_MAX_AGE_MS, CLOCK_TOLERANCE_MS);
-    const isCorrection =
-      Math.abs(errorMs + jump.ms) <= slack &&
-      (jump.isSetting || steps.slice(index).some(({ isAgreed }) => isAgreed));
+    // Fixes can confirm that a clock was put right, but not that it was right before it was seen to be wrong.
+    const isConfirmed = isWitnessEarlier && steps.slice(index).some(({ isAgreed }) => isAgreed);
+    const isCorrection = Math.abs(errorMs + jump.ms) <= slack && (jump.isSetting || isConfirmed);
     if (isCorrection) errorMs = 0;
     else if (jump.isSetting) errorMs += jump.ms;
   });

@@ -35,7 +35,7 @@ export function cameraClockText(clock: ClockVerdict | null, photos: Photo[]): st
   if (!clock) return null;
   const error = clockErrorText(clock.errorMs);
   if (!clock.isSure)
-    return `The phone's clock was ${error} and may still be. Photos are flagged until GPS checks it.`;
+    return `The phone's clock was ${error} and may still be. Photos are flagged while that is unsure.`;
   const slots = photos.filter(({ timeError }) => timeError).map(({ slot }) => slot);
   const flagged = slots.length > 1 ? `Photos ${slots.join(', ')} are` : `Photo ${slots[0]} is`;
   const earlier = slots.length > 0 ? ` ${flagged} flagged for the time.` : '';
