@@ -20,6 +20,7 @@ import { RetakeScreen } from './RetakeScreen';
 import { ReviewScreen } from './ReviewScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SignatureScreen } from './SignatureScreen';
+import { ThenAndNowScreen } from './ThenAndNowScreen';
 import { VisitFormScreen } from './VisitFormScreen';
 import { VisitsScreen } from './VisitsScreen';
 
@@ -70,6 +71,7 @@ export function Navigator(): ReactNode {
           <Stack.Screen name="Mark" component={MarkScreen} />
           <Stack.Screen name="Retake" component={RetakeScreen} />
           <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="ThenAndNow" component={ThenAndNowScreen} />
           <Stack.Screen name="RemovedPhoto" component={RemovedPhotoScreen} />
           <Stack.Screen name="Signature" component={SignatureScreen} />
         </Stack.Group>

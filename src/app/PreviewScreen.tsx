@@ -6,6 +6,7 @@ import { MoreTools } from '@/components/review/MoreTools';
 import { PhotoGone } from '@/components/review/PhotoGone';
 import { PhotoViewer } from '@/components/review/PhotoViewer';
 import { PreviewActions } from '@/components/review/PreviewActions';
+import { ThenAndNowButton } from '@/components/review/repeat/ThenAndNowButton';
 import { DetailsButton, StampDetails } from '@/components/review/StampDetails';
 import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
@@ -20,6 +21,7 @@ import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
 import { livePhotos } from '@/rules/review/slots';
 import { withFailure } from '@/rules/stamp/photoStatus';
+import { pairOf } from '@/rules/visit/repeat';
 import type { Photo } from '@/types/photo.types';
 import type { PhotoWarning } from '@/types/warning.types';
 
@@ -41,6 +43,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
 
   if (!photo) return <PhotoGone visitId={visitId} />;
   const isDraft = record.visit.status === 'draft';
+  const earlier = pairOf(record, photo);
   const title = `Photo ${index + 1} of ${photos.length}`;
   const move = (places: number): void => {
     // After a delete, the screen still waits for the deleted photo. It must follow the one that moves.
@@ -57,7 +60,13 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
 
   const footer = isDraft ? (
     <>
-      <CaptionRow photo={photo} photos={photos} isKeyboardUp={isKeyboardUp} onShow={show} />
+      <CaptionRow
+        photo={photo}
+        photos={photos}
+        earlierCaption={earlier?.caption}
+        isKeyboardUp={isKeyboardUp}
+        onShow={show}
+      />
       {!isKeyboardUp && (
         <PreviewActions
           onDelete={() => remove(photo)}
@@ -124,6 +133,11 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
         failure={failures[photo.id]}
         testID="preview-image"
       />
+      {earlier && hasControls && (
+        <ThenAndNowButton
+          onPress={() => navigation.navigate('ThenAndNow', { visitId, lineageId: photo.lineageId })}
+        />
+      )}
     </Screen>
   );
 }

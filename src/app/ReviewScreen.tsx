@@ -9,9 +9,11 @@ import { Screen } from '@/components/shared/Screen';
 import { visitScreen, type VisitScreenProps } from '@/components/visit/VisitGate';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { useNotices } from '@/contexts/NoticeContext';
+import { repeatFrom } from '@/hooks/camera/useRepeatGuide';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useReviewWarnings } from '@/hooks/review/useReviewWarnings';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
+import { photosToRepeat } from '@/rules/camera/repeatOrder';
 import { livePhotos, removedPhotos } from '@/rules/review/slots';
 import { fieldsOf, firstProblem } from '@/rules/visit/visitFields';
 import { GUTTER } from '@/theme/metrics';
@@ -29,6 +31,10 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
 
   const changes = {
     onAdd: () => navigation.navigate('Camera', { visitId }),
+    onRepeat(earlier: Photo) {
+      repeatFrom(record, earlier);
+      navigation.navigate('Camera', { visitId });
+    },
     onRetake: ({ lineageId }: Photo) => navigation.navigate('Retake', { visitId, lineageId }),
     onMove: shift,
   };
@@ -74,6 +80,7 @@ function Review({ navigation, record }: VisitScreenProps<'Review'>): ReactNode {
     >
       <PhotoGrid
         photos={photos}
+        earlier={photosToRepeat(record)}
         warningsOf={warningsOf}
         failures={failures}
         onOpen={({ lineageId }) => navigation.navigate('Preview', { visitId, lineageId })}

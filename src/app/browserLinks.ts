@@ -15,6 +15,7 @@ const PARENTS: Record<Name, Name | null> = {
   Mark: 'Preview',
   Retake: 'Preview',
   Compare: 'Preview',
+  ThenAndNow: 'Preview',
   Removed: 'Review',
   RemovedPhoto: 'Removed',
   Signature: 'Review',

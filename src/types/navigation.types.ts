@@ -16,6 +16,7 @@ export type Routes = {
   /** `isRepeat` when it follows straight on another retake. */
   Retake: OnPhoto & { isRepeat?: 'yes' };
   Compare: OnPhoto & { previousId: string };
+  ThenAndNow: OnPhoto;
   Removed: InVisit;
   RemovedPhoto: InVisit & { photoId: string };
   Signature: InVisit;

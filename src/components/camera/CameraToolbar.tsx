@@ -11,7 +11,8 @@ interface CameraToolbarProps {
   visit: Visit;
   retakenSlot?: number | null;
   camera: Camera;
-  isGhostOn: boolean;
+  /** Absent when there is no ghost. */
+  isGhostOn?: boolean;
   isBusy: boolean;
   /** In a panel beside the picture, the tools go under the title. */
   isNarrow: boolean;
@@ -42,11 +43,18 @@ export function CameraToolbar({
           icon={retakenSlot ? 'close' : 'arrow-back'}
           onPress={onClose}
         />
-        <Label bold size={16} color="navy" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Label
+          bold
+          size={isNarrow ? 15 : 16}
+          color="navy"
+          role="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {retakenSlot ? `Retaking photo ${retakenSlot}` : 'Camera'}
         </Label>
         <View style={[styles.tools, isNarrow && styles.ownRow]}>
-          {retakenSlot && (
+          {isGhostOn !== undefined && (
             <IconButton
               {...tool}
               repeatable

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +9,11 @@ import { MAX_PHOTOS } from '@/constants/limits';
 import { useCamera } from '@/hooks/camera/useCamera';
 import { useCameraLayout } from '@/hooks/camera/useCameraLayout';
 import { useLivePlace } from '@/hooks/camera/useLivePlace';
+import { useRepeatGuide } from '@/hooks/camera/useRepeatGuide';
 import { useShutter } from '@/hooks/camera/useShutter';
 import { useBack } from '@/hooks/shared/useBack';
 import { metresToFarPhotos } from '@/rules/review/farRule';
+import { elsewhereText } from '@/rules/review/sameSite';
 import { livePhotos } from '@/rules/review/slots';
 import { NO_LOCATION_TEXT } from '@/rules/stamp/stampText';
 import { palette } from '@/theme/colors';
@@ -24,6 +27,7 @@ import { LiveStamp } from './LiveStamp';
 import { LocationCard, WITHOUT_LOCATION } from './LocationCard';
 import { PlaceWarnings } from './PlaceWarnings';
 import { QualityCard } from './QualityCard';
+import { RepeatCard } from './RepeatCard';
 import { ShutterRow, type ShutterExits } from './ShutterRow';
 import { StatusPills } from './StatusPills';
 import { Viewfinder } from './Viewfinder';
@@ -50,7 +54,10 @@ export function CameraWorkspace({
   onClose,
 }: CameraWorkspaceProps): ReactNode {
   const photos = livePhotos(record.photos);
-  const camera = useCamera(retaken);
+  const toRepeat = useRepeatGuide(record);
+  const guide = retaken ? null : toRepeat;
+  const ghost = retaken ?? guide?.photo;
+  const camera = useCamera(ghost, retaken !== undefined);
   const { failure, feed, settings } = camera;
   // Android takes one permission request at a time.
   const { position, address } = useLivePlace(camera.access !== 'unasked');
@@ -62,6 +69,7 @@ export function CameraWorkspace({
     shot: {
       visitId: record.visit.id,
       lineageId: retaken?.lineageId,
+      pairedWith: guide?.photo.lineageId,
       lens: { isFront: settings.isFront, zoom: feed?.canZoom ? settings.zoom : 0 },
       takePicture: async () =>
         viewfinder.current?.takePicture() ?? Promise.reject(new Error('the camera is closed')),
@@ -78,6 +86,7 @@ export function CameraWorkspace({
 
   const others = photos.filter((photo) => photo !== retaken);
   const metresAway = position.fix && metresToFarPhotos(position.fix, others);
+  const elsewhere = position.fix && elsewhereText(record, position.fix);
   const zooming = {
     zoom: settings.zoom,
     disabled: isBusy || !feed?.canZoom,
@@ -86,7 +95,7 @@ export function CameraWorkspace({
   const pills = (
     <StatusPills
       fix={position.fix}
-      isFar={metresAway !== null}
+      isFar={metresAway !== null || elsewhere !== null}
       address={address.outcome}
       count={photos.length}
       isLabelled={arePillsBelow}
@@ -98,7 +107,7 @@ export function CameraWorkspace({
       visit={record.visit}
       retakenSlot={retaken?.slot}
       camera={camera}
-      isGhostOn={isGhostOn}
+      isGhostOn={ghost && isGhostOn}
       isBusy={isBusy}
       isNarrow={isWide}
       onGhost={setIsGhostOn}
@@ -143,7 +152,16 @@ export function CameraWorkspace({
                 onFailure={camera.onFailure}
               />
             )}
-            {retaken && isGhostOn && <Ghost photo={retaken} frame={frame} isMirrored={settings.isFront} />}
+            {compact([ghost, guide?.next]).map((photo) => (
+              <Ghost
+                key={photo.id}
+                photo={photo}
+                isEarlier={!retaken}
+                isMirrored={settings.isFront}
+                isShown={isGhostOn && photo === ghost}
+                {...frame}
+              />
+            ))}
             <LiveStamp
               fix={position.fix}
               place={address.outcome === 'found' ? address.place : null}
@@ -156,6 +174,7 @@ export function CameraWorkspace({
           <LowSpaceWarning />
           {!arePillsBelow && pills}
           <ScrollView style={styles.cards}>
+            {guide && !failure && <RepeatCard guide={guide} fix={position.fix} isBusy={isBusy} />}
             {exits && <QualityCard photos={record.photos} isBusy={isBusy} onRetake={exits.onRetake} />}
             <NoticeBar />
             {!failure && shutter.state !== 'full' && (
@@ -167,7 +186,12 @@ export function CameraWorkspace({
                     onGoWithout={shutter.press}
                   />
                 )}
-                <PlaceWarnings metresAway={metresAway} clock={position.clock} photos={photos} />
+                <PlaceWarnings
+                  metresAway={metresAway}
+                  elsewhere={elsewhere}
+                  clock={position.clock}
+                  photos={photos}
+                />
               </>
             )}
           </ScrollView>

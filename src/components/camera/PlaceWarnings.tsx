@@ -21,10 +21,13 @@ function Line({ topic, text }: { topic: string; text: string }): ReactNode {
 /** What to know about the place and the time before the shot. */
 export function PlaceWarnings({
   metresAway,
+  elsewhere,
   clock,
   photos,
 }: {
   metresAway: number | null;
+  /** "2.3 km from the last visit" */
+  elsewhere: string | null;
   clock: ClockVerdict | null;
   /** The visit's live ones. */
   photos: Photo[];
@@ -32,6 +35,7 @@ export function PlaceWarnings({
   const clockText = cameraClockText(clock, photos);
   return (
     <>
+      {elsewhere && <Line topic="Far from the last visit" text={elsewhere} />}
       {metresAway !== null && (
         <Line
           topic="Far from this visit's photos"

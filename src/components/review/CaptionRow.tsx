@@ -14,14 +14,22 @@ interface CaptionRowProps {
   photo: Photo;
   /** The visit's live photos. */
   photos: Photo[];
+  /** That of the last visit's photo which this one repeats. It is only offered, since it may no longer be true. */
+  earlierCaption?: string | null;
   isKeyboardUp: boolean;
   onShow: (photo?: Photo) => void;
 }
 
 /** A photo's caption. While it is empty, recent ones share its row; a tap on one goes on to the next empty. */
-export function CaptionRow({ photo, photos, isKeyboardUp, onShow }: CaptionRowProps): ReactNode {
+export function CaptionRow({
+  photo,
+  photos,
+  earlierCaption,
+  isKeyboardUp,
+  onShow,
+}: CaptionRowProps): ReactNode {
   const caption = useCaption(photo);
-  const offered = captionsToOffer(useRecentCaptions(photo.visitId), photos);
+  const offered = captionsToOffer(useRecentCaptions(photo.visitId), photos, earlierCaption);
   const next = photos[photos.indexOf(photo) + 1];
 
   // Each photo gets a new input, so that a word still being composed stays with its own. The keyboard's Next

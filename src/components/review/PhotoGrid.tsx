@@ -12,17 +12,21 @@ import type { PhotoWarning } from '@/types/warning.types';
 import { AddPhotoCell } from './AddPhotoCell';
 import { GridCell } from './GridCell';
 import { PhotoTile, TILE_TEXT } from './PhotoTile';
+import { EarlierTile } from './repeat/EarlierTile';
 
 const MARGIN = { x: GUTTER, y: 6 };
 
 interface PhotoGridProps {
   photos: Photo[];
+  /** The last visit's photos that are still to be repeated. */
+  earlier: Photo[];
   warningsOf: (photo: Photo) => PhotoWarning[];
   failures: Record<string, StampFailure>;
   onOpen: (photo: Photo) => void;
   /** Absent when the visit is finalized. */
   changes?: {
     onAdd: () => void;
+    onRepeat: (earlier: Photo) => void;
     onRetake: (photo: Photo) => void;
     onMove: (photo: Photo, places: number) => Promise<boolean>;
   };
@@ -30,6 +34,7 @@ interface PhotoGridProps {
 
 function Cells({
   photos,
+  earlier,
   warningsOf,
   failures,
   onOpen,
@@ -39,7 +44,7 @@ function Cells({
   const drag = useTileDrag(photos, changes?.onMove);
   const hasAdd = changes !== undefined && photos.length < MAX_PHOTOS;
   const { tiles, add, height } = layoutGrid(
-    photos.map(aboveBand),
+    [...photos, ...earlier].map(aboveBand),
     hasAdd,
     area,
     Math.min(textScale(), TILE_TEXT.maxFontSizeMultiplier),
@@ -71,9 +76,17 @@ function Cells({
     );
   };
 
+  const earlierTile = (photo: Photo, index: number): ReactNode => {
+    const box = tiles[photos.length + index];
+    return (
+      box && <EarlierTile key={photo.id} photo={photo} box={box} onRepeat={() => changes?.onRepeat(photo)} />
+    );
+  };
+
   return (
     <View style={[styles.cells, { height }]}>
       {photos.map(tile)}
+      {earlier.map(earlierTile)}
       {add && changes && <AddPhotoCell box={add} onAdd={changes.onAdd} />}
     </View>
   );

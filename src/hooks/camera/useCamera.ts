@@ -23,10 +23,10 @@ export interface Camera {
   onFailure: (cause: unknown) => void;
 }
 
-export function useCamera(retaken?: Photo): Camera {
+export function useCamera(ghost: Photo | undefined, isRetake: boolean): Camera {
   const isForeground = useIsForeground();
   const access = useCameraAccess(isForeground);
-  const [settings, adjust] = useCameraSettings(retaken);
+  const [settings, adjust] = useCameraSettings(ghost, isRetake);
   const [feed, onFeed] = useState<CameraFeed | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const isWanted = access === 'granted' && isForeground && !hasFailed;

@@ -7,7 +7,7 @@ import { capturePhoto, type Shot } from '@/services/camera/capture';
 import { hapticTick } from '@/services/shared/system';
 
 interface ShutterOptions extends CameraSituation {
-  shot: Pick<Shot, 'visitId' | 'lineageId' | 'lens' | 'takePicture'>;
+  shot: Pick<Shot, 'visitId' | 'lineageId' | 'pairedWith' | 'lens' | 'takePicture'>;
   onStored: () => void;
 }
 

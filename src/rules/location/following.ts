@@ -16,6 +16,7 @@ export const STAGES: Record<keyof Routes, Stage> = {
   Preview: 'review',
   Mark: 'review',
   Compare: 'review',
+  ThenAndNow: 'review',
   Removed: 'review',
   RemovedPhoto: 'review',
   Signature: 'elsewhere',

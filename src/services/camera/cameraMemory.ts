@@ -5,13 +5,15 @@ interface CameraMemory {
   /** Each lens has its own: Android throws if a screen flash reaches the rear camera. */
   rearFlash: Flash;
   frontFlash: Flash;
-  /** As the visit's camera was left. A retake has its photo's. */
-  lens?: Lens;
+  /** As the visit's camera was left, and under which ghost. A retake has its photo's. */
+  lens?: Lens & { ghostId?: string };
+  /** The last visit's photos that the camera has passed by. */
+  skippedIds: string[];
   /** The photos whose warning card was closed. */
   closedCardIds: string[];
 }
 
-const BLANK: CameraMemory = { rearFlash: 'off', frontFlash: 'off', closedCardIds: [] };
+const BLANK: CameraMemory = { rearFlash: 'off', frontFlash: 'off', skippedIds: [], closedCardIds: [] };
 
 let memory = BLANK;
 let openVisitId: string | undefined;

@@ -11,7 +11,8 @@ import { StoredImage } from '@/components/shared/StoredImage';
 import { MAX_ZOOM } from '@/constants/zoom';
 import type { LinkedZoom } from '@/hooks/review/compare/useLinkedZoom';
 import { largeImageOf, smallImageOf } from '@/rules/shared/paths';
-import { markedSize } from '@/rules/stamp/marks';
+import { hidesSomething, markedSize } from '@/rules/stamp/marks';
+import { stampShowsMarks } from '@/rules/stamp/photoNeeds';
 import { palette } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import type { Size } from '@/types/geometry.types';
@@ -67,7 +68,7 @@ export function PairPane({
 
   return (
     <View style={styles.pane}>
-      {!isDrawn && (
+      {!isDrawn && (stampShowsMarks(photo) || !hidesSomething(photo.marks)) && (
         <View testID="viewer-thumbnail" style={StyleSheet.absoluteFill}>
           <StoredImage path={smallImageOf(photo)} />
         </View>
@@ -112,11 +113,7 @@ export function PairPane({
         label={isFullScreen ? 'Show both' : `${label} in full screen`}
         icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
         style={styles.tool}
-        onPress={() => {
-          // A picture that is still gliding would be read in the directions of its next layout.
-          zoom.lead(null);
-          onToggleFullScreen();
-        }}
+        onPress={onToggleFullScreen}
       />
     </View>
   );

@@ -2,7 +2,6 @@ import isEqual from 'lodash/isEqual';
 import { useCallback, useRef, useState } from 'react';
 import type { CommonZoomState, ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { BUTTON_ZOOM, ZOOMED_SCALE } from '@/constants/zoom';
-import type { Size } from '@/types/geometry.types';
 
 /** The point of an upright picture that is in the middle, as shares of its size, so that it fits a pane of any size. */
 interface Spot {
@@ -22,7 +21,7 @@ export interface LinkedZoom {
   toggle: () => void;
   attach: (name: string, pane: Pane | null) => void;
   /** The pane under the inspector's fingers leads, and the other follows it. */
-  lead: (name: string | null) => void;
+  lead: (name: string) => void;
   moved: (name: string, state: CommonZoomState<number>) => void;
 }
 
@@ -35,7 +34,7 @@ function show({ zoom, isTurned }: Pane, { scale, x, y }: Spot): void {
 /** Keeps several zoomable pictures on the same spot. */
 export function useLinkedZoom(): LinkedZoom {
   const panes = useRef(new Map<string, Pane>());
-  const sizes = useRef(new Map<string, Size[]>());
+  const layouts = useRef(new Map<string, unknown>());
   const leader = useRef<string>(null);
   const spot = useRef<Spot>({ scale: 1, x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -49,9 +48,10 @@ export function useLinkedZoom(): LinkedZoom {
     (name, { scale, translateX, translateY, childSize, containerSize }) => {
       const pane = panes.current.get(name);
       if (!pane) return;
-      // A pane that is new, or has a new size, goes to the shared spot.
-      if (!isEqual(sizes.current.get(name), [childSize, containerSize])) {
-        sizes.current.set(name, [childSize, containerSize]);
+      // A pane that is new, resized or turned goes to the shared spot, also if it was still gliding.
+      const layout = [childSize, containerSize, pane.isTurned];
+      if (!isEqual(layouts.current.get(name), layout)) {
+        layouts.current.set(name, layout);
         leader.current = null;
         show(pane, spot.current);
       }
