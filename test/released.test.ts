@@ -6,12 +6,14 @@ import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/revi
 import { readSignature, reopenVisit } from '@/services/report/signatures';
 import { needsOf } from '@/rules/stamp/photoNeeds';
 import { progressText, uncheckedFailures } from '@/rules/stamp/photoStatus';
+import { lastPhotos } from '@/rules/visit/repeat';
 import { patchVisit } from '@/services/storage/visitStore';
 import { startServices } from '@/services/start';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
-import { atEveryStep, fillIn, restart } from './field';
+import { atEveryStep, fillIn, restart, shoot } from './field';
 import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
+import { NEW, startRepeat } from './repeats';
 import { launch, sees, tap } from './screens';
 
 // What released versions stored, written by scripts/saveReleasedData.ts. Never edit those files, and
@@ -160,6 +162,36 @@ test.each(['0.1.0', '0.2.0'])(
     expect(phone.printed[0].html).toMatch(/>Signed by<[^\n]*\n[^\n]*>Branch Manager</);
   },
 );
+
+test.each(['0.1.0', '0.2.0'])(
+  'a visit finalized by %s can be repeated, and checks its account',
+  async (version) => {
+    await install(version);
+    const app = await restart();
+    const [, { id, loanAccountNo }] = await listVisits(app.database, 9);
+    await startRepeat(app, id, NEW);
+    const [{ lineageId }] = lastPhotos(await app.visits.require(NEW));
+    await shoot(app, 'new', { visitId: NEW, pairedWith: lineageId });
+    await app.reports.finalize(NEW);
+    expect(phone.printed[0].html).toMatch(/Same place: 0 m from the last visit.*Then and now.*கடை/s);
+
+    await fillIn(app, { loanAccountNo }, 'by hand');
+    expect((await app.visits.require('by hand')).history?.ofAccount.map((visit) => visit.id)).toEqual([
+      NEW,
+      id,
+    ]);
+  },
+);
+
+test('a draft signed in 0.2.0 stays signed beside an earlier visit of its account, and says what came later', async () => {
+  await install('0.2.0');
+  rows(`UPDATE visits SET loanAmountText = '', loanAccountNo = '000123',
+        signedContent = json_set(signedContent, '$.fields.loanAccountNo', '000123') WHERE status = 'draft'`);
+  await resetDatabase(databaseBytes());
+  const app = await restart();
+  await app.reports.finalize((await listVisits(app.database, 9))[0].id);
+  expect(phone.printed[0].html).toMatch(/Last visit.*This check was added after signing.*Signed by/s);
+});
 
 test('a report of 0.1.0 is shared byte for byte, and its preview says that it looks different', async () => {
   await install('0.1.0');
