@@ -39,8 +39,8 @@ test('a change to the folding comes with a new FOLDING_VERSION', () => {
     'ＡＢ (x)',
   ];
   expect([FOLDING_VERSION, searchText(sample).normalize()]).toEqual([
-    1,
-    'jose dsouza & sons\ncc001234\nश्री गणेश ज़मीन ट्रेडर्स\nοδυσσεασ strasse\nab (x)'.normalize(),
+    2,
+    'josedsouzaandsons\ncc001234\nशरीगणेशजमीनटरेडरस\nοδυσσεασstrasse\nabx\n’&/-()',
   ]);
 });
 

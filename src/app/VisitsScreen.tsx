@@ -17,7 +17,8 @@ const MAX_QUERY_LENGTH = 300;
 
 export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
   const [query, setQuery] = useState('');
-  const { summaries, isFiltered, failure, loadMore } = useVisitList(query);
+  const { summaries, answered, failure, loadMore } = useVisitList(query);
+  const isFiltered = answered !== '';
   const hasNoVisits = summaries?.length === 0 && !isFiltered;
   const [visitToDelete, setVisitToDelete] = useState<VisitSummary | null>(null);
 
@@ -43,16 +44,19 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
       <LowSpaceWarning />
       {(query !== '' || (summaries && !hasNoVisits)) && (
         <View style={styles.search}>
-          <Field
-            isCompact
-            label="Search"
-            returnKeyType="search"
-            autoCorrect={false}
-            limit={MAX_QUERY_LENGTH}
-            maxLength={MAX_QUERY_LENGTH}
-            value={query}
-            onChangeText={setQuery}
-          />
+          <View style={styles.input}>
+            <Field
+              isCompact
+              label="Search"
+              returnKeyType="search"
+              autoCorrect={false}
+              limit={MAX_QUERY_LENGTH}
+              maxLength={MAX_QUERY_LENGTH}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          {query !== '' && <IconButton label="Clear" icon="close" onPress={() => setQuery('')} />}
         </View>
       )}
       {summaries?.length === 0 && isFiltered && (
@@ -72,6 +76,8 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
       )}
       {summaries?.[0] && (
         <FlatList
+          // Each search gets a list of its own, which starts at the top.
+          key={answered}
           keyboardShouldPersistTaps="handled"
           data={summaries}
           renderItem={({ item }) => <VisitCard visit={item} onOpen={open} onDelete={setVisitToDelete} />}
@@ -86,6 +92,7 @@ export function VisitsScreen({ navigation }: ScreenProps<'Visits'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingTop: 4 },
-  list: { gap: GUTTER, padding: GUTTER },
+  search: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: 4 },
+  input: { flex: 1 },
+  list: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
 });

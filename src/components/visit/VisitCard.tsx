@@ -5,9 +5,8 @@ import { Label } from '@/components/shared/Label';
 import { Pill } from '@/components/shared/Pill';
 import { Tappable } from '@/components/shared/Tappable';
 import { MAX_PHOTOS } from '@/constants/limits';
-import { formatDay, formatMinute } from '@/rules/shared/time';
-import { subjectOf, titleOf } from '@/rules/visit/visitTitle';
-import { cardStyle, TOUCH_TARGET } from '@/theme/metrics';
+import { startOf, statusOf, subjectOf, titleOf } from '@/rules/visit/visitTitle';
+import { cardStyle, textScale, TOUCH_TARGET } from '@/theme/metrics';
 import type { VisitSummary } from '@/types/visit.types';
 
 interface VisitCardProps {
@@ -17,8 +16,8 @@ interface VisitCardProps {
 }
 
 export const VisitCard = memo(function VisitCard({ visit, onOpen, onDelete }: VisitCardProps): ReactNode {
-  const created = { at: visit.createdAt, tzOffset: visit.createdOffset };
-  const isDraft = visit.status === 'draft';
+  // One line each lets four cards fit a small phone. Of large text, one line would say too little.
+  const lines = textScale() > 1.2 ? 2 : 1;
   return (
     <View>
       <Tappable
@@ -27,21 +26,25 @@ export const VisitCard = memo(function VisitCard({ visit, onOpen, onDelete }: Vi
         onPress={() => onOpen(visit)}
         onLongPress={() => onDelete(visit)}
       >
-        <Label bold size={18} numberOfLines={2}>
+        <Label bold size={17} numberOfLines={lines} style={styles.besideBin}>
           {titleOf(visit)}
         </Label>
-        {subjectOf(visit).map((line, index) => (
-          <Label key={index} numberOfLines={2}>
-            {line}
-          </Label>
-        ))}
-        <Label size={14} color="muted" numberOfLines={2}>
+        <View style={[styles.besideBin, lines === 1 && styles.subject]}>
+          {subjectOf(visit).map((text, index) => (
+            <Label key={index} size={13} numberOfLines={lines} style={styles.part}>
+              {text}
+            </Label>
+          ))}
+        </View>
+        <Label size={13} color="muted" numberOfLines={lines}>
           {visit.firstAddress ?? 'No address'}
         </Label>
         <View style={styles.facts}>
-          <Pill tone={isDraft ? 'warning' : 'good'}>{isDraft ? 'Draft' : 'Finalized'}</Pill>
-          <Label size={14} color="detail">{`${visit.photoCount}/${MAX_PHOTOS}`}</Label>
-          <Label size={14} color="detail">{`${formatDay(created)} ${formatMinute(created)}`}</Label>
+          <Pill tone={visit.status === 'draft' ? 'warning' : 'good'}>{statusOf(visit)}</Pill>
+          <Label size={13} color="detail">{`${visit.photoCount}/${MAX_PHOTOS}`}</Label>
+          <Label size={13} color="detail">
+            {startOf(visit)}
+          </Label>
         </View>
       </Tappable>
       <IconButton
@@ -56,7 +59,10 @@ export const VisitCard = memo(function VisitCard({ visit, onOpen, onDelete }: Vi
 });
 
 const styles = StyleSheet.create({
-  card: { ...cardStyle, padding: 16, paddingRight: TOUCH_TARGET, gap: 6 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  remove: { position: 'absolute', top: 4, right: 2 },
+  card: { ...cardStyle, paddingHorizontal: 12, paddingVertical: 6, gap: 1 },
+  besideBin: { marginRight: TOUCH_TARGET - 16 },
+  subject: { flexDirection: 'row', gap: 10 },
+  part: { flexShrink: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, marginTop: 2 },
+  remove: { position: 'absolute', top: 0, right: 0 },
 });

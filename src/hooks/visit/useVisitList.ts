@@ -11,31 +11,32 @@ const PAGE_SIZE = 20;
 interface VisitList {
   /** Null until the first answer. */
   summaries: VisitSummary[] | null;
-  /** Whether `summaries` answer a search. */
-  isFiltered: boolean;
+  /** The search terms that `summaries` answer, which lag behind the typing. Empty for the whole list. */
+  answered: string;
   failure: string | null;
   loadMore: () => void;
 }
 
 export function useVisitList(query: string): VisitList {
   const { database, visits } = useServices();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
+  const limit = paging.query === query ? paging.limit : PAGE_SIZE;
   const [list, setList] = useState<Omit<VisitList, 'loadMore'>>({
     summaries: null,
-    isFiltered: false,
+    answered: '',
     failure: null,
   });
 
   useFocusEffect(
     useCallback(() => {
-      const isFiltered = searchTerms(query).length > 0;
+      const answered = searchTerms(query).join(' ');
       const load = (): Promise<void> =>
         listVisits(database, limit, query).then(
-          (summaries) => setList({ summaries, isFiltered, failure: null }),
+          (summaries) => setList({ summaries, answered, failure: null }),
           async (error) =>
             setList({
               summaries: null,
-              isFiltered,
+              answered,
               failure: await describeFailure('read the visits', error),
             }),
         );
@@ -44,5 +45,8 @@ export function useVisitList(query: string): VisitList {
     }, [database, visits, limit, query]),
   );
 
-  return { ...list, loadMore: () => void (list.summaries?.length === limit && setLimit(limit + PAGE_SIZE)) };
+  return {
+    ...list,
+    loadMore: () => void (list.summaries?.length === limit && setPaging({ query, limit: limit + PAGE_SIZE })),
+  };
 }

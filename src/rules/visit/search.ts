@@ -1,36 +1,23 @@
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
+import uniqWith from 'lodash/uniqWith';
 import { livePhotos } from '@/rules/review/slots';
-import { tidyCode } from '@/rules/shared/typedText';
 import type { VisitRecord } from '@/types/visit.types';
+import { foldedWords, signsOf } from './folding';
 
 /** Raise it with any change to what `searchText` gives or is given. Each visit's stored text is then written anew. */
-export const FOLDING_VERSION = 1;
+export const FOLDING_VERSION = 2;
 export const SEARCHED_FIELDS = ['borrower', 'loanAccountNo', 'activity'] as const;
 
 // Past any valid value. A draft of 0.2.0 can hold a megabyte, which every search would have to read.
 const MAX_VALUE_LENGTH = 500;
-// What people leave out of `S.K. D'Souza` or `CC/0012-3456`.
-const PUNCTUATION = /[.,'‘’/‐-―-]/g;
-const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f\ufe0f\p{Cf}]/gu;
 
-/** Equal for texts that differ only in letter case, accents, punctuation, spacing or the script of their digits. */
-function folded(text: string): string {
-  return tidyCode(text)
-    .normalize('NFKD')
-    .toUpperCase()
-    .toLowerCase()
-    .replace(ACCENTS_AND_INVISIBLES, '')
-    .replace(/ς/g, 'σ')
-    .replace(PUNCTUATION, '')
-    .replace(/\s+/g, ' ')
-    .replace(/(\d) (?=\d)/g, '$1');
-}
-
-/** What a search looks through. No term can span two of `values`. */
+/** What a search looks through: a line without spaces for each value, so that no term spans two, then their signs. */
 export function searchText(values: (string | null)[]): string {
-  return uniq(values)
-    .flatMap((value) => (value ? folded(value.slice(0, MAX_VALUE_LENGTH)).replace(/ ?(\d) ?/g, '$1') : []))
-    .join('\n');
+  const texts = compact(uniq(values)).map((value) => value.slice(0, MAX_VALUE_LENGTH));
+  const lines = texts.map((text) => foldedWords(text).join(''));
+  return compact([...lines, uniq(texts.flatMap(signsOf)).join('')]).join('\n');
 }
 
 export function searchTextOf({ visit, photos }: VisitRecord): string {
@@ -38,7 +25,25 @@ export function searchTextOf({ visit, photos }: VisitRecord): string {
   return searchText([...SEARCHED_FIELDS.map((name) => visit[name]), ...places]);
 }
 
-/** A visit matches if its text holds every term. */
+/**
+ * A visit matches if its text holds every term. Signs count only in a query of nothing else, and "and" only alone,
+ * since `Patil & Sons` is also written `Patil Sons`.
+ */
 export function searchTerms(query: string): string[] {
-  return uniq(folded(query).split(' ').filter(Boolean));
+  const words = foldedWords(query);
+  return (
+    [words.filter((word) => word !== 'and'), words].find((terms) => terms.length > 0) ?? uniq(signsOf(query))
+  );
+}
+
+/** The terms to try until some find a visit: `3456 78` is one number if any visit has it, and otherwise two. */
+export function searchReadings(query: string): string[][] {
+  const terms = searchTerms(query);
+  const joined = compact(
+    terms
+      .join(' ')
+      .replace(/(\d) (?=\d)/g, '$1')
+      .split(' '),
+  );
+  return uniqWith([uniq(joined), uniq(terms)], isEqual);
 }

@@ -1,4 +1,4 @@
-import { searchTerms } from '@/rules/visit/search';
+import { searchReadings } from '@/rules/visit/search';
 import type { PhotoKey } from '@/types/photo.types';
 import type { Visit, VisitSummary } from '@/types/visit.types';
 import type { Database } from './database';
@@ -9,9 +9,7 @@ const NAMES = ['activity', 'borrower', 'loanAccountNo']
   .join();
 const RECENT_ACTIVITY_COUNT = 6;
 
-/** Newest first. `query` is text as typed, never SQL or a pattern. */
-export function listVisits(database: Database, limit: number, query = ''): Promise<VisitSummary[]> {
-  const terms = searchTerms(query);
+function listMatching(database: Database, limit: number, terms: string[]): Promise<VisitSummary[]> {
   return database((sql) =>
     sql.getAllAsync<VisitSummary>(
       `SELECT id, status, ${NAMES}, createdAt, createdOffset,
@@ -25,6 +23,15 @@ export function listVisits(database: Database, limit: number, query = ''): Promi
       [...terms, limit],
     ),
   );
+}
+
+/** Newest first. `query` is text as typed, never SQL or a pattern. */
+export async function listVisits(database: Database, limit: number, query = ''): Promise<VisitSummary[]> {
+  for (const terms of searchReadings(query)) {
+    const found = await listMatching(database, limit, terms);
+    if (found.length > 0) return found;
+  }
+  return [];
 }
 
 /** The conditions repeat those of the partial indexes, so this costs the same for any number of visits. */
