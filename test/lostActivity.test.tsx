@@ -36,6 +36,6 @@ test.each(Platform.OS === 'android' ? waits : waits.slice(0, 1))(
     picker().alertAnswer = 'Choose folder';
     await wait(2_000);
     await tap('Save to storage');
-    expect([sees('PDF saved to the folder Documents'), phone.gallery.length]).toEqual([true, 1]);
+    expect([sees(/^PDF saved to the folder Documents,/), phone.gallery.length]).toEqual([true, 1]);
   },
 );

@@ -94,7 +94,7 @@ test('the PDF and the photos are told apart, and a PDF that is still there is no
   phone.answers.gallery = 'denied';
   await finalize();
   await tap('Save to storage', 'Save to storage');
-  expect(sees(/^The PDF is already in the folder Documents. Photos not saved/)).toBe(true);
+  expect(sees(/^The PDF is already in the folder Documents. For the photos, allow the gallery/)).toBe(true);
   expect([sees('PDF saved to the folder Documents'), sees('Photos not saved to the gallery')]).toEqual([
     true,
     true,
@@ -106,7 +106,7 @@ test('the PDF and the photos are told apart, and a PDF that is still there is no
   phone.disk.set(copy, new Uint8Array(phone.disk.get(copy)!.length));
   phone.answers.gallery = 'granted';
   await tap('Save to storage');
-  expect([pdfsIn('Documents').length, sees('Photos saved to the gallery')]).toEqual([2, true]);
+  expect([pdfsIn('Documents').length, sees(/and photos to the gallery/)]).toEqual([2, true]);
 });
 
 onAndroid('guidance comes before the folder picker', async () => {
@@ -126,7 +126,7 @@ onAndroid('the folder can be changed, and a cancelled change keeps the old one',
   phone.picksFolder = true;
   picker().folder = folderUri('Documents/Site visits');
   await tap('Change folder');
-  expect(sees('PDF saved to the folder Site visits')).toBe(true);
+  expect(sees(/^PDF saved to the folder Site visits,/)).toBe(true);
   await tap('Reopen as draft', 'Reopen as draft', 'Next', 'Review', 'Continue', 'Skip');
   expect([pdfsIn('Documents').length, pdfsIn('Documents/Site visits').length, phone.folderPicks]).toEqual([
     1, 2, 3,

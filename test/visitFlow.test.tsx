@@ -58,6 +58,7 @@ test('a whole visit: capture, delete, undo, retake, sign, share, reopen and dele
   await tap(/Finalized/, 'Reopen as draft', 'Reopen as draft', 'Back');
   expect(sees('Draft')).toBe(true);
   fireEvent(screen.getByTestId('visit-card'), 'longPress');
+  await wait(100);
   await tap('Delete');
   await relaunch();
   expect([sees('No visits yet'), storedPaths(), phone.networkRequests]).toEqual([true, [], []]);

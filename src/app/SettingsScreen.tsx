@@ -39,9 +39,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             <VisitField
               key={key}
               name={name}
+              isRequired={false}
               value={profile[key]}
               problem={profile[key] === '' ? null : fieldProblem(name, profile[key])}
-              onChangeText={(text) => change({ [key]: text })}
+              onChangeText={(text) => change({ [key]: text, defaultsFrom: undefined })}
               onBlur={() => change({ [key]: tidyField(name, profile[key]) })}
             />
           ))}

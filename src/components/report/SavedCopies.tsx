@@ -4,7 +4,10 @@ import { Icon } from '@/components/shared/Icon';
 import { Label } from '@/components/shared/Label';
 import { Tappable } from '@/components/shared/Tappable';
 import { Warning } from '@/components/shared/Warning';
-import { pdfStatus, photosStatus } from '@/rules/report/savedCopies';
+import { useServices } from '@/contexts/ServicesContext';
+import { useObservable } from '@/hooks/shared/useObservable';
+import { copyStatuses } from '@/rules/report/savedCopies';
+import { withNotes } from '@/services/report/publicCopier';
 import { publicStorage } from '@/services/report/publicStorage';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import type { VisitRecord } from '@/types/visit.types';
@@ -17,15 +20,16 @@ interface SavedCopiesProps {
   onChangeFolder: () => void;
 }
 
-/** What was saved outside the app and where, for the PDF and the photos apart. */
-export function SavedCopies({ record, onChangeFolder }: SavedCopiesProps): ReactNode {
+/** What was saved outside the app and where. No notice repeats it. */
+export function SavedCopies({ record: stored, onChangeFolder }: SavedCopiesProps): ReactNode {
+  const record = withNotes(stored, useObservable(useServices().copies.unstoredNotes));
   const { route, isAutomatic, remembersFolder } = publicStorage;
-  const statuses = [pdfStatus(record, route), photosStatus(record, route)];
+  const statuses = copyStatuses(record, route);
   const wasRefused = isAutomatic && !record.visit.copiesDue && statuses.some(({ isSaved }) => !isSaved);
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.fill}>
+        <View style={styles.fill} role="status">
           {statuses.map(({ isSaved, text }) => (
             <View key={text} style={styles.row}>
               <Icon name={isSaved ? 'check' : 'remove'} color={isSaved ? 'good' : 'muted'} size={16} />

@@ -8,10 +8,12 @@ import { Warning } from '@/components/shared/Warning';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePhotoActions } from '@/hooks/review/usePhotoActions';
 import { useObservable } from '@/hooks/shared/useObservable';
+import { useSpaceAdvice } from '@/hooks/shared/useSpaceAdvice';
 import { useSystemSheet } from '@/hooks/shared/useSystemSheet';
 import { lapseText } from '@/rules/report/signedContent';
 import { livePhotos } from '@/rules/review/slots';
 import { fieldsOf, firstInvalidField } from '@/rules/visit/visitFields';
+import { FREE_UP_SPACE } from '@/services/shared/failures';
 import { palette } from '@/theme/colors';
 import type { Navigation } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';
@@ -27,6 +29,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
   const openSheet = useSystemSheet();
   const visitId = record.visit.id;
   const progress = useObservable(reports.progress)[visitId];
+  const spaceAdvice = useSpaceAdvice(progress?.step === 'failed' && progress.message.endsWith(FREE_UP_SPACE));
 
   if (progress && progress.step !== 'failed') {
     return (
@@ -51,6 +54,12 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
         title={progress?.message ?? 'There is no report yet'}
         text="The visit is still a draft, with everything in it."
       >
+        {spaceAdvice && (
+          <>
+            <Warning text={spaceAdvice} />
+            <Button label="Settings" onPress={() => navigation.navigate('Settings')} />
+          </>
+        )}
         {lapse && <Warning text={lapse} />}
         {firstInvalidField(fieldsOf(record.visit)) && (
           <Button label="Edit details" onPress={() => navigation.popTo('VisitForm', { visitId })} />

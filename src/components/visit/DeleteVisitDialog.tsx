@@ -1,10 +1,24 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { subjectOf, titleOf } from '@/rules/visit/visitTitle';
+import { deletionText } from '@/rules/visit/deletionText';
+import type { Services } from '@/services/services.types';
+import { logFailure } from '@/services/shared/errorLog';
 import { eraseVisit } from '@/services/storage/erase';
+import { earlierPdfs } from '@/services/storage/pdfFiles';
 import type { VisitSummary } from '@/types/visit.types';
+
+async function readText({ copies }: Services, visit: VisitSummary): Promise<string> {
+  try {
+    const record = await copies.read(visit.id);
+    return deletionText(visit, { record, hasEarlierPdfs: (await earlierPdfs(record.visit)).length > 0 });
+  } catch (error) {
+    // A visit that cannot be read must still be deletable.
+    logFailure('read the visit to delete', error);
+    return deletionText(visit, null);
+  }
+}
 
 export function DeleteVisitDialog({
   visit,
@@ -15,9 +29,8 @@ export function DeleteVisitDialog({
 }): ReactNode {
   const services = useServices();
   const { attempt, notify } = useNotices();
-  const names = [titleOf(visit), ...subjectOf(visit)];
-  const laterCopies =
-    visit.laterReportCount > 0 ? ' Later reports keep copies of its photos, under “Then and now”.' : '';
+  const [text, setText] = useState<string>();
+  useEffect(() => void readText(services, visit).then(setText), [services, visit]);
 
   const answer = async (isConfirmed: boolean): Promise<void> => {
     onClose();
@@ -25,11 +38,12 @@ export function DeleteVisitDialog({
       notify('Visit deleted');
   };
 
+  if (!text) return null;
   return (
     <ConfirmDialog
       isDestructive
       title="Delete this visit?"
-      text={`${names.join('\n')}\n\nIt will be erased from the app, with its photos and reports. Files already copied to the gallery or downloads are kept.${laterCopies}`}
+      text={text}
       confirmLabel="Delete"
       onAnswer={answer}
     />

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useNotices } from '@/contexts/NoticeContext';
+import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { OpenSheet } from '@/hooks/shared/useSystemSheet';
 import { wholePdf } from '@/services/storage/pdfFiles';
@@ -23,7 +23,7 @@ export interface FinishedReport {
 
 export function useFinishedReport(visitId: string, pdfPath: string, openSheet: OpenSheet): FinishedReport {
   const services = useServices();
-  const { attempt, notify } = useNotices();
+  const { attempt, notify, dismiss } = useNotices();
   const [preview, setPreview] = useState<ReportPreview>();
   const [pdf, setPdf] = useState<StoredPdf | null>();
 
@@ -34,11 +34,17 @@ export function useFinishedReport(visitId: string, pdfPath: string, openSheet: O
 
   const withPdf = (action: string, work: () => Promise<void>) => (): Promise<void> =>
     openSheet(action, () => (pdf === null ? Promise.reject(new Refusal(PDF_MISSING)) : work()));
+  // Success shows in the screen's own line, which a screen reader does not follow on a phone.
+  const tell = (leftOut: string): void => {
+    if (leftOut) return notify(leftOut);
+    dismiss();
+    announce('Saved to storage');
+  };
   return {
     preview,
     pdf,
     share: withPdf('share the report', () => sharePdf(services.visits, visitId, pdfPath)),
-    save: withPdf('save to storage', () => services.copies.copy(visitId, 'request').then(notify)),
-    changeFolder: withPdf('save the PDF', () => services.copies.changeFolder(visitId).then(notify)),
+    save: withPdf('save to storage', () => services.copies.copy(visitId, 'request').then(tell)),
+    changeFolder: withPdf('save the PDF', () => services.copies.changeFolder(visitId).then(tell)),
   };
 }

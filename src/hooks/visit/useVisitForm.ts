@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { firstDefaults, holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
+import { holdsNothingTyped, prefilledFields } from '@/rules/visit/defaults';
 import {
   BLANK_FIELDS,
   FIELD_NAMES,
@@ -14,8 +14,9 @@ import {
   type FieldName,
 } from '@/rules/visit/visitFields';
 import { bestEffort } from '@/services/shared/errorLog';
-import { listRecentActivities, rememberActivity } from '@/services/storage/queries';
+import { listRecentActivities } from '@/services/storage/queries';
 import { saveFields, type FormEntries } from '@/services/visit/drafts';
+import { correctDefaults, offerActivity, offerFirstDefaults } from '@/services/visit/suggestions';
 import type { Visit, VisitFields } from '@/types/visit.types';
 
 export interface VisitForm {
@@ -65,6 +66,16 @@ export function useVisitForm(
     entries.current.typed = { ...entries.current.typed, [name]: text };
     setTyped(entries.current.typed);
   };
+  // On leaving by any way, and not at each key, so that nothing half typed is offered.
+  const passOnCorrections = useEffectEvent(() => {
+    const { typed, isProvisional } = entries.current;
+    if (isProvisional) return;
+    if (typed.activity !== undefined) offerActivity(services, typed.activity);
+    correctDefaults(services, visitId, latest());
+  });
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? () => passOnCorrections() : undefined), [isFocused]);
+
   const store = (): Promise<boolean> =>
     attempt('save the draft', () => saveFields(services, visitId, () => entries.current));
 
@@ -92,11 +103,8 @@ export function useVisitForm(
       }
       entries.current.isProvisional = false;
       if (!(await store())) return false;
-      const activity = tidyField('activity', latest().activity);
-      if (!fieldProblem('activity', activity))
-        bestEffort('remember the activity', rememberActivity(database, activity));
-      const defaults = firstDefaults(profile.get(), latest());
-      if (defaults) bestEffort('save the first defaults', profile.change(defaults));
+      offerActivity(services, latest().activity);
+      offerFirstDefaults(services, visitId, latest());
       return true;
     },
   };

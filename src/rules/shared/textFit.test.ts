@@ -2,7 +2,17 @@ import { wrapText } from './textFit';
 
 test('every line of an Urdu paragraph runs right to left, also one that starts with a Latin word', () => {
   expect(wrapText('رقم SBI نے', 2.5)).toEqual(['رقم', 'SBI', 'نے'].map((line) => `\u202b${line}\u202c`));
-  expect(wrapText('SBI رقم', 2.5)).toEqual(['SBI', 'رقم']);
+});
+
+test.each([
+  ['RHMA 7788 طريق الملك فهد، الرياض 12271', '\u202b'],
+  ['B-12 شارع النيل', '\u202b'],
+  ['K5 רחוב הרצל', '\u202b'],
+  ['مسجد Road, Camp, Pune 411001', '\u202a'],
+  ['SBI رقم', '\u202a'],
+  ['رقم SBI', '\u202b'],
+])('every line of %j runs the way of most of its letters', (text, opening) => {
+  for (const line of [...wrapText(text, 99), ...wrapText(text, 5)]) expect(line[0]).toBe(opening);
 });
 
 test('a word wider than the line breaks between letters, never before a mark', () => {

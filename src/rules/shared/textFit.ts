@@ -1,3 +1,5 @@
+import sum from 'lodash/sum';
+
 // Phones cannot measure text before drawing it, so widths are estimated, and on the wide side.
 const EM_WIDTHS: [RegExp, number][] = [
   [/[\p{Mn}\p{Cf}]/u, 0],
@@ -17,10 +19,13 @@ const WIDEST_EM = 1.3;
 const CLUSTER = /\P{M}\p{M}*|\p{M}+/gu;
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
-const STARTS_RIGHT_TO_LEFT = new RegExp(`^\\P{L}*${RIGHT_TO_LEFT.source}`, 'u');
 const GROUPED_DIGITS = /\p{Nd}+(?:[ \p{Pd}/.,:]{1,3}\p{Nd}+)+/gu;
 
-export const isRightToLeft = (text: string): boolean => STARTS_RIGHT_TO_LEFT.test(text);
+/** By most of the letters, since an Arabic address can open with a Latin code. A tie goes to the first. */
+export function isRightToLeft(text: string): boolean {
+  const votes = (text.match(/\p{L}/gu) ?? []).map((letter) => (RIGHT_TO_LEFT.test(letter) ? 1 : -1));
+  return (sum(votes) || (votes[0] ?? 0)) > 0;
+}
 
 /** The width of one line in Roboto Slab or the system's fallback font, in units of the font size. */
 export function emWidth(text: string): number {
@@ -36,7 +41,7 @@ export function emWidth(text: string): number {
 function directed(line: string, paragraph: string): string {
   if (!RIGHT_TO_LEFT.test(paragraph)) return line;
   const inOrder = line.replace(GROUPED_DIGITS, '\u202d$&\u202c');
-  return isRightToLeft(paragraph) ? `\u202b${inOrder}\u202c` : inOrder;
+  return `${isRightToLeft(paragraph) ? '\u202b' : '\u202a'}${inOrder}\u202c`;
 }
 
 /** Breaks at spaces, and inside a word only when it is wider than a line. Marks stay on their letter. */

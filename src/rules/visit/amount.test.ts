@@ -77,9 +77,11 @@ test.each([
   ['$100', 'in digits'],
   ['₹', 'in digits'],
   ['12345678901234', '13 digits'],
-])('refuses %s', (typed, cause) =>
-  expect(readAmount(typed)).toEqual({ value: null, problem: expect.stringContaining(cause) }),
-);
+])('refuses %s', (typed, cause) => {
+  expect(readAmount(typed)).toEqual({ value: null, problem: expect.stringContaining(cause) });
+  // The keypad has only digits and a point.
+  expect(readAmount(typed).problem).not.toMatch(/\d,\d|\d (lakh|cr)|write “/i);
+});
 
 test('shows Indian grouping', () => {
   expect([0, 999, 1000, 150000.5, 123456789].map(formatAmount)).toEqual([

@@ -28,6 +28,7 @@ const NEGATIVE = new RegExp(`^${OPENING}[\\p{Pd}−(]`, 'iu');
 const DECIMAL_COMMA = /^(\d{4,}|\d[\d\s]*\s\d{3}),(\d{1,2})$/;
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})$/;
 
+// A phone's keypad for this field has only digits and a point, so no message suggests more.
 const refuse = (problem: string): AmountReading => ({ value: null, problem });
 
 /** Reads an amount as people type it. Blank is null, not 0, and nothing ambiguous is guessed. */
@@ -38,19 +39,17 @@ export function readAmount(typed: string): AmountReading {
   if (tooLong) return refuse(tooLong);
   if (NEGATIVE.test(text)) return refuse('Loan amount cannot be negative');
   const [, number, ...unitWords] = AMOUNT.exec(text) ?? [];
-  if (!number) return refuse('Write the loan amount as one number in digits, like 1,50,000 or 1.5 lakh');
+  if (!number) return refuse('Write the loan amount as one number in digits, like 150000');
 
   const pointed = number.replace(DECIMAL_COMMA, '$1.$2');
   const [grouped = '', fraction = '', ...extra] = pointed.replace(/,?\s+/g, ',').split('.');
   if (extra.length > 0) return refuse('Loan amount has more than one decimal point');
   if (!WHOLE_PART.test(grouped) || fraction.includes(',')) {
-    return refuse(
-      'A comma or space is out of place. Group digits like 1,50,000 and use a point for decimals',
-    );
+    return refuse('A comma or space is out of place. Leave them out, like 150000 or 2500.50');
   }
   const whole = grouped.replace(/,/g, '');
   if (whole.length > MAX_CRORE_DIGITS && unitWords.some((word) => word?.toLowerCase() === 'cr')) {
-    return refuse('“Cr” can mean credit or crore. Leave it out, or write “crore”');
+    return refuse('“Cr” can mean credit or crore. Write the whole amount in digits');
   }
 
   const zeros = UNITS.find((_unit, index) => unitWords[index])?.zeros ?? 0;

@@ -38,3 +38,15 @@ export function firstDefaults(
     ? Object.fromEntries(DEFAULT_FIELDS.map(([key, name]) => [key, tidyField(name, fields[name])]))
     : null;
 }
+
+/** The valid staff details that have changed in the visit that set the defaults. */
+export function correctedDefaults(
+  profile: InspectorProfile,
+  visitId: string,
+  fields: VisitFields,
+): Partial<InspectorProfile> | null {
+  const corrections = DEFAULT_FIELDS.filter(([, name]) => !fieldProblem(name, fields[name]))
+    .map(([key, name]) => [key, tidyField(name, fields[name])] as const)
+    .filter(([key, value]) => value !== profile[key]);
+  return profile.defaultsFrom === visitId && corrections.length > 0 ? Object.fromEntries(corrections) : null;
+}

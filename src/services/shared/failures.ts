@@ -4,6 +4,8 @@ import { logFailure } from './errorLog';
 
 // Less than a photo with its stamp, or a report, needs.
 const LOW_SPACE_BYTES = 10_000_000;
+/** Ends the message of every failure that a full disk caused. */
+export const FREE_UP_SPACE = 'free up space';
 
 export function reasonOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
@@ -19,5 +21,5 @@ export async function isDiskFull(error: unknown): Promise<boolean> {
 export async function describeFailure(action: string, error: unknown): Promise<string> {
   if (error instanceof Refusal) return error.message;
   logFailure(action, error);
-  return `Could not ${action} – ${(await isDiskFull(error)) ? 'free up space' : reasonOf(error)}`;
+  return `Could not ${action} – ${(await isDiskFull(error)) ? FREE_UP_SPACE : reasonOf(error)}`;
 }

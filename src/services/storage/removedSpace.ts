@@ -21,3 +21,7 @@ export async function measureRemoved(database: Database): Promise<RemovedSpace> 
   }
   return { photos, bytes };
 }
+
+export async function hasErasablePhotos(database: Database): Promise<boolean> {
+  return (await listRemovedOfFinalized(database)).length > 0;
+}

@@ -92,7 +92,7 @@ export function drawShapedText(pdf: Pdf, line: TextLine, x: number, baseline: nu
   const name = `Line${image.id}`;
   pdf.page.xobjects[name] = image;
   // Readers drop a glyph that stands for too long a text.
-  const pieces = line.text.replace(/[\u202b-\u202d]/g, '').match(/.{1,24}/gu) ?? [' '];
+  const pieces = line.text.replace(/[\u202a-\u202d]/g, '').match(/.{1,24}/gu) ?? [' '];
   const codes = pieces.map((_, index) => hex(index + 1, 2)).join('');
   pdf.page.fonts[name] = invisibleFont(pdf, pieces);
 

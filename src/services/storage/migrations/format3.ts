@@ -1,5 +1,6 @@
 import type { Sql } from '@/services/storage/database';
 import { DELETED_VISITS } from './format3/deletedVisits';
+import { ACTIVITIES } from './format3/activities';
 import { CLOCK } from './format3/clock';
 import { MARKS } from './format3/marks';
 import { NAMES } from './format3/names';
@@ -24,6 +25,7 @@ const STEPS = [
   SENT_COPIES,
   NEEDS_HIDING,
   QUALITY,
+  ACTIVITIES,
 ];
 
 export async function toFormat3(sql: Sql): Promise<void> {
