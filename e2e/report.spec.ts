@@ -276,6 +276,7 @@ test('opening a visit sweeps what a kill left, and its earlier PDF is shared byt
   await page.reload();
   await expect.poll(() => app.storedPaths(/orphan/)).toEqual([]);
 
+  await app.tap('Earlier PDFs (1)');
   const earlier = page.getByRole('button', { name: /^Share earlier PDF/ });
   const [download] = await Promise.all([page.waitForEvent('download'), earlier.click()]);
   expect(readFileSync(await download.path()).equals(await app.storedFile(first))).toBe(true);

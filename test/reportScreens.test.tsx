@@ -142,7 +142,8 @@ test('reopening says that a PDF was never saved, and the next report can share i
   expect(sees(/This PDF was never saved/)).toBe(true);
   phone.picksFolder = true;
   await tap('Reopen as draft', 'Next', 'Review', 'Continue', 'Skip');
-  expect(await share(/^Share earlier PDF Visit_01234/)).toBe(first);
+  await tap(/^Earlier PDFs/);
+  expect(await share(/^Share earlier PDF/)).toBe(first);
   expect(await share('Share')).not.toBe(first);
   await tap('Reopen as draft');
   expect([sees(/never saved/), sees(/Its copy in the folder Documents/)]).toEqual([false, true]);

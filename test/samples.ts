@@ -85,6 +85,7 @@ export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
   ...FIRST_VISIT,
   ...UNSIGNED,
   ...UNREPORTED,
+  issuedPdfs: [],
   clock: { spans: [], events: {} },
   createdAt: FACTS.capturedAt,
   createdOffset: FACTS.tzOffset,

@@ -15,6 +15,13 @@ export interface VisitFields {
   remarks: string;
 }
 
+/** A PDF that finalized its visit. Null is what an earlier format did not note. */
+export interface IssuedPdf {
+  path: string;
+  revision: number | null;
+  isSigned: boolean | null;
+}
+
 export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   id: string;
   status: 'draft' | 'finalized' | 'erasing';
@@ -38,6 +45,8 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   signedAt: string | null;
   signedOffset: string | null;
   pdfPath: string | null;
+  /** Oldest first, the current one too. Read it through `issuedPdfsOf`, which adds those of earlier formats. */
+  issuedPdfs: IssuedPdf[];
   /** Set while a PDF is being moved in. After a kill it names a file that never was a report. */
   pendingPdfPath: string | null;
   /** Whether the current PDF has a copy in public storage. */

@@ -89,6 +89,7 @@ export function FinishedReport({ record, pdfPath }: { record: VisitRecord; pdfPa
               onPress={() => setZoom(zoom + 1)}
             />
           </View>
+          {record.visit.signaturePath === null && <Warning size={13} text="This report is not signed." />}
           {pdf === null && <Warning size={13} text={PDF_MISSING} />}
           {pdf && preview?.caveats.map((text) => <Warning key={text} size={13} text={text} />)}
           {isCopying ? (

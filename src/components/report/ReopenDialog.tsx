@@ -9,7 +9,7 @@ interface ReopenDialogProps {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-const KEPT = 'stays in the app, under Earlier PDFs on the next report’s screen.';
+const KEPT = 'stays in the app, under Earlier PDFs.';
 
 function oldFileText({ pdfCopied, pdfCopiedTo }: Visit): string {
   if (!pdfCopied) return `This PDF was never saved to storage. It ${KEPT}`;

@@ -1,11 +1,13 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { EarlierPdfs } from '@/components/report/EarlierPdfs';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Chips } from '@/components/shared/Chips';
 import type { FieldHandle } from '@/components/shared/Field';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollingBody } from '@/components/shared/ScrollingBody';
 import { useNotices } from '@/contexts/NoticeContext';
+import { useSystemSheet } from '@/hooks/shared/useSystemSheet';
 import { useVisitForm } from '@/hooks/visit/useVisitForm';
 import { livePhotos } from '@/rules/review/slots';
 import { FIELD_NAMES, type FieldName } from '@/rules/visit/visitFields';
@@ -23,6 +25,7 @@ export function VisitForm({ navigation, route, record, repeated }: VisitFormProp
   const { visitId, isNew, from } = route.params;
   const { notifyAhead } = useNotices();
   const form = useVisitForm(visitId, record?.visit, Boolean(isNew), repeated);
+  const openSheet = useSystemSheet();
   const inputs = useRef<Partial<Record<FieldName, FieldHandle | null>>>({});
   const focus = (name: FieldName | undefined): void => name && inputs.current[name]?.focus();
 
@@ -69,6 +72,7 @@ export function VisitForm({ navigation, route, record, repeated }: VisitFormProp
       }
     >
       <ScrollingBody>
+        {record && !isNew && <EarlierPdfs visit={record.visit} openSheet={openSheet} />}
         <RepeatNote record={record} repeated={repeated} />
         {FIELD_NAMES.map((name, index) => (
           <Fragment key={name}>

@@ -3,24 +3,34 @@ import type { ReportContent } from '@/types/report.types';
 import { clockRows, eventTimeText } from './clockRows';
 import { lastVisitRows } from './lastVisitRow';
 import { BODY, INK, type Sheet } from './page';
+import { replacementText } from './revisions';
+import { CODE_MARGIN, CODE_SIDE, siteCode } from './siteCode';
 import { siteRows } from './siteRows';
 import { heightOf, ruleAt, setLines, wrapLines } from './textBlock';
 
 export const REPORT_TITLE = 'Field Visit Report';
-const HEADER_HEIGHT = 70;
+const HEADER_HEIGHT = CODE_SIDE + CODE_MARGIN + 2;
 const LABEL_WIDTH = 145;
 const PADDING = 7;
 const TEXT_SIZE = 10.5;
 const BOTTOM = BODY.y + BODY.height;
 
-function header({ visit, generated }: ReportContent): Sheet {
+function header({ visit, photos, generated }: ReportContent): Sheet {
   const title = { text: REPORT_TITLE, size: 22, bold: true, color: INK.heading };
   const date = {
     text: `Generated ${eventTimeText(visit, 'generated', generated)}`,
     size: TEXT_SIZE,
     color: INK.muted,
   };
-  return [...setLines([title, date], BODY.x, BODY.y), ruleAt(BODY.y + HEADER_HEIGHT - 2, 2, INK.heading)];
+  const replacement = replacementText(visit);
+  const revision = replacement
+    ? [{ text: replacement, size: TEXT_SIZE, bold: true, color: INK.heading }]
+    : [];
+  return [
+    ...setLines([title, date, ...revision], BODY.x, BODY.y),
+    ...siteCode(photos.map(({ photo }) => photo)),
+    ruleAt(BODY.y + HEADER_HEIGHT - 2, 2, INK.heading),
+  ];
 }
 
 function tableRows(content: ReportContent): [label: string, value: string, isFlag?: boolean][] {

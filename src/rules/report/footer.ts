@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { formatDay } from '@/rules/shared/time';
 import type { Visit } from '@/types/visit.types';
 import { BODY, INK, SHEET, type Drawing } from './page';
+import { revisionName } from './revisions';
 import { fitLines, ruleAt, setLines } from './textBlock';
 
 const TOP = BODY.y + BODY.height + 6;
@@ -14,7 +15,8 @@ export function footer(visit: Visit, pageNumber: string): Drawing[] {
   const account = visit.loanAccountNo && `Account ${visit.loanAccountNo}`;
   const day = formatDay({ at: visit.createdAt, tzOffset: visit.createdOffset });
   const name = visit.borrower || (!account && visit.activity);
-  const paragraphs = compact([name, compact([account, `Branch ${visit.branchCode}`, day]).join(' · ')]);
+  const facts = compact([account, `Branch ${visit.branchCode}`, day, revisionName(visit)]);
+  const paragraphs = compact([name, facts.join(' · ')]);
   const lines = fitLines(
     paragraphs.map((text) => ({ text, ...TYPE })),
     { width: BODY.width - NUMBER_WIDTH - 8, height: SHEET.height - TEXT_TOP },

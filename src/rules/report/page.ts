@@ -28,11 +28,11 @@ export interface TextLine {
   color: string;
 }
 
-/** One thing drawn on a sheet, in points. A text's `y` is its baseline. */
+/** One thing drawn on a sheet, in points. A text's `y` is its baseline. Ink is stroked, and a shape filled. */
 export type Drawing =
   | ({ kind: 'text'; x: number; y: number } & TextLine)
   | ({ kind: 'box'; color: string } & Box)
   | ({ kind: 'photo'; source: string } & Box)
-  | { kind: 'ink'; path: string; x: number; y: number; scale: number };
+  | { kind: 'ink' | 'shape'; path: string; x: number; y: number; scale: number };
 
 export type Sheet = Drawing[];

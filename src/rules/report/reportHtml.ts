@@ -24,6 +24,9 @@ function element(name: string, attributes: Record<string, string | number>, cont
   return `<${name}${pairs.join('')}>${content}</${name}>`;
 }
 
+const placing = ({ x, y, scale }: { x: number; y: number; scale: number }): string =>
+  `matrix(${scale} 0 0 ${scale} ${x} ${y})`;
+
 /** Only text comes from the inspector, and it is escaped. Attributes are the app's own. */
 function markup(drawing: Drawing): string {
   const { x, y } = drawing;
@@ -36,10 +39,12 @@ function markup(drawing: Drawing): string {
       return element('rect', { x, y, width: drawing.width, height: drawing.height, fill: drawing.color });
     case 'photo':
       return element('image', { x, y, width: drawing.width, height: drawing.height, href: drawing.source });
+    case 'shape':
+      return element('path', { d: drawing.path, transform: placing(drawing), fill: '#000000' });
     case 'ink':
       return element('path', {
         d: drawing.path,
-        transform: `matrix(${drawing.scale} 0 0 ${drawing.scale} ${x} ${y})`,
+        transform: placing(drawing),
         fill: 'none',
         stroke: INK.heading,
         'stroke-width': SIGNATURE_STROKE_WIDTH,

@@ -5,6 +5,7 @@ import { realSpots } from '@/rules/location/spots';
 import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { positionText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
+import type { LatLon } from '@/types/place.types';
 import type { WarningKind } from '@/types/warning.types';
 
 /** What speaks against a photo's place being the site, the gravest first. */
@@ -13,17 +14,27 @@ const NOT_RECORDED = 'Not recorded';
 
 type Row = [label: string, value: string];
 
+interface Site {
+  photo: Photo;
+  point: LatLon;
+  isFlagged: boolean;
+}
+
+const isFlaggedAmong = (photos: Photo[]) => (photo: Photo) => placeAndTimeWarnings(photo, photos).length > 0;
+
 /** An unflagged photo, or else the one whose place is surest. Of equals, one with an address, then the most accurate. */
-function sitePhoto(photos: Photo[], flagged: Photo[]): Photo | undefined {
+export function siteOf(photos: Photo[]): Site | null {
   const has = (warning: WarningKind) => (photo: Photo) =>
     placeAndTimeWarnings(photo, photos).some(({ kind }) => kind === warning);
-  const isFlagged = (photo: Photo): boolean => flagged.includes(photo);
-  return sortBy(photos.filter(pointOf), [
+  const isFlagged = isFlaggedAmong(photos);
+  const [photo] = sortBy(photos.filter(pointOf), [
     isFlagged,
     ...AGAINST_THE_PLACE.map(has),
     lacksAddress,
     'accuracyM',
-  ])[0];
+  ]);
+  const point = photo && pointOf(photo);
+  return point ? { photo, point, isFlagged: isFlagged(photo) } : null;
 }
 
 const slotsText = (photos: Photo[]): string =>
@@ -40,12 +51,12 @@ function spreadRows(photos: Photo[]): Row[] {
 
 /** The rows of the details table that sum up the photos. */
 export function siteRows(photos: Photo[]): Row[] {
-  const flagged = photos.filter((photo) => placeAndTimeWarnings(photo, photos).length > 0);
-  const site = sitePhoto(photos, flagged);
-  const source = site && `From photo ${site.slot}${flagged.includes(site) ? ', which is flagged' : ''}`;
+  const flagged = photos.filter(isFlaggedAmong(photos));
+  const site = siteOf(photos);
+  const source = site && `From photo ${site.photo.slot}${site.isFlagged ? ', which is flagged' : ''}`;
   return [
-    ['Site address', site?.address ?? NOT_RECORDED],
-    ['Site coordinates', site ? `${positionText(site)}\n${source}` : NOT_RECORDED],
+    ['Site address', site?.photo.address ?? NOT_RECORDED],
+    ['Site coordinates', site ? `${positionText(site.photo)}\n${source}` : NOT_RECORDED],
     ['Photos', String(photos.length)],
     ...spreadRows(photos),
     ['Flagged photos', flagged.length > 0 ? `${flagged.length} (${slotsText(flagged)})` : 'None'],

@@ -1,4 +1,5 @@
 import { REPORT_LAYOUT } from '@/rules/report/page';
+import { withNextPdf } from '@/rules/report/revisions';
 import { isStillAsAsked, signatureHolds, signerOf } from '@/rules/report/signedContent';
 import { signerProblem, storedSigner } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
@@ -14,7 +15,7 @@ import { newId } from '@/services/shared/ids';
 import { currentStamp, StampRefusal } from '@/services/stamp/currentStamp';
 import type { Stamper } from '@/services/stamp/stamper';
 import { files } from '@/services/storage/files';
-import { wholePdf } from '@/services/storage/pdfFiles';
+import { readIssuedPdfs, wholePdf } from '@/services/storage/pdfFiles';
 import type { VisitFolders } from '@/services/storage/visitFolders';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Moment } from '@/types/place.types';
@@ -169,11 +170,14 @@ export class Reporter {
     const generated = currentMoment();
     const pdfPath = reportPathOf(printed.visit, generated, newId());
     const history = historyToPrint(printed, pdfPath, copies);
-    const pdfUri = await printPdf(await composeReport(printed, signature, generated, history.shown));
+    const issuedPdfs = withNextPdf((await readIssuedPdfs(printed.visit)).all, pdfPath, signature !== null);
+    const pdfUri = await printPdf(
+      await composeReport(patchVisit(printed, { issuedPdfs }), signature, generated, history.shown),
+    );
     const finalize = (record: VisitRecord): VisitRecord => {
       if (!isStillDue(record) || stampsOf(record) !== stampsOf(printed)) throw new Refusal(CHANGED);
       const { clock, createdAt, signedAt } = printed.visit;
-      const timed = patchVisit(record, { clock, createdAt, signedAt });
+      const timed = patchVisit(record, { clock, createdAt, signedAt, issuedPdfs });
       const photos = livePhotos(record.photos).reduce(
         (all, photo) => withSentCopy(all, photo, 'pdf', pdfPath),
         record.photos,

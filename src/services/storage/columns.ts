@@ -34,6 +34,7 @@ export const VISIT_COLUMNS: Columns<Visit> = {
   signedAt: 'value',
   signedOffset: 'value',
   pdfPath: 'value',
+  issuedPdfs: 'json',
   pendingPdfPath: 'value',
   pdfCopied: 'flag',
   pdfCopiedTo: 'value',

@@ -1,7 +1,7 @@
-import orderBy from 'lodash/orderBy';
-import { folderOf, nameOf, visitFolder } from '@/rules/shared/paths';
+import { issuedPdfsOf } from '@/rules/report/revisions';
+import { folderOf, visitFolder } from '@/rules/shared/paths';
 import type { StoredPdf } from '@/types/report.types';
-import type { Visit } from '@/types/visit.types';
+import type { IssuedPdf, Visit } from '@/types/visit.types';
 import { files } from './files';
 
 const TAIL_BYTES = 32;
@@ -30,8 +30,14 @@ export async function otherReportFolders(visit: Visit): Promise<{ folder: string
   );
 }
 
-/** The reports from before the visit was reopened, latest first. */
+/** The files of the reports from before the visit was reopened. */
 export async function earlierPdfs(visit: Visit): Promise<StoredPdf[]> {
-  const pdfs = (await otherReportFolders(visit)).flatMap(({ pdf }) => pdf ?? []);
-  return orderBy(pdfs, ({ path }) => nameOf(path).split('_').slice(-2).join(), 'desc');
+  return (await otherReportFolders(visit)).flatMap(({ pdf }) => pdf ?? []);
+}
+
+/** Every revision so far, and the earlier ones whose files are still whole. Both oldest first. */
+export async function readIssuedPdfs(visit: Visit): Promise<{ all: IssuedPdf[]; earlier: IssuedPdf[] }> {
+  const paths = (await earlierPdfs(visit)).map(({ path }) => path);
+  const all = issuedPdfsOf(visit, paths);
+  return { all, earlier: all.filter(({ path }) => paths.includes(path)) };
 }

@@ -17,6 +17,7 @@ function newVisit(id: string, fields: VisitFields): Visit {
     ...FIRST_VISIT,
     ...UNSIGNED,
     ...UNREPORTED,
+    issuedPdfs: [],
     ...times,
   };
   return withClockNow({ visit, photos: [], history: undefined }, 'started').visit;

@@ -33,7 +33,9 @@ function draw(pdf: PDFKit.PDFDocument, element: Element, photos: Photos): void {
   } else if (element instanceof SVGPathElement) {
     const { a, b, c, d, e, f } = element.transform.baseVal.getItem(0).matrix;
     pdf.save().transform(a, b, c, d, e, f).path(text('d'));
-    pdf.lineWidth(number('stroke-width')).lineCap('round').lineJoin('round').stroke(text('stroke')).restore();
+    if (text('fill') !== 'none') pdf.fill(text('fill'));
+    else pdf.lineWidth(number('stroke-width')).lineCap('round').lineJoin('round').stroke(text('stroke'));
+    pdf.restore();
   } else {
     const bold = text('font-weight') === 'bold';
     const line: TextLine = {

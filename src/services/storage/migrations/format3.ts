@@ -2,6 +2,7 @@ import type { Sql } from '@/services/storage/database';
 import { DELETED_VISITS } from './format3/deletedVisits';
 import { ACTIVITIES } from './format3/activities';
 import { CLOCK } from './format3/clock';
+import { ISSUED_PDFS } from './format3/issuedPdfs';
 import { MARKS } from './format3/marks';
 import { NAMES } from './format3/names';
 import { NEEDS_HIDING } from './format3/needsHiding';
@@ -26,6 +27,7 @@ const STEPS = [
   NEEDS_HIDING,
   QUALITY,
   ACTIVITIES,
+  ISSUED_PDFS,
 ];
 
 export async function toFormat3(sql: Sql): Promise<void> {
