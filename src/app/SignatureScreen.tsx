@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { OpenWarnings } from '@/components/report/OpenWarnings';
 import { SignaturePad } from '@/components/report/SignaturePad';
@@ -13,7 +14,9 @@ import { useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAfterStamps } from '@/hooks/report/useAfterStamps';
 import { useSignature } from '@/hooks/report/useSignature';
+import { useIsWide } from '@/hooks/shared/useIsWide';
 import { VISIT_FIELDS } from '@/rules/visit/visitFields';
+import { GUTTER } from '@/theme/metrics';
 
 const TOO_SMALL = 'The ink is too small to count as a signature.';
 
@@ -24,6 +27,9 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
   const signerField = useRef<FieldHandle>(null);
   const [isAsking, setIsAsking] = useState(false);
   const visitId = record.visit.id;
+  // At full width the pad is taller than a phone on its side, and a finger on it cannot scroll.
+  const isWide = useIsWide();
+  const half = [styles.part, isWide && styles.half];
   useEffect(() => reports.prepare(visitId), [reports, visitId]);
 
   const saveIfNamed = async (): Promise<boolean> => {
@@ -70,26 +76,34 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
       }
     >
       <ScrollingBody>
-        <Label color="muted">Sign in the box with a finger.</Label>
-        <SignaturePad ink={signature.ink} onDraw={signature.draw} />
-        {/* Below the pad, so that words which come or go in mid-stroke do not move it. */}
-        {signature.whyEmpty && <Warning text={signature.whyEmpty} />}
-        {stamped.isWaiting && <Label role="status">Finishing the stamps, which are signed too…</Label>}
-        <ButtonRow>
-          <Button label="Clear" onPress={clear} />
-          <Button label="Save" onPress={() => stamped.run('save')} />
-        </ButtonRow>
-        <OpenWarnings record={record} onOpen={() => navigation.popTo('Review', { visitId })} />
-        <Field
-          ref={signerField}
-          label="Signer name"
-          limit={VISIT_FIELDS.inspectorName.max}
-          autoCapitalize="words"
-          autoCorrect={false}
-          value={signature.signer}
-          problem={signature.signerProblem}
-          onChangeText={signature.changeSigner}
-        />
+        <View style={[styles.part, isWide && styles.beside]}>
+          <View style={half}>
+            <Label color="muted" maxFontSizeMultiplier={isWide ? 1.3 : undefined}>
+              Sign in the box with a finger.
+            </Label>
+            <SignaturePad ink={signature.ink} onDraw={signature.draw} />
+          </View>
+          <View style={half}>
+            {/* After the pad, so that words which come or go in mid-stroke do not move it. */}
+            {signature.whyEmpty && <Warning text={signature.whyEmpty} />}
+            {stamped.isWaiting && <Label role="status">Finishing the stamps, which are signed too…</Label>}
+            <ButtonRow>
+              <Button label="Clear" onPress={clear} />
+              <Button label="Save" onPress={() => stamped.run('save')} />
+            </ButtonRow>
+            <OpenWarnings record={record} onOpen={() => navigation.popTo('Review', { visitId })} />
+            <Field
+              ref={signerField}
+              label="Signer name"
+              limit={VISIT_FIELDS.inspectorName.max}
+              autoCapitalize="words"
+              autoCorrect={false}
+              value={signature.signer}
+              problem={signature.signerProblem}
+              onChangeText={signature.changeSigner}
+            />
+          </View>
+        </View>
       </ScrollingBody>
       {isAsking && (
         <ConfirmDialog
@@ -109,3 +123,9 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
 }
 
 export const SignatureScreen = visitScreen(Signature, { needsDraft: true });
+
+const styles = StyleSheet.create({
+  part: { gap: GUTTER },
+  beside: { flexDirection: 'row' },
+  half: { flex: 1 },
+});
