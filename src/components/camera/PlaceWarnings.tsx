@@ -13,7 +13,8 @@ function Line({ topic, text }: { topic: string; text: string }): ReactNode {
   useEffect(() => announce(topic), [topic]);
   return (
     <View style={styles.line}>
-      <Warning size={13} text={text} />
+      {/* It cannot be closed and lies over the picture, so it follows large text only part of the way. */}
+      <Warning size={13} maxFontSizeMultiplier={1.5} text={text} />
     </View>
   );
 }
