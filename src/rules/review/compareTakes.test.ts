@@ -121,3 +121,7 @@ describe('whatever is wrong with either take', () => {
     }
   });
 });
+
+test.each([1500, null])('says nothing of the distance between two fixes of accuracy %p', (accuracyM) => {
+  expect(linesOf({ accuracyM }, { accuracyM }).join()).not.toContain('from the previous photo');
+});

@@ -11,6 +11,7 @@ import type { Photo, StampFailure } from '@/types/photo.types';
 import type { VisitRecord } from '@/types/visit.types';
 import type { PhotoWarning, WarningKind } from '@/types/warning.types';
 import { metresMoved } from './farRule';
+import { positionWarnings } from './photoWarnings';
 import { livePhotos } from './slots';
 import { ifKept, warningsIfKept } from './warningsIfKept';
 
@@ -112,7 +113,8 @@ function noteOn({ previous, next, failures }: Takes, changeCount: number): Diffe
   const isChecked = [previous, next].every((take) => !progressText(take, failures[take.id]));
   const isJudged = [previous, next].every(hasSharpness);
   const isSameDay = areOfOneDay(previous, next);
-  const [from, to] = [pointOf(previous), pointOf(next)];
+  // Indoors two fixes can name the same mast, from any distance apart.
+  const [from, to] = [previous, next].map((take) => positionWarnings(take).length === 0 && pointOf(take));
   const metres = from && to ? metresBetween(from, to) : Infinity;
   const text = [
     !isSameDay && `The previous photo is of ${formatDay(captureMoment(previous))}.`,
