@@ -13,6 +13,14 @@ test.each([
     [spot(0, 0), NO_POSITION, spot(30, 0), { ...spot(900, 0), mocked: true }],
     'Photos lie within 30 m of each other, not counting photos 2, 4',
   ],
+  [
+    [spot(0, 0, 1500), spot(0, 0, 1500), spot(0, 0)],
+    'Photos lie within 1 m of each other, but by fixes as weak as ±1500 m',
+  ],
+  [
+    [spot(0, 0), { ...spot(30, 0), accuracyM: null }, NO_POSITION],
+    'Photos lie within 30 m of each other, not counting photo 3, but by a fix of unknown accuracy',
+  ],
   [[spot(0, 0), NO_POSITION], undefined],
 ])('page 1 gives the spread of %j', (photos, spread) => expect(rowsOf(...photos).Spread).toBe(spread));
 

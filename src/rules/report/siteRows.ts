@@ -1,8 +1,10 @@
+import difference from 'lodash/difference';
+import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
-import { distanceText, metresBetween, pointOf } from '@/rules/location/coordinates';
+import { distanceText, formatAccuracy, metresBetween, pointOf } from '@/rules/location/coordinates';
 import { lacksAddress } from '@/rules/location/photoAddress';
 import { realSpots } from '@/rules/location/spots';
-import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
+import { isWeak, placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { positionText } from '@/rules/stamp/stampText';
 import type { Photo } from '@/types/photo.types';
 import type { LatLon } from '@/types/place.types';
@@ -40,13 +42,22 @@ export function siteOf(photos: Photo[]): Site | null {
 const slotsText = (photos: Photo[]): string =>
   `${photos.length === 1 ? 'photo' : 'photos'} ${photos.map(({ slot }) => slot).join(', ')}`;
 
+/** Indoors every fix can name the same mast, wherever the photos were taken. */
+function weakFixesText(placed: Photo[]): string {
+  const accuracies = placed.map(({ accuracyM }) => accuracyM);
+  const worst = max(accuracies.filter(isWeak));
+  if (worst) return `, but by fixes as weak as ${formatAccuracy(worst)}`;
+  return accuracies.includes(null) ? ', but by a fix of unknown accuracy' : '';
+}
+
 function spreadRows(photos: Photo[]): Row[] {
   const spots = realSpots(photos);
   if (spots.length < 2) return [];
   const metres = Math.max(1, ...spots.flatMap((a) => spots.map((b) => metresBetween(a, b))));
   const unplaced = photos.filter((photo) => realSpots([photo]).length === 0);
   const exception = unplaced.length > 0 ? `, not counting ${slotsText(unplaced)}` : '';
-  return [['Spread', `Photos lie within ${distanceText(metres)} of each other${exception}`]];
+  const weakness = weakFixesText(difference(photos, unplaced));
+  return [['Spread', `Photos lie within ${distanceText(metres)} of each other${exception}${weakness}`]];
 }
 
 /** The rows of the details table that sum up the photos. */
