@@ -136,7 +136,7 @@ test('an address found after signing ends the signature, and the warning goes wi
 
 test('an address that arrives while the pad shows the saved ink takes that ink away', async () => {
   await signWithNoAddress();
-  phone.decodeGate = new Promise((resolve) => setTimeout(resolve, 6_000));
+  phone.geocoderDelayMs = 4_500;
   await inPreview(() => tap('Refresh address'));
   expect(isPadSigned()).toBe(true);
   await wait(6_000);

@@ -74,6 +74,7 @@ export async function getCurrentPositionAsync() {
 /** The street number is the latitude's fourth decimal, so that each spot has an address of its own. */
 export async function reverseGeocodeAsync({ latitude, longitude }: { latitude: number; longitude: number }) {
   phone.geocoderCalls.push([latitude, longitude]);
+  if (phone.geocoderDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, phone.geocoderDelayMs));
   if (phone.geocoder === 'hang') {
     const late = new Promise<void>((resolve) => setTimeout(resolve, 9_000));
     if (Platform.OS === 'android') phone.moduleThread = late;

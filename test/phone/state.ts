@@ -55,6 +55,7 @@ const fresh = () => ({
   watches: 0,
   isOnline: true,
   geocoder: 'answer' as 'answer' | 'nothing' | 'hang' | 'fail',
+  geocoderDelayMs: 0,
   geocoderCalls: [] as number[][],
   /** Android's geocoder blocks the thread that runs Expo's async functions. */
   moduleThread: Promise.resolve(),
