@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import exifr from 'exifr';
+import { isEventUnsure } from '@/rules/location/visitTimes';
 import { signatureHolds } from '@/rules/report/signedContent';
 import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/review/slots';
 import { readSignature, reopenVisit } from '@/services/report/signatures';
@@ -191,6 +192,39 @@ test('a draft signed in 0.2.0 stays signed beside an earlier visit of its accoun
   const app = await restart();
   await app.reports.finalize((await listVisits(app.database, 9))[0].id);
   expect(phone.printed[0].html).toMatch(/Last visit.*This check was added after signing.*Signed by/s);
+});
+
+test("a wrong clock that 0.2.0 saw marks the visit's other photos, and leaves its signature and other visits alone", async () => {
+  const errorMs = -3 * 86_400_000;
+  await install('0.2.0');
+  rows('DROP TRIGGER clock_error_never_changes');
+  rows(`UPDATE photos SET clockErrorMs = ${errorMs} WHERE slot = 2`);
+  await resetDatabase(databaseBytes());
+  const app = await restart();
+  const [other, done] = await Promise.all(
+    (await listVisits(app.database, 9)).map(({ id }) => app.visits.require(id)),
+  );
+  const unsure = { errorMs, isSure: false };
+  expect(livePhotos(done.photos).map(({ timeError }) => timeError)).toEqual([unsure, null, unsure]);
+  expect([isEventUnsure(done.visit, 'started'), signatureHolds(done)]).toEqual([true, true]);
+  expect([isEventUnsure(other.visit, 'started'), other.photos[0].timeError]).toEqual([false, null]);
+});
+
+test('cached addresses of 0.2.0 with a plus code, or the comma that followed one, are looked up again', async () => {
+  await install('0.2.0');
+  rows('DELETE FROM geoCache');
+  const addresses = [
+    'Shanti Niwas, C2HX+7M, Wadgaon',
+    '، العليا، الرياض',
+    'Plot 4+5, Wadgaon',
+    'العليا، الرياض',
+  ];
+  addresses.forEach((address, key) =>
+    rows(`INSERT INTO geoCache VALUES ('${key},0', NULL, '${address}', '')`),
+  );
+  await resetDatabase(databaseBytes());
+  await restart();
+  expect(rows('SELECT address FROM geoCache').map(({ address }) => address)).toEqual(addresses.slice(2));
 });
 
 test('a report of 0.1.0 is shared byte for byte, and its preview says that it looks different', async () => {
