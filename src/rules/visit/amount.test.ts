@@ -51,6 +51,7 @@ test.each([
   ['₹ .75 crore', 'Write 0.75 or 75'],
   ['₹.5 lakh', 'Write 0.5 or 5'],
   ['INR.5L', 'Write 0.5 or 5'],
+  ['रुपये.5 लाख', 'Write 0.5 or 5'],
   ['Rs .50', 'Write 0.50 or 50'],
   ['1,5', 'comma'],
   ['1,50', 'comma'],

@@ -8,7 +8,8 @@ const MAX_WHOLE_DIGITS = 13;
 /** Statements write "Cr" after a credit. Before it, a number longer than this is no count of crores. */
 const MAX_CRORE_DIGITS = 4;
 
-const CURRENCY = '₹|₨|rs|re|inr|rupees?|रुप(?:ये|ए|या)|रु|रू|ரூ';
+const UNABBREVIATED = '₹|₨|inr|rupees?|रुप(?:ये|ए|या)';
+const CURRENCY = `${UNABBREVIATED}|rs|re|रु|रू|ரூ`;
 const UNITS = [
   { zeros: 3, words: 'k|thousand|हजार|हज\u093cार|ह\u095bार' },
   { zeros: 5, words: 'l|lakhs?|lacs?|लाख' },
@@ -22,7 +23,7 @@ const AMOUNT = new RegExp(
   'iu',
 );
 /** A point that touches the digits, after a space or after a currency that is no abbreviation. */
-const LOOSE_POINT = new RegExp(`^(?:(?:${CURRENCY})(\\s+)|₹|₨|inr|rupees?)\\.(\\d+)(?![\\d,.])`, 'iu');
+const LOOSE_POINT = new RegExp(`^(?:(?:${CURRENCY})(\\s+)|${UNABBREVIATED})\\.(\\d+)(?![\\d,.])`, 'iu');
 const NEGATIVE = new RegExp(`^${OPENING}[\\p{Pd}−(]`, 'iu');
 /** Only where the comma cannot be a group cut short, as it can in `1,50`. */
 const DECIMAL_COMMA = /^(\d{4,}|\d[\d\s]*\s\d{3}),(\d{1,2})$/;
