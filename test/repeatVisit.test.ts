@@ -1,5 +1,6 @@
 import { lapseText, signatureHolds } from '@/rules/report/signedContent';
 import { elsewhereText, lastVisitWarnings, siteCheck } from '@/rules/review/sameSite';
+import { alreadySentText } from '@/rules/stamp/sentCopies';
 import { lastPhotos, pairsOf, unrepeatedPhotos } from '@/rules/visit/repeat';
 import { previewOf } from '@/services/report/reportPreview';
 import { reopenVisit } from '@/services/report/signatures';
@@ -15,6 +16,7 @@ import type { Services } from '@/services/services.types';
 import { eraseVisit } from '@/services/storage/erase';
 import { ACCOUNT_SITES } from '@/services/storage/history';
 import { listVisits } from '@/services/storage/queries';
+import { listLaterCopies } from '@/services/storage/repeatQueries';
 import type { VisitRecord } from '@/types/visit.types';
 import { fillIn, FIX, pass, settle, shoot, startWithVisit } from './field';
 import { rows } from './phone/sqlite';
@@ -210,6 +212,20 @@ test('what is hidden in an earlier photo stays hidden, also when its small copy 
   await Promise.all([app.reports.finalize(NEW), pass(1_000)]);
   expect(pairPictures(lastPrinted()).map(({ boxes = [] }) => boxes.length)).toEqual([1, 0]);
   expect(lastPrinted()).toContain('>Part hidden by');
+});
+
+test('a box added to an earlier photo names the later report that shows it, also once that visit is reopened', async () => {
+  const app = await twoVisits();
+  const [first, second] = await photosOf(app, OLD);
+  await reopenVisit(app, OLD);
+  await saveMarks(app, second, HIDDEN);
+  await app.reports.finalize(NEW);
+  await reopenVisit(app, NEW);
+  const said = async (photo) => alreadySentText(await listLaterCopies(app.database, photo), HIDDEN);
+  expect([await said(first), await said(second)]).toEqual([
+    expect.stringContaining("in a later visit's report"),
+    null,
+  ]);
 });
 
 test('an earlier photo whose files are lost blocks nothing, and the report says so in its place', async () => {

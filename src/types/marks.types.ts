@@ -20,7 +20,7 @@ export type MarkFigure =
 
 /** A copy of a photo that left the app, or may: a PDF counts from when it is made. */
 export interface SentCopy {
-  way: 'share' | 'gallery' | 'download' | 'pdf';
+  way: 'share' | 'gallery' | 'download' | 'pdf' | 'laterReport';
   /** The boxes that it had. */
   hidden: Box[];
   /** Of a PDF. Null stands for any PDF of the visit from before these records were kept. */

@@ -1,4 +1,4 @@
-import type { Size } from './geometry.types';
+import type { Box, Size } from './geometry.types';
 import type { Photo } from './photo.types';
 import type { Located, Moment } from './place.types';
 
@@ -42,6 +42,12 @@ export interface PrintedPair {
   /** `copy` lies beside the PDF. It is null if the earlier photo's file could not be read. */
   earlier: PairText & { copy: (Size & { path: string }) | null };
   now: PairText & { photoId: string };
+}
+
+/** An earlier photo in a later visit's PDF, with the boxes that it had then. */
+export interface EarlierPhotoPrinted {
+  photoId: string;
+  hidden: Box[];
 }
 
 /** All that a report prints of other visits. It is stored, since they can change or go afterwards. */

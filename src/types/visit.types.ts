@@ -1,6 +1,6 @@
 import type { ClockNotes } from './clock.types';
 import type { Photo } from './photo.types';
-import type { History, PrintedHistory } from './repeat.types';
+import type { EarlierPhotoPrinted, History, PrintedHistory } from './repeat.types';
 
 /** The Visit Form's fields, as text. */
 export interface VisitFields {
@@ -33,8 +33,8 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   repeatedAccountNo: string | null;
   /** Of the current PDF. */
   printedHistory: PrintedHistory | null;
-  /** Whether any of its PDFs shows photos of the repeated visit. */
-  hasPrintedPairs: boolean;
+  /** The repeated visit's photos that any of its PDFs shows. */
+  earlierPhotosPrinted: EarlierPhotoPrinted[];
   signaturePath: string | null;
   signerName: string | null;
   /** Otherwise the signer follows the inspector's name. */

@@ -1,12 +1,15 @@
+import isEqual from 'lodash/isEqual';
+import unionWith from 'lodash/unionWith';
 import { siteCheck } from '@/rules/review/sameSite';
 import { placeAndTimeWarnings } from '@/rules/review/photoWarnings';
 import { livePhotos } from '@/rules/review/slots';
 import { pairCopyPathOf } from '@/rules/shared/paths';
 import { captureMoment } from '@/rules/shared/time';
+import { hiddenBoxesOf } from '@/rules/stamp/sentCopies';
 import { lastPhotos, pairsOf } from '@/rules/visit/repeat';
 import type { Size } from '@/types/geometry.types';
 import type { Photo } from '@/types/photo.types';
-import type { PairText, PrintedHistory } from '@/types/repeat.types';
+import type { EarlierPhotoPrinted, PairText, PrintedHistory } from '@/types/repeat.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { markNotes } from './photoText';
 import { signatureHolds, signedSiteCheck } from './signedContent';
@@ -42,4 +45,15 @@ export function printedHistory(
     pairs,
     isOutsideSignature: signatureHolds(record) && signedSiteCheck(record.visit) === undefined,
   };
+}
+
+/** Those of the visit's earlier PDFs, and those of the one that prints `history`. */
+export function earlierPhotosPrinted(
+  record: VisitRecord,
+  history: PrintedHistory | null,
+): EarlierPhotoPrinted[] {
+  const printed = pairsOf(record)
+    .filter((_, index) => history?.pairs[index]?.earlier.copy)
+    .map(({ earlier }) => ({ photoId: earlier.id, hidden: hiddenBoxesOf(earlier) }));
+  return unionWith(record.visit.earlierPhotosPrinted, printed, isEqual);
 }

@@ -13,9 +13,13 @@ const WAYS: Record<SentCopy['way'], string> = {
   gallery: 'to the gallery',
   download: 'as a download',
   pdf: 'in an earlier PDF',
+  laterReport: "in a later visit's report",
 };
 // Turning a box there and back moves its edges by less than this.
 const ROUNDING = 1e-9;
+
+export const hiddenBoxesOf = ({ marks }: Photo): Box[] =>
+  shapesOf(marks, 'hide').map(({ kind, ...box }) => box);
 
 /** Notes that `sent` goes out with the marks that it has. */
 export function withSentCopy(
@@ -24,7 +28,7 @@ export function withSentCopy(
   way: SentCopy['way'],
   pdfPath: string | null = null,
 ): Photo[] {
-  const hidden = shapesOf(sent.marks, 'hide').map(({ kind, ...box }) => box);
+  const hidden = hiddenBoxesOf(sent);
   const copy = { way, hidden, pdfPath };
   const copies = photos.find(({ id }) => id === sent.id)?.sentCopies ?? [];
   if (copies.some((other) => isEqual(other, copy))) return photos;

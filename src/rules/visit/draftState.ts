@@ -1,6 +1,6 @@
 // What a visit holds unless it is a repeat, until it is signed, and until it is finalized.
 
-export const FIRST_VISIT = { repeatedVisitId: null, repeatedAccountNo: null, hasPrintedPairs: false };
+export const FIRST_VISIT = { repeatedVisitId: null, repeatedAccountNo: null, earlierPhotosPrinted: [] };
 export const UNSIGNED = {
   signaturePath: null,
   signerName: null,

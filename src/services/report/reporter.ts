@@ -1,5 +1,6 @@
 import { REPORT_LAYOUT } from '@/rules/report/page';
 import { withNextPdf } from '@/rules/report/revisions';
+import { earlierPhotosPrinted } from '@/rules/report/printedHistory';
 import { isStillAsAsked, signatureHolds, signerOf } from '@/rules/report/signedContent';
 import { signerProblem, storedSigner } from '@/rules/report/signer';
 import { livePhotos } from '@/rules/review/slots';
@@ -78,8 +79,7 @@ function finalizing(
     pdfPath,
     pendingPdfPath: null,
     printedHistory: history,
-    hasPrintedPairs:
-      record.visit.hasPrintedPairs || (history?.pairs ?? []).some(({ earlier }) => earlier.copy),
+    earlierPhotosPrinted: earlierPhotosPrinted(record, history),
     reportLayout: REPORT_LAYOUT,
     copiesDue: publicStorage.isAutomatic,
     updatedAt: generated.at,

@@ -26,7 +26,7 @@ export const VISIT_COLUMNS: Columns<Visit> = {
   repeatedVisitId: 'value',
   repeatedAccountNo: 'value',
   printedHistory: 'json',
-  hasPrintedPairs: 'flag',
+  earlierPhotosPrinted: 'json',
   signaturePath: 'value',
   signerName: 'value',
   isSignerTyped: 'flag',

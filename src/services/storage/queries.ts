@@ -17,7 +17,8 @@ function listMatching(database: Database, limit: number, terms: string[]): Promi
          (SELECT address FROM photos WHERE visitId = visits.id AND slot > 0 AND address IS NOT NULL
           ORDER BY slot LIMIT 1) AS firstAddress,
          (SELECT count(*) FROM visits AS later INDEXED BY repeat_visits
-          WHERE later.repeatedVisitId = visits.id AND later.hasPrintedPairs AND later.status != 'erasing') AS laterReportCount
+          WHERE later.repeatedVisitId = visits.id AND later.earlierPhotosPrinted != '[]'
+            AND later.status != 'erasing') AS laterReportCount
        FROM visits INDEXED BY visit_search
        WHERE ${'instr(searchText, ?) AND '.repeat(terms.length)}status != 'erasing' ORDER BY seq DESC LIMIT ?`,
       [...terms, limit],

@@ -4,7 +4,7 @@ export const REPEATS = `
   ALTER TABLE visits ADD COLUMN repeatedVisitId TEXT;
   ALTER TABLE visits ADD COLUMN repeatedAccountNo TEXT;
   ALTER TABLE visits ADD COLUMN printedHistory TEXT;
-  ALTER TABLE visits ADD COLUMN hasPrintedPairs INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE visits ADD COLUMN earlierPhotosPrinted TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE visits ADD COLUMN accountKey TEXT;
   ALTER TABLE photos ADD COLUMN pairedWith TEXT;
 
