@@ -30,8 +30,13 @@ export const VisitCard = memo(function VisitCard({ visit, onOpen, onDelete }: Vi
           {titleOf(visit)}
         </Label>
         <View style={[styles.besideBin, lines === 1 && styles.subject]}>
-          {subjectOf(visit).map((text, index) => (
-            <Label key={index} size={13} numberOfLines={lines} style={styles.part}>
+          {subjectOf(visit).map((text, index, { length }) => (
+            <Label
+              key={index}
+              size={13}
+              numberOfLines={lines}
+              style={index < length - 1 ? styles.yielding : styles.whole}
+            >
               {text}
             </Label>
           ))}
@@ -62,7 +67,9 @@ const styles = StyleSheet.create({
   card: { ...cardStyle, paddingHorizontal: 12, paddingVertical: 6, gap: 1 },
   besideBin: { marginRight: TOUCH_TARGET - 16 },
   subject: { flexDirection: 'row', gap: 10 },
-  part: { flexShrink: 1 },
+  // The activity gives way, since accounts are told apart by their last digits.
+  yielding: { flexShrink: 1 },
+  whole: { flexShrink: 0, maxWidth: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, marginTop: 2 },
   remove: { position: 'absolute', top: 0, right: 0 },
 });
