@@ -18,7 +18,7 @@ export interface FullScreen {
 type DiscButtonProps = ComponentProps<typeof Tappable> & { label: string; icon: IconName };
 
 /** A thumb's target around a smaller disc, which hides less of the photo. */
-export function DiscButton({ label, icon, style, ...props }: DiscButtonProps): ReactNode {
+function DiscButton({ label, icon, style, ...props }: DiscButtonProps): ReactNode {
   return (
     <Tappable aria-label={label} {...props} style={[styles.target, style]}>
       <View style={styles.disc}>
