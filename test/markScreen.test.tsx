@@ -82,6 +82,25 @@ test('shapes are drawn, moved, resized, removed and turned, and the stamp has th
   expect(stamp().boxes ?? []).toEqual([]);
 });
 
+test.each([
+  ['under its corner', 0.1, 0.32],
+  ['under its middle', 0.4, 0.312],
+])('a second line is hidden by a stroke that starts just %s, and the first stays hidden', async (_, x, y) => {
+  await openMark();
+  await tap('Hide');
+  await drag([0.1, 0.25], [0.8, 0.3]);
+  await drag([x, y], [0.8, y + 0.05]);
+  await done();
+  expect(stamp().boxes).toEqual([about(0.1, 0.25, 0.7, 0.05), about(x, y, 0.8 - x, 0.05)]);
+});
+
+test('a stroke along a crack gives a circle around it, and not a line over it', async () => {
+  await openMark();
+  await drag([0.2, 0.4], [0.8, 0.4]);
+  await done();
+  expect(stamp().rings?.[0]).toEqual(about(0.2, 0.37, 0.6, 0.06));
+});
+
 test('two fingers zoom and pan without leaving a shape, and a drag is then finer', async () => {
   await openMark();
   await tap('Hide');

@@ -25,7 +25,7 @@ interface MarkCanvasProps {
 
 /** The photo as its stamp will show it, but for a faint band, under the inspector's fingers. */
 export function MarkCanvas({ photo, editor, stage, failure }: MarkCanvasProps): ReactNode {
-  const { marks, tool, view } = editor;
+  const { marks, view } = editor;
   const { canvas, pixels } = stage;
   const { gesture, activeBox, dragged } = useMarkTouches(editor, stage);
   const [isDrawn, setIsDrawn] = useState(false);
@@ -57,13 +57,7 @@ export function MarkCanvas({ photo, editor, stage, failure }: MarkCanvasProps): 
             />
           </Turned>
           <MarkFigures marks={resting} size={canvas} pixels={pixels} />
-          {dragged && (
-            <DraggedShape
-              kind={marks.shapes[dragged.index ?? -1]?.kind ?? tool}
-              box={activeBox}
-              canvas={canvas}
-            />
-          )}
+          {dragged && <DraggedShape kind={dragged.kind} box={activeBox} canvas={canvas} />}
           {isDrawn && (
             <View style={styles.faint} aria-hidden>
               <StampBand band={layoutBand({ ...photo, marks }, canvas)} />

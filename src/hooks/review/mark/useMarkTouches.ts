@@ -21,7 +21,7 @@ interface MarkTouches {
   /** The box under the finger, or else the picked shape's. */
   activeBox: SharedValue<Box | null>;
   /** While a finger drags a shape, or a new one without an index. */
-  dragged: { index: number | null } | null;
+  dragged: Pick<Grip, 'kind' | 'index'> | null;
 }
 
 function midway(a: Point, b: Point): Point {
@@ -91,10 +91,11 @@ export function useMarkTouches(editor: MarkEditor, stage: Stage): MarkTouches {
       let now = touch.get();
       if (!now || !first) return;
       if (now.kind === 'press' && distance(first, now.start) > TAP_SLOP) {
-        const grip = gripAt(onCanvas(now.start, view.get(), stage), scene, view.get().scale);
+        const heading = { x: first.x - now.start.x, y: first.y - now.start.y };
+        const grip = gripAt(onCanvas(now.start, view.get(), stage), heading, scene, view.get().scale);
         now = { kind: 'drag', start: now.start, grip };
         touch.set(now);
-        scheduleOnRN(setDragged, { index: grip.index });
+        scheduleOnRN(setDragged, { kind: grip.kind, index: grip.index });
       }
       if (now.kind === 'drag') activeBox.set(boxOf(now.start, first, now.grip));
       if (now.kind === 'pinch' && second) {

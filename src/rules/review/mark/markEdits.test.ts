@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_SHAPES, NO_MARKS, storableMarks } from '@/rules/stamp/marks';
+import { layoutMarks, MAX_SHAPES, NO_MARKS, storableMarks } from '@/rules/stamp/marks';
 import { onCanvas, viewWith } from './canvasView';
 import { afterEdit, shapesOn, startEditing, type Edit } from './markEdits';
 import { nudged, usualBox } from './shapeBoxes';
@@ -33,8 +33,9 @@ test('a drag hides the part of the original that lay under the finger, at any tu
         };
       };
       const [from, to] = [onScreen(a), onScreen(b)];
-      const grip = gripAt(onCanvas(from, view, stage), { shapes: [], picked: null, tool: 'hide' }, scale);
-      const box = draggedBox(grip, { x: (to.x - from.x) / scale, y: (to.y - from.y) / scale }, canvas);
+      const by = { x: (to.x - from.x) / scale, y: (to.y - from.y) / scale };
+      const grip = gripAt(onCanvas(from, view, stage), by, { shapes: [], picked: null, tool: 'hide' }, scale);
+      const box = draggedBox(grip, by, canvas);
       const { marks } = afterEdit(startEditing({ turns, shapes: [] }), {
         type: 'place',
         index: null,
@@ -64,8 +65,8 @@ test('whatever is done, even off the photo, the marks can be stored as shown, an
       for (const [step, at, to] of steps) {
         const canvas = editing.marks.turns % 2 ? { width: 300, height: 225 } : CANVAS;
         const shapes = shapesOn(canvas, editing.marks);
-        const [grip, { picked }] = [gripAt(at, { ...editing, shapes }, 1), editing];
         const by = { x: to.x - at.x, y: to.y - at.y };
+        const [grip, { picked }] = [gripAt(at, by, { ...editing, shapes }, 1), editing];
         const place = (index, box): Edit => ({ type: 'place', index, box, canvas });
         if (step === 'tap') editing = afterEdit(editing, place(null, usualBox('hide', at, canvas, 1)));
         else if (step === 'drag')
@@ -101,8 +102,30 @@ test('a box can be put inside a circle, and the smaller of two shapes is the one
 
 test('a small picked shape is moved by its middle, and resized from near a corner', () => {
   const box = { kind: 'hide', x: 100, y: 100, width: 30, height: 10 } as const;
-  const dragged = (x, y) =>
-    draggedBox(gripAt({ x, y }, { shapes: [box], picked: 0, tool: 'hide' }, 1), { x: 20, y: 20 }, CANVAS);
+  const dragged = (x, y, by = { x: 20, y: 20 }) =>
+    draggedBox(gripAt({ x, y }, by, { shapes: [box], picked: 0, tool: 'hide' }, 1), by, CANVAS);
   expect(dragged(116, 104)).toEqual({ x: 120, y: 120, width: 30, height: 10 });
+  expect(dragged(116, 112, { x: 20, y: 0 })).toEqual({ x: 120, y: 100, width: 30, height: 10 });
   expect(dragged(140, 120)).toEqual({ x: 100, y: 100, width: 50, height: 30 });
+  expect(dragged(133, 115, { x: -10, y: 0 })).toEqual({ x: 100, y: 100, width: 20, height: 10 });
+});
+
+test("a circle's line leaves its middle clear, however it is drawn, tapped or shrunk", () => {
+  const point = spot.map(({ x, y }) => ({ x: x * CANVAS.width, y: y * CANVAS.height }));
+  fc.assert(
+    fc.property(point, point, fc.integer({ min: 1, max: 8 }), (from, to, scale) => {
+      const by = { x: to.x - from.x, y: to.y - from.y };
+      const drawn = draggedBox(
+        gripAt(from, by, { shapes: [], picked: null, tool: 'circle' }, scale),
+        by,
+        CANVAS,
+      );
+      const shrunk = nudged({ kind: 'circle', ...drawn }, { width: -400, height: -400 }, CANVAS, scale);
+      for (const box of [drawn, shrunk, usualBox('circle', from, CANVAS, scale)]) {
+        const [ring] = layoutMarks({ turns: 0, shapes: [{ kind: 'circle', ...box }] }, CANVAS) as any[];
+        expect(Math.min(ring.width, ring.height)).toBeGreaterThan(4 * ring.strokeWidth);
+      }
+    }),
+    { seed: 1 },
+  );
 });
