@@ -2,7 +2,7 @@ import { removePhoto, restorePhoto } from '@/services/review/photoCommands';
 import { erasePhoto, eraseVisit } from '@/services/storage/erase';
 import { listVisits } from '@/services/storage/queries';
 import { atEveryStep, fillIn, live, pass, restart, shootAll, shown, startWithVisit, VISIT } from './field';
-import { storeAsFormat1 } from './model/format1';
+import { storeAsFormat } from './model/oldFormats';
 import { rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
 import { FIELDS } from './samples';
@@ -29,7 +29,7 @@ test('a deletion takes the reserve back, and its Undo works too', async () => {
 
 test('data of an earlier format opens on a full disk, and can be deleted', async () => {
   await shootAll(await startWithVisit(), 'a');
-  await storeAsFormat1();
+  await storeAsFormat(1);
   phone.freeBytes = 0;
   await eraseVisit(await restart(), VISIT);
   expect(storedPaths()).toEqual([]);

@@ -14,7 +14,7 @@ import type { Services } from '@/services/services.types';
 import type { Marks, Turns } from '@/types/marks.types';
 import type { Photo } from '@/types/photo.types';
 import { live, pass, restart, settle, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
-import { storeAsFormat1 } from './model/format1';
+import { storeAsFormat } from './model/oldFormats';
 import { imaging } from './phone/imagingState';
 import { cutOff, hides, picturesIn } from './phone/picture';
 import { rows } from './phone/sqlite';
@@ -150,7 +150,7 @@ describe('the evidence', () => {
 
   test('old data opens with no marks, and keeps its stamps', async () => {
     const { photo } = await visitWith();
-    await storeAsFormat1();
+    await storeAsFormat(1);
     const app = await restart();
     await app.stamps.ensure(photo);
     expect(await live(app)).toMatchObject([{ marks: NO_MARKS, stampedPath: photo.stampedPath }]);
@@ -255,7 +255,7 @@ describe('what is hidden stays hidden', () => {
       await app.reports.finalize(VISIT);
       const path = await pdfOf(app);
       await reopenVisit(app, VISIT);
-      if (version === 'an old version') app = await storeAsFormat1().then(restart);
+      if (version === 'an old version') app = await storeAsFormat(1).then(restart);
       const share = () => sheet(sharePdf(app.visits, VISIT, path));
 
       await mark(app, photo, CIRCLED);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { newTally, Run, STEPS, type Turn } from './model/run';
+import { newTally } from './model/faults';
+import { Run, STEPS, type Turn } from './model/run';
 import { runSequence, sequence } from './model/sequences';
 
 const KINDS = Object.keys(STEPS) as Turn['kind'][];
@@ -20,10 +21,12 @@ test.each(KINDS)('%s survives a kill or a failed write at every storage step', a
       for (const opening of ['capture', 'capture', 'capture', 'caption', 'retake', 'delete'] as const) {
         await run.perform({ kind: opening, pick: 1 });
       }
-      if (kind === 'check') await run.perform({ kind: 'migrate', pick: 0 });
+      if (kind === 'check') await run.perform({ kind: 'fromFormat1', pick: 0 });
       wasHit = await run.perform({ kind, pick: 2, fault: { kind: fault, at } });
       await run.finish();
     }
+    // Random faults fall within STEPS, and would never reach a later step.
+    expect(at - 1).toBeLessThanOrEqual(STEPS[kind]);
     expect(at).toBeGreaterThan(1);
   }
 });

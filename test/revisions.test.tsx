@@ -5,7 +5,7 @@ import { reopenVisit } from '@/services/report/signatures';
 import { files } from '@/services/storage/files';
 import { readIssuedPdfs } from '@/services/storage/pdfFiles';
 import { newPhone, pass, restart, shootAll, startWithVisit, VISIT } from './field';
-import { storeAsFormat1 } from './model/format1';
+import { storeAsFormat } from './model/oldFormats';
 import { rows } from './phone/sqlite';
 import { phone, storedBytes } from './phone/state';
 import { openCamera, relaunch, sees, sign, take, tap, wait } from './screens';
@@ -69,7 +69,7 @@ test("an earlier version's PDFs count, and only what is known of them is said", 
   await write('report_c/Visit_ZZ_20250301_0905');
   // A finalized visit takes no photo rows.
   rows("UPDATE visits SET status = 'draft'");
-  await storeAsFormat1();
+  await storeAsFormat(1);
   rows("UPDATE visits SET status = 'finalized'");
   app = await restart();
   await reopenVisit(app, VISIT);

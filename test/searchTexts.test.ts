@@ -6,7 +6,7 @@ import { migrate } from '@/services/storage/database';
 import { MIGRATIONS } from '@/services/storage/migrations';
 import { listVisits } from '@/services/storage/queries';
 import { atEveryStep, fillIn, FIX, restart, settle, shoot, shootAll, startWithVisit, VISIT } from './field';
-import { storeAsFormat1 } from './model/format1';
+import { storeAsFormat } from './model/oldFormats';
 import { rows } from './phone/sqlite';
 import { phone } from './phone/state';
 import { FIELDS } from './samples';
@@ -46,7 +46,7 @@ test('a change to the folding comes with a new FOLDING_VERSION', () => {
 
 test("opening 0.1.0's data does not make a removed photo searchable, at any stage", async () => {
   await withRemovedPhoto();
-  await storeAsFormat1();
+  await storeAsFormat(1);
   await migrate(await openDatabaseAsync(''), MIGRATIONS.slice(0, 2));
   expect(texts()).toEqual([expect.stringContaining('4main')]);
   expect(texts()[0]).not.toContain('9main');

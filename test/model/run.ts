@@ -17,29 +17,31 @@ import { createStarter, newRuntime } from '../phone/runtime';
 import { collectUnusedWrappers, rows } from '../phone/sqlite';
 import { DOCUMENTS, phone, storedPaths } from '../phone/state';
 import { FIELDS } from '../samples';
-import { storeAsFormat1 } from './format1';
+import { arm, count, newTally, PhotoLost, storedOriginals, type Fault, type Tally } from './faults';
 import { HiddenParts, marksFor, UNMARKED } from './hidden';
 import { captioned, EMPTY, erased, lineageOf, moved, placed, setAside, viewOf, type Model } from './model';
+import { storeAsFormat } from './oldFormats';
 
 // The real services on real SQLite, beside the model.
 
 /** Each action, with about the number of storage steps that it takes. */
 export const STEPS = {
-  capture: 28,
-  retake: 29,
-  retakeAgain: 34,
+  capture: 34,
+  retake: 35,
+  retakeAgain: 39,
   delete: 4,
   restore: 4,
   move: 4,
   caption: 3,
-  refresh: 12,
-  check: 3,
-  mark: 14,
-  share: 6,
+  refresh: 19,
+  check: 12,
+  mark: 19,
+  share: 19,
   sign: 6,
   erase: 12,
-  eraseRemoved: 36,
-  migrate: 11,
+  eraseRemoved: 60,
+  fromFormat1: 30,
+  fromFormat2: 22,
 };
 
 export interface Turn {
@@ -49,8 +51,7 @@ export interface Turn {
   holdsStamps?: boolean;
   /** Android recreates the Activity just before. */
   remounts?: boolean;
-  /** `at` is a storage step, counted from the action's first. */
-  fault?: { kind: 'kill' | 'fail' | 'full'; at: number };
+  fault?: Fault;
   /** The start after the fault is killed too, at this step. */
   restartKilledAt?: number;
 }
@@ -63,27 +64,7 @@ interface Plan {
   shot?: { name: string; before: Model };
 }
 
-export class PhotoLost extends Error {
-  constructor(readonly names: string[]) {
-    super(`Lost ${names}`);
-  }
-}
-
-export const newTally = () => ({
-  kill: 0,
-  fail: 0,
-  full: 0,
-  remounts: 0,
-  byAction: {} as Record<string, number>,
-});
-export type Tally = ReturnType<typeof newTally>;
-export const faultsIn = ({ kill, fail, full }: Tally) => kill + fail + full;
-
 const mount = createStarter();
-const storedOriginals = () =>
-  storedPaths()
-    .filter((path) => path.endsWith('original.jpg'))
-    .map((path) => shown(path).name);
 
 export class Run {
   private app!: Services;
@@ -140,7 +121,8 @@ export class Run {
       kind === 'restore' || kind === 'erase' || kind === 'retakeAgain' ? model.removed : model.live;
     const name = pool[pick % pool.length];
     if (kind === 'capture') return this.shot(model, undefined, pick);
-    if (kind === 'migrate') return this.migration();
+    if (kind === 'fromFormat1') return this.migration(1);
+    if (kind === 'fromFormat2') return this.migration(2);
     if (!name) return;
     const photo = photoOf(name);
 
@@ -224,13 +206,18 @@ export class Run {
     await reopenVisit(this.app, VISIT);
   }
 
-  private async migration(): Promise<Plan> {
-    // Format 1 has no marks.
+  private async migration(format: 1 | 2): Promise<Plan> {
+    // Neither format has marks.
     for (const photo of (await this.app.visits.require(VISIT)).photos) await this.mark(photo, UNMARKED);
     await this.finish();
     await this.kill();
-    await storeAsFormat1();
-    // Format 1 keeps no order of removal, and only the slot that a removed photo last had.
+    await storeAsFormat(format);
+    if (format === 1) this.model = this.modelInFormat1();
+    return { work: () => this.launch(), after: this.model };
+  }
+
+  /** It keeps no order of removal, and only the slot that a removed photo last had. */
+  private modelInFormat1(): Model {
     const stored = rows('SELECT lat, slot, formerSlot FROM photos ORDER BY seq');
     const takes = stored.map((row) => ({
       ...row,
@@ -244,7 +231,7 @@ export class Run {
     const order = [...new Set(takes.map(({ name }) => lineageOf(name)))].sort(
       (a, b) => placeOf(a) - placeOf(b),
     );
-    this.model = {
+    return {
       ...this.model,
       order,
       removed: takes
@@ -252,7 +239,6 @@ export class Run {
         .map(({ name }) => name)
         .reverse(),
     };
-    return { work: () => this.launch(), after: this.model };
   }
 
   /** Resolves to whether the turn's fault really happened. */
@@ -288,7 +274,7 @@ export class Run {
       return false;
     }
 
-    this.count(fault!.kind, turn.kind);
+    count(this.tally, fault!.kind, turn.kind);
     if (fault!.kind === 'full' && turn.kind === 'erase') assert.ifError(failure);
     await this.recover(
       failure ? this.interrupted(plan, isKilled && turn.kind === 'capture') : [plan.after!],
@@ -303,11 +289,6 @@ export class Run {
     // A stored original must survive. Only a killed first take joins the visit unseen.
     const aside = setAside(shot.before, shot.name);
     return mayJoin ? [after!] : [aside];
-  }
-
-  private count(fault: 'kill' | 'fail' | 'full', action: string) {
-    this.tally[fault] += 1;
-    this.tally.byAction[action] = (this.tally.byAction[action] ?? 0) + 1;
   }
 
   private async match(allowed: Model[]) {
@@ -345,7 +326,7 @@ export class Run {
     if (killedAt !== undefined) {
       const wasHit = arm({ kind: 'kill', at: killedAt });
       await this.launch().catch(settle);
-      if (wasHit()) this.count('kill', 'restart');
+      if (wasHit()) count(this.tally, 'kill', 'restart');
       await this.kill();
     }
     await this.launch();
@@ -393,17 +374,4 @@ export class Run {
   }
 
   finish = () => this.recover([this.model]);
-}
-
-/** Returns the way to tell whether the fault has happened. */
-function arm({ kind, at }: NonNullable<Turn['fault']>) {
-  if (kind === 'full') {
-    const refused = phone.refusedWrites;
-    // From no room at all to room for about one stamp.
-    phone.freeBytes = at < 3 ? 0 : at * 60;
-    return () => phone.refusedWrites > refused;
-  }
-  const step = phone.steps.length + at;
-  phone.fault = { kind, at: step };
-  return () => phone.steps.length > step;
 }

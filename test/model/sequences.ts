@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { faultsIn, Run, STEPS, type Tally, type Turn } from './run';
+import { faultsIn, type Tally } from './faults';
+import { Run, STEPS, type Turn } from './run';
 
 const KINDS = Object.keys(STEPS) as Turn['kind'][];
 
@@ -40,7 +41,7 @@ export async function runSequence({ opening, turns }: { opening: number; turns: 
   for (let pick = 0; pick < opening; pick += 1) await run.perform({ kind: 'capture', pick });
   for (const next of turns) await run.perform(next);
   if (faultsIn(tally) === before)
-    await run.perform({ kind: 'migrate', pick: 0, fault: { kind: 'kill', at: 2 } });
+    await run.perform({ kind: 'fromFormat1', pick: 0, fault: { kind: 'kill', at: 2 } });
   await run.finish();
   assert.ok(faultsIn(tally) > before);
 }
