@@ -152,7 +152,8 @@ export function CameraWorkspace({
                 onFailure={camera.onFailure}
               />
             )}
-            {compact([ghost, guide?.next]).map((photo) => (
+            {/* The next ghost loads ahead of its turn, but not while the camera starts. */}
+            {compact([ghost, feed && guide?.next]).map((photo) => (
               <Ghost
                 key={photo.id}
                 photo={photo}
