@@ -9,8 +9,10 @@ import { phone } from './phone/state';
 
 // The whole app, driven by its visible names on the simulated phone.
 
+const layout = { x: 0, y: 0, width: 390, height: 520 };
+View.prototype.getBoundingClientRect = () => layout;
 View.prototype.componentDidMount = function () {
-  this.props.onLayout?.({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 520 } } });
+  this.props.onLayout?.({ persist() {}, nativeEvent: { layout } });
 };
 const HIDDEN_TOO = { includeHiddenElements: true };
 

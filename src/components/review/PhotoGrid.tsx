@@ -94,10 +94,10 @@ function Cells({
 
 /** The photos and Add photo share all the room that there is. A held tile can be dragged to another place. */
 export function PhotoGrid(props: PhotoGridProps): ReactNode {
-  const [size, onLayout] = useMeasuredSize();
+  const [size, onLayout, ref] = useMeasuredSize();
   const area = size && { width: size.width - 2 * MARGIN.x, height: Math.floor(size.height) - 2 * MARGIN.y };
   return (
-    <View style={styles.fill} onLayout={onLayout}>
+    <View ref={ref} style={styles.fill} onLayout={onLayout}>
       <ScrollView bounces={false}>{area && <Cells {...props} area={area} />}</ScrollView>
     </View>
   );

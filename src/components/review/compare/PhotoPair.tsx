@@ -27,13 +27,13 @@ function halvesOf(area: Size, shape: Size): { half: Size; isBeside: boolean } {
 
 /** Two photos in panes of one size, beside or above each other, whichever shows them larger. */
 export function PhotoPair({ sides, zoom, enlarged, onEnlarge }: PhotoPairProps): ReactNode {
-  const [area, onLayout] = useMeasuredSize();
+  const [area, onLayout, ref] = useMeasuredSize();
   const shape = markedSize(sides[0].photo) ?? PHONE_FRAME;
   const halves = area && halvesOf(area, shape);
   const shown = sides.filter(({ name }) => enlarged === null || enlarged === name);
 
   return (
-    <View style={[styles.panes, halves?.isBeside && styles.beside]} onLayout={onLayout}>
+    <View ref={ref} style={[styles.panes, halves?.isBeside && styles.beside]} onLayout={onLayout}>
       {halves &&
         shown.map((side) => (
           <PairPane
