@@ -46,6 +46,10 @@ for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// React Native has no idle periods: such a callback runs as soon as no other task waits.
+globalThis.requestIdleCallback = (work) => setTimeout(work);
+globalThis.cancelIdleCallback = (request) => clearTimeout(request);
+
 beforeEach(async () => {
   jest.useRealTimers();
   resetPhone();

@@ -6,6 +6,7 @@ import { useObservable } from '@/hooks/shared/useObservable';
 import { useVisitRecord } from '@/hooks/visit/useVisitRecord';
 import { uncheckedFailures } from '@/rules/stamp/photoStatus';
 import { bestEffort } from '@/services/shared/errorLog';
+import { whenIdle } from '@/services/shared/whenIdle';
 import type { Photo, StampFailure } from '@/types/photo.types';
 
 /** Has `photos` stamped and checked where they are not, and tells by id where that failed. */
@@ -14,7 +15,10 @@ export function useStampCheck(visitId: string, photos: Photo[]): Record<string, 
   const ids = photos.map(({ id }) => id).join();
   useFocusEffect(
     useCallback(() => {
-      for (const id of compact(ids.split(','))) bestEffort('stamp a photo', stamps.ensure({ id, visitId }));
+      // It reads three files a photo, which the screen's first frame must not wait for.
+      whenIdle(() => {
+        for (const id of compact(ids.split(','))) bestEffort('stamp a photo', stamps.ensure({ id, visitId }));
+      });
     }, [stamps, visitId, ids]),
   );
 

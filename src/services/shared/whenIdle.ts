@@ -1,0 +1,4 @@
+/** Runs `work` once nothing waits to be drawn. */
+export function whenIdle(work: () => void): void {
+  requestIdleCallback(work);
+}
