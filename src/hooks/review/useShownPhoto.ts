@@ -25,7 +25,11 @@ export function useShownPhoto(
   }, [navigation, lineageId, opened]);
 
   const show = useCallback(
-    (photo?: Photo) => photo && setWanted((last) => ({ ...last, lineageId: photo.lineageId })),
+    (photo?: Photo) =>
+      photo &&
+      setWanted((last) =>
+        last.lineageId === photo.lineageId ? last : { ...last, lineageId: photo.lineageId },
+      ),
     [],
   );
   return { index, show };

@@ -20,8 +20,10 @@ function nullIfMissing(error: unknown): null {
 async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   const known = folders.get(path);
   if (known) return known;
-  let folder = await navigator.storage.getDirectory();
-  for (const name of path.split('/')) folder = await folder.getDirectoryHandle(name, { create });
+  const parent = await (path.includes('/')
+    ? folderAt(folderOf(path), create)
+    : navigator.storage.getDirectory());
+  const folder = await parent.getDirectoryHandle(nameOf(path), { create });
   folders.set(path, folder);
   return folder;
 }
