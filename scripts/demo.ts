@@ -63,6 +63,7 @@ async function screenshot({ page }: Inspector, name: string): Promise<void> {
 async function standAt(app: Inspector, position: Position): Promise<void> {
   await app.moveTo(position);
   await expect(app.page.getByTestId('stamp-band')).toContainText(Math.abs(position.latitude).toFixed(6));
+  await app.text('Address found').waitFor();
 }
 
 async function photograph(app: Inspector, subjects: Subject[], firstNumber: number): Promise<void> {
