@@ -170,7 +170,9 @@ test.each([
     await change(app, (await photosOf(app, OLD))[0]);
     expect(lapseText(record())).toMatch(/Changed after signing: the last visit\. Sign again\.$/);
     await app.reports.finalize(NEW);
-    expect(lastPrinted()).toContain('Not signed');
+    expect(record().visit.status).toBe('draft');
+    await app.reports.finalize(NEW, 'unsigned');
+    expect(lastPrinted()).toMatch(/Last visit.*Not signed/s);
   },
 );
 

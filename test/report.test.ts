@@ -105,7 +105,7 @@ test.each([
 test('a signature that no longer holds is neither printed nor kept by the finalized visit', async () => {
   const app = await signedDraft();
   await shootAll(app, 'c');
-  await app.reports.finalize(VISIT);
+  await app.reports.finalize(VISIT, 'unsigned');
   expect([phone.printed[0].html.includes(INK), signatureFiles()]).toEqual([false, []]);
   expect(await visitOf(app)).toMatchObject({ status: 'finalized', signaturePath: null, signedContent: null });
 });

@@ -53,6 +53,9 @@ async function playAndPrint(steps: { act: string; name?: string }[]) {
   }
 
   await app.reports.finalize(VISIT);
+  const hasLapsed = signed !== undefined && !inkOnPad();
+  expect(phone.printed).toHaveLength(hasLapsed ? 0 : 1);
+  if (hasLapsed) await app.reports.finalize(VISIT, 'unsigned');
   const { html } = phone.printed[0];
   expect({
     ink: / d="(M10 10[^"]+)"/.exec(html)?.[1],

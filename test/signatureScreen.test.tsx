@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { SignatureStore } from '@/services/report/signatures';
 import { rows } from './phone/sqlite';
-import { phone } from './phone/state';
+import { DOCUMENTS, phone } from './phone/state';
 import { fill, openCamera, sees, sign, take, tap, wait } from './screens';
 
 const isPadSigned = () => screen.queryByLabelText('Signature pad, signed') !== null;
@@ -142,7 +143,50 @@ test('an address that arrives while the pad shows the saved ink takes that ink a
   await wait(6_000);
   expect([isPadSigned(), sees(/no longer holds.*an address/)]).toEqual([false, true]);
   await tap('Generate PDF');
+  expect([sees(/no longer holds.*will say “Not signed”/), phone.printed]).toEqual([true, []]);
+  await tap('Skip');
   expect(phone.printed[0].html).toMatch(/Main Rd.*Not signed/s);
+});
+
+test.each([
+  ['signs again', () => tap('Sign again').then(sign), ['Generate PDF'], /Main Rd.*Signed by/s],
+  ['chooses to skip', () => tap('Generate PDF', 'Cancel'), ['Generate PDF', 'Skip'], /Main Rd.*Not signed/s],
+])(
+  'an address between saving the ink and finalizing stops the report until the inspector %s',
+  async (_, first, taps, printed) => {
+    await signWithNoAddress();
+    phone.geocoderDelayMs = 4_500;
+    await inPreview(() => tap('Refresh address'));
+    const { save } = SignatureStore.prototype;
+    jest.spyOn(SignatureStore.prototype, 'save').mockImplementationOnce(async function (...ink) {
+      await save.apply(this, ink);
+      await new Promise((resolve) => setTimeout(resolve, 5_000));
+    });
+    await tap('Generate PDF');
+    await wait(6_000);
+    expect([sees(/no longer holds.*an address/), phone.printed.length]).toEqual([true, 0]);
+    await first();
+    expect(phone.printed).toEqual([]);
+    await tap(...taps);
+    expect(phone.printed[0].html).toMatch(printed);
+  },
+);
+
+test('Generate PDF asks first when the saved ink could not be read', async () => {
+  await openPad();
+  sign();
+  await tap('Back');
+  phone.disk.delete(DOCUMENTS + rows('SELECT signaturePath FROM visits')[0].signaturePath);
+  await tap('Continue', 'Generate PDF');
+  expect([sees(/could not be read.*will say “Not signed”/), phone.printed.length]).toEqual([true, 0]);
+  await tap('Skip');
+  expect(phone.printed[0].html).toContain('Not signed');
+});
+
+test('a pad that was never signed makes an unsigned report in one tap', async () => {
+  await openPad();
+  await tap('Generate PDF');
+  expect(phone.printed[0].html).toContain('Not signed');
 });
 
 test('signing waits for a first stamp, which can bring an address', async () => {

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { OpenWarnings } from '@/components/report/OpenWarnings';
 import { SignaturePad } from '@/components/report/SignaturePad';
+import { UnsignedDialog } from '@/components/report/UnsignedDialog';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Field, type FieldHandle } from '@/components/shared/Field';
 import { Label } from '@/components/shared/Label';
@@ -17,6 +17,7 @@ import { useSignature } from '@/hooks/report/useSignature';
 import { useIsWide } from '@/hooks/shared/useIsWide';
 import { VISIT_FIELDS } from '@/rules/visit/visitFields';
 import { GUTTER } from '@/theme/metrics';
+import type { Signing } from '@/types/report.types';
 
 const TOO_SMALL = 'The ink is too small to count as a signature.';
 
@@ -25,7 +26,7 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
   const { notify } = useNotices();
   const signature = useSignature(record);
   const signerField = useRef<FieldHandle>(null);
-  const [isAsking, setIsAsking] = useState(false);
+  const [question, setQuestion] = useState<string | null>(null);
   const visitId = record.visit.id;
   // At full width the pad is taller than a phone on its side, and a finger on it cannot scroll.
   const isWide = useIsWide();
@@ -41,23 +42,27 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
     if (!signature.hasInk) notify(`${signature.ink ? TOO_SMALL : 'The pad is empty.'} Sign first, or Skip.`);
     else if (await saveIfNamed()) notify('Signature saved');
   };
-  const generateAfter = async (step: () => Promise<boolean>): Promise<void> => {
-    if (!(await step())) return;
-    reports.finalize(visitId);
+  const generateAs = async (signing: Signing): Promise<void> => {
+    if (!(await (signing === 'signed' ? saveIfNamed() : signature.clear()))) return;
+    reports.finalize(visitId, signing);
     navigation.navigate('Report', { visitId });
   };
   const answerSkip = (isConfirmed: boolean): void => {
-    setIsAsking(false);
-    if (isConfirmed) generateAfter(signature.clear);
+    setQuestion(null);
+    if (isConfirmed) generateAs('unsigned');
   };
-  const generate = (): void =>
-    void (signature.ink && !signature.hasInk ? setIsAsking(true) : generateAfter(saveIfNamed));
+  const generate = (): void => {
+    const whyUnsigned = signature.ink ? TOO_SMALL : signature.whyEmpty;
+    if (signature.hasInk) generateAs('signed');
+    else if (whyUnsigned) setQuestion(whyUnsigned);
+    else generateAs('unsigned');
+  };
   // A photo's address comes with its first stamp, and is part of what is signed.
   const stamped = useAfterStamps(record, signature.hasInk, { save, generate });
   const skip = (): void => {
     stamped.cancel();
-    if (signature.hasInk) setIsAsking(true);
-    else answerSkip(true);
+    if (signature.hasInk) setQuestion('The signature on the pad would be cleared.');
+    else generateAs('unsigned');
   };
   const clear = (): void => {
     stamped.cancel();
@@ -105,19 +110,7 @@ function Signature({ navigation, record }: VisitScreenProps<'Signature'>): React
           </View>
         </View>
       </ScrollingBody>
-      {isAsking && (
-        <ConfirmDialog
-          title="Skip the signature?"
-          text={
-            signature.hasInk
-              ? 'The signature on the pad will be cleared, and the report will say “Not signed”.'
-              : `${TOO_SMALL} The report will say “Not signed”.`
-          }
-          confirmLabel="Skip"
-          isDestructive
-          onAnswer={answerSkip}
-        />
-      )}
+      {question && <UnsignedDialog reason={question} onAnswer={answerSkip} />}
     </Screen>
   );
 }

@@ -40,6 +40,9 @@ export interface ReportContent {
   history?: ReportHistory;
 }
 
+/** Which kind of report the inspector asked for. */
+export type Signing = 'signed' | 'unsigned';
+
 export interface StoredPdf {
   path: string;
   bytes: number;

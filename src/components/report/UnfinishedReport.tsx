@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { Explanation } from '@/components/shared/Explanation';
@@ -18,6 +18,7 @@ import { palette } from '@/theme/colors';
 import type { Navigation } from '@/types/navigation.types';
 import type { VisitRecord } from '@/types/visit.types';
 import { EarlierPdfs } from './EarlierPdfs';
+import { UnsignedDialog } from './UnsignedDialog';
 
 const STEPS = { stamping: 'Step 1 of 2: finishing the stamps', printing: 'Step 2 of 2: writing the PDF' };
 
@@ -27,6 +28,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
   const { reports } = useServices();
   const { remove } = usePhotoActions();
   const openSheet = useSystemSheet();
+  const [isAsking, setIsAsking] = useState(false);
   const visitId = record.visit.id;
   const progress = useObservable(reports.progress)[visitId];
   const spaceAdvice = useSpaceAdvice(progress?.step === 'failed' && progress.message.endsWith(FREE_UP_SPACE));
@@ -43,11 +45,16 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
   const culprit = livePhotos(record.photos).find(({ id }) => id === progress?.photoId);
   const lapse = lapseText(record);
   const toReview = (): void => navigation.popTo('Review', { visitId });
+  const generate = (): void => void (lapse ? setIsAsking(true) : reports.finalize(visitId));
+  const answerSkip = (isConfirmed: boolean): void => {
+    setIsAsking(false);
+    if (isConfirmed) reports.finalize(visitId, 'unsigned');
+  };
   return (
     <Screen
       title="Report"
       onBack={navigation.goBack}
-      footer={<Button label="Generate PDF" kind="main" onPress={() => reports.finalize(visitId)} />}
+      footer={<Button label="Generate PDF" kind="main" onPress={generate} />}
     >
       <Explanation
         icon="error-outline"
@@ -60,7 +67,12 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
             <Button label="Settings" onPress={() => navigation.navigate('Settings')} />
           </>
         )}
-        {lapse && <Warning text={lapse} />}
+        {lapse && (
+          <>
+            <Warning text={lapse} />
+            <Button label="Sign again" onPress={() => navigation.popTo('Signature', { visitId })} />
+          </>
+        )}
         {firstInvalidField(fieldsOf(record.visit)) && (
           <Button label="Edit details" onPress={() => navigation.popTo('VisitForm', { visitId })} />
         )}
@@ -78,6 +90,7 @@ export function UnfinishedReport({ record }: { record: VisitRecord }): ReactNode
         )}
         <EarlierPdfs visit={record.visit} openSheet={openSheet} />
       </Explanation>
+      {isAsking && lapse && <UnsignedDialog reason={lapse} onAnswer={answerSkip} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { siteCheck } from '@/rules/review/sameSite';
 import { livePhotos } from '@/rules/review/slots';
@@ -73,10 +74,12 @@ function photoChanges(before: Content['photos'], now: Content['photos']): string
     .map(([, { label }]) => label);
 }
 
-function hasHistoryChanged(before: Content, now: Content): boolean {
-  if (before.siteCheck === undefined) return false;
+const isOnlyAddresses = (changes: string[]): boolean => changes.every((label) => label === ADDRESS);
+
+function historyChanges(before: Content, now: Content): string[] {
+  if (before.siteCheck === undefined) return [];
   const changes = photoChanges(before.earlierPhotos ?? [], now.earlierPhotos ?? []);
-  return changes.length > 0 || !isEqual(before.siteCheck, now.siteCheck);
+  return isOnlyAddresses(changes) && isEqual(before.siteCheck, now.siteCheck) ? changes : [LAST_VISIT];
 }
 
 /** Names what differs from the content that was signed. */
@@ -87,10 +90,10 @@ function changesSince(signed: string | null, record: VisitRecord): string[] {
   const textOf = (content: Content, name: FieldName): string => tidyField(name, content.fields[name] ?? '');
   const fields = FIELD_NAMES.filter((name) => textOf(before, name) !== textOf(now, name));
   const labels = fields.map((name) => VISIT_FIELDS[name].label);
-  const own = [...new Set([...labels, ...photoChanges(before.photos, now.photos)])];
+  const own = [...labels, ...photoChanges(before.photos, now.photos)];
   // Other changes move the check along with them. A finalized report keeps what it printed of other visits.
-  const isJudged = own.every((label) => label === ADDRESS) && record.visit.status === 'draft';
-  return isJudged && hasHistoryChanged(before, now) ? [...own, LAST_VISIT] : own;
+  const isJudged = isOnlyAddresses(own) && record.visit.status === 'draft';
+  return union(own, isJudged ? historyChanges(before, now) : []);
 }
 
 /** A signature counts only for the content that was signed, and counts again when a change is taken back. */
@@ -102,7 +105,7 @@ export function signatureHolds(record: VisitRecord): boolean {
 /** Whether a report that was asked for `asked` may print `now`. Unsigned, it may take addresses found since. */
 export function isStillAsAsked(asked: VisitRecord, now: VisitRecord): boolean {
   const changes = changesSince(signedContent(asked), now);
-  return signatureHolds(asked) === signatureHolds(now) && changes.every((change) => change === ADDRESS);
+  return signatureHolds(asked) === signatureHolds(now) && isOnlyAddresses(changes);
 }
 
 /** The name that stood beside the stored ink, whatever was typed while that did not hold. */

@@ -21,6 +21,7 @@ import type { VisitFolders } from '@/services/storage/visitFolders';
 import { requireDraft, patchVisit, type VisitStore } from '@/services/storage/visitStore';
 import type { Moment } from '@/types/place.types';
 import type { PrintedHistory } from '@/types/repeat.types';
+import type { Signing } from '@/types/report.types';
 import type { Visit, VisitRecord } from '@/types/visit.types';
 import { createObservable } from '@/utils/observable';
 import { Refusal } from '@/utils/refusal';
@@ -51,11 +52,13 @@ async function failureOf(error: unknown): Promise<ReportProgress> {
     : { step: 'failed', message: `${error.message}. Retake or delete it.`, photoId: error.photo.id };
 }
 
-function requireReportable(record: VisitRecord): void {
+function requireReportable(record: VisitRecord, signing?: Signing): void {
   requireDraft(record);
   const invalid = firstProblem(fieldsOf(record.visit));
   if (invalid) throw new Refusal(`Check the visit's details: ${invalid}`);
   if (livePhotos(record.photos).length === 0) throw new Refusal('A report needs at least one photo');
+  const mustBeSigned = signing ? signing === 'signed' : record.visit.signaturePath !== null;
+  if (mustBeSigned && !signatureHolds(record)) throw new Refusal('The report needs a new signature');
   const problem = signatureHolds(record) && signerProblem(signerOf(record));
   if (problem) throw new Refusal(problem);
 }
@@ -113,8 +116,11 @@ export class Reporter {
     return () => void (this.runs.size === 0 && this.pairCopies.release());
   }
 
-  /** Never rejects: the outcome is in the visit's status, or in `progress`. */
-  async finalize(visitId: string): Promise<void> {
+  /**
+   * Never rejects: the outcome is in the visit's status, or in `progress`. A draft that was signed is printed
+   * without its signature only if `signing` asks for that.
+   */
+  async finalize(visitId: string, signing?: Signing): Promise<void> {
     if (this.runs.has(visitId)) return;
     const run = {};
     this.runs.set(visitId, run);
@@ -123,7 +129,7 @@ export class Reporter {
     try {
       report({ step: 'stamping' });
       const asked = await this.visits.edit(visitId, (record) => {
-        requireReportable(record);
+        requireReportable(record, signing);
         return withClockNow(record);
       });
       const [signature, copies] = await Promise.all([
