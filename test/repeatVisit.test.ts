@@ -14,6 +14,7 @@ import {
 import { saveMarks } from '@/services/review/saveMarks';
 import type { Services } from '@/services/services.types';
 import { eraseVisit } from '@/services/storage/erase';
+import { files } from '@/services/storage/files';
 import { ACCOUNT_SITES } from '@/services/storage/history';
 import { listVisits } from '@/services/storage/queries';
 import { listLaterCopies } from '@/services/storage/repeatQueries';
@@ -102,6 +103,7 @@ test('the report has the pairs between the photos and the signature, and no earl
 test.each([
   [north(12), 'Same place: 12 m from the last visit'],
   [north(900, { accuracyM: 1_500 }), '900 m from the last visit. It may be the same place'],
+  [north(0, { accuracyM: 1_500 }), '0 m from the last visit. It may be the same place'],
   [north(0, { mocked: true }), 'could not be checked: no photo of this visit'],
   [null, 'could not be checked: no photo of this visit'],
 ])('page 1 of a visit by hand at %j says "%s"', async (fix, text) => {
@@ -138,6 +140,44 @@ test('a visit by hand goes by the nearest finalized visit of its account, throug
   const plan = rows(`EXPLAIN QUERY PLAN ${ACCOUNT_SITES}`).map(({ detail }) => detail);
   expect(plan.filter((step) => /SCAN|TEMP B-TREE/.test(step))).toEqual([]);
   expect(plan.join()).toContain('account_visits');
+});
+
+test('a visit that is surely here is named before a later one that only may be', async () => {
+  const app = await startWithVisit();
+  await finalizedByHand(app, 'shop', ACCOUNT);
+  await finalizedByHand(app, 'indoors', ACCOUNT, north(1_800, { accuracyM: 2_000 }));
+  await finalizedByHand(app, 'today', ACCOUNT, north(12));
+  expect(lastPrinted()).toMatch(/not its latest.*Same place: 12 m from that visit/s);
+});
+
+test('once the repeated visit is deleted, an older one of the account is not called the last', async () => {
+  const app = await twoVisits(1);
+  await app.reports.finalize(NEW);
+  await startRepeat(app, NEW, 'third');
+  await shoot(app, 'third', { visitId: 'third' });
+  await eraseVisit(app, NEW);
+  await app.reports.finalize('third');
+  expect(lastPrinted()).toMatch(/not its latest.*Same place: 0 m from that visit/s);
+});
+
+test.each([
+  ['is deleted', (app) => eraseVisit(app, OLD), []],
+  ['gets a box', (app, photo) => saveMarks(app, photo, HIDDEN), [1, 0]],
+  ['loses the photo', (app, photo) => removePhoto(app.visits, photo), []],
+])('a report is made again if the last visit %s while it prints', async (_, change, boxCounts) => {
+  const app = await twoVisits(1);
+  await reopenVisit(app, OLD);
+  const [earlier] = await photosOf(app, OLD);
+  const { adopt } = files;
+  jest.spyOn(files, 'adopt').mockImplementationOnce((...pdf) => {
+    void change(app, earlier);
+    return settle().then(() => adopt(...pdf));
+  });
+  await app.reports.finalize(NEW);
+  expect(app.reports.progress.get()[NEW]).toMatchObject({ message: expect.stringContaining('changed') });
+  await app.reports.finalize(NEW);
+  expect(pairPictures(lastPrinted()).map(({ boxes = [] }) => boxes.length)).toEqual(boxCounts);
+  expect(lastPrinted()).not.toContain('Revision');
 });
 
 test('another account ends the link, and typing the first again brings it back', async () => {

@@ -22,11 +22,13 @@ export interface History {
   ofAccount: EarlierSite[];
 }
 
+export type PlaceOutcome = 'same' | 'maybeSame' | 'elsewhere';
+
 /** Whether a visit is where the last one was. */
 export type SiteCheck =
   | { outcome: 'deleted' }
   | ({ visitId: string; started: Moment; isLatest: boolean } & (
-      { outcome: 'same' | 'elsewhere'; metres: number } | { outcome: 'noPlaceNow' | 'noPlaceThen' }
+      { outcome: PlaceOutcome; metres: number } | { outcome: 'noPlaceNow' | 'noPlaceThen' }
     ));
 
 /** What a report says of one photo of a pair. */

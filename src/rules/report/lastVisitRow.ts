@@ -1,11 +1,13 @@
 import compact from 'lodash/compact';
-import { FAR_DISTANCE_M } from '@/constants/limits';
 import { distanceText } from '@/rules/location/coordinates';
 import { formatDay } from '@/rules/shared/time';
 import type { SiteCheck } from '@/types/repeat.types';
 import type { ReportContent } from '@/types/report.types';
 
 const UNCHECKED = 'The distance could not be checked';
+
+const distanceFrom = ({ metres, isLatest }: { metres: number; isLatest: boolean }): string =>
+  `${distanceText(metres)} from ${isLatest ? 'the last' : 'that'} visit`;
 
 function findingOf(check: SiteCheck): string {
   switch (check.outcome) {
@@ -16,11 +18,11 @@ function findingOf(check: SiteCheck): string {
     case 'noPlaceThen':
       return `${UNCHECKED}: no photo of that visit has a real location`;
     case 'elsewhere':
-      return `Elsewhere: ${distanceText(check.metres)} from the last visit`;
+      return `Elsewhere: ${distanceFrom(check)}`;
+    case 'maybeSame':
+      return `${distanceFrom(check)}. It may be the same place, given the accuracy of the photos.`;
     case 'same':
-      return check.metres <= FAR_DISTANCE_M
-        ? `Same place: ${distanceText(check.metres)} from the last visit`
-        : `${distanceText(check.metres)} from the last visit. It may be the same place, given the accuracy of the photos.`;
+      return `Same place: ${distanceFrom(check)}`;
   }
 }
 
@@ -30,7 +32,7 @@ export function lastVisitRows({ history }: ReportContent): [label: string, value
   const { check, isOutsideSignature } = history;
   const day =
     check.outcome !== 'deleted' &&
-    formatDay(check.started) + (check.isLatest ? '' : ' (the nearest visit to this account, not its latest)');
+    formatDay(check.started) + (check.isLatest ? '' : ' (a visit to this account, but not its latest)');
   const lines = compact([day, findingOf(check), isOutsideSignature && 'This check was added after signing.']);
   return [['Last visit', lines.join('\n'), check.outcome === 'elsewhere']];
 }

@@ -6,7 +6,7 @@ import { siteCheck } from './sameSite';
 
 const shot = fc.record({
   standing: fc.integer({ min: -45, max: 45 }),
-  accuracyM: fc.constantFrom(3, 8, 40, 300, null),
+  accuracyM: fc.constantFrom(3, 8, 40, 300, 2_300, null),
   error: fc.constantFrom(-1, 0, 1),
   mockedTo: fc.constantFrom(null, null, null, 0, 2_300),
 });
@@ -19,15 +19,17 @@ const photosAt = (site: number, taken) =>
     }),
   );
 
-test('a visit is elsewhere exactly when it truly was, or the check says that it could not tell', () => {
+test('a visit is called the same place, or elsewhere, only if it was, and always if its fixes are good', () => {
   const property = fc.property(shots, shots, fc.constantFrom(0, 2_300), (then, now, site) => {
     const started = { at: '2026-10-06T05:00:00.000Z', tzOffset: '+05:30' };
     const history = { repeated: { id: 'old', started, photos: photosAt(0, then) }, ofAccount: [] };
-    const isFaked = (taken) => taken.every(({ mockedTo }) => mockedTo !== null);
-    const truth = site === 0 ? 'same' : 'elsewhere';
-    expect(siteCheck({ visit: sampleVisit(), photos: photosAt(site, now), history })?.outcome).toBe(
-      isFaked(now) ? 'noPlaceNow' : isFaked(then) ? 'noPlaceThen' : truth,
-    );
+    const { outcome } = siteCheck({ visit: sampleVisit(), photos: photosAt(site, now), history })!;
+    const real = (taken) => taken.filter(({ mockedTo }) => mockedTo === null);
+    const worst = Math.max(...real([...then, ...now]).map(({ accuracyM }) => accuracyM ?? 50));
+    const [truth, isKnowable] = site === 0 ? ['same', worst <= 3] : ['elsewhere', worst <= 300];
+    if (real(now).length === 0) expect(outcome).toBe('noPlaceNow');
+    else if (real(then).length === 0) expect(outcome).toBe('noPlaceThen');
+    else expect(isKnowable ? [truth] : [truth, 'maybeSame']).toContain(outcome);
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  fc.assert(property, { seed: 1, numRuns: 2_000 });
 });

@@ -1,38 +1,56 @@
 import compact from 'lodash/compact';
-import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 import { FAR_DISTANCE_M } from '@/constants/limits';
 import { distanceText, metresBetween } from '@/rules/location/coordinates';
 import { gap, realSpots, type Spot } from '@/rules/location/spots';
 import { isLinked, photosWithLostPair } from '@/rules/visit/repeat';
 import type { Located } from '@/types/place.types';
-import type { EarlierSite, SiteCheck } from '@/types/repeat.types';
+import type { EarlierSite, PlaceOutcome, SiteCheck } from '@/types/repeat.types';
 import type { VisitRecord } from '@/types/visit.types';
+import { isWeak } from './photoWarnings';
 import { livePhotos } from './slots';
 
-// The promise: a visit is called elsewhere only if none of its photos can have been within 100 m of an earlier one.
+// The promise: a visit is called elsewhere only if none of its photos can have been within 100 m of an earlier one,
+// and the same place only if two good fixes show that.
 
-function compared(here: Spot[], site: EarlierSite): { site: EarlierSite; metres: number; isSame: boolean } {
-  const pairs = realSpots(site.photos).flatMap((then) => here.map((now) => [then, now] as const));
-  return {
-    site,
-    metres: Math.min(...pairs.map((pair) => metresBetween(...pair))),
-    isSame: pairs.some((pair) => gap(...pair) <= FAR_DISTANCE_M),
-  };
+interface Comparison {
+  site: EarlierSite;
+  outcome: PlaceOutcome;
+  /** Infinite if either side has no real location. */
+  metres: number;
+}
+
+/** Indoors a fix can name the same mast from anywhere in town. */
+const hasGoodFix = ({ accuracyM }: Located): boolean => accuracyM !== null && !isWeak(accuracyM);
+
+function least(measure: (a: Spot, b: Spot) => number, here: Located[], there: Located[]): number {
+  return Math.min(...realSpots(here).flatMap((now) => realSpots(there).map((then) => measure(now, then))));
+}
+
+function compared(here: Located[], site: EarlierSite): Comparison {
+  const sureMetres = least(metresBetween, here.filter(hasGoodFix), site.photos.filter(hasGoodFix));
+  if (sureMetres <= FAR_DISTANCE_M) return { site, outcome: 'same', metres: sureMetres };
+  const outcome = least(gap, here, site.photos) <= FAR_DISTANCE_M ? 'maybeSame' : 'elsewhere';
+  return { site, outcome, metres: least(metresBetween, here, site.photos) };
 }
 
 /** Null for a first visit. With `fix`, as it would be after a shot from there. */
 export function siteCheck({ visit, photos, history }: VisitRecord, fix?: Located | null): SiteCheck | null {
   const sites = history?.repeated ? [history.repeated] : (history?.ofAccount ?? []);
-  const here = realSpots([...livePhotos(photos), ...(fix ? [fix] : [])]);
+  const here = [...livePhotos(photos), ...(fix ? [fix] : [])];
   const results = sites.map((site) => compared(here, site));
   // Among visits to the same site, which is nearest is only GPS noise, so the latest is named.
-  const best = results.find(({ isSame }) => isSame) ?? minBy(results, 'metres');
+  const best =
+    results.find(({ outcome }) => outcome === 'same') ??
+    sortBy(results, ({ outcome }) => outcome === 'elsewhere', 'metres')[0];
   if (!best) return isLinked(visit) ? { outcome: 'deleted' } : null;
 
-  const { site, metres, isSame } = best;
-  const named = { visitId: site.id, started: site.started, isLatest: site === sites[0] };
-  if (metres === Infinity) return { ...named, outcome: here.length === 0 ? 'noPlaceNow' : 'noPlaceThen' };
-  return { ...named, outcome: isSame ? 'same' : 'elsewhere', metres: Math.round(metres) };
+  const { site, metres, outcome } = best;
+  const isLastDeleted = isLinked(visit) && !history?.repeated;
+  const named = { visitId: site.id, started: site.started, isLatest: site === sites[0] && !isLastDeleted };
+  if (metres === Infinity)
+    return { ...named, outcome: realSpots(here).length === 0 ? 'noPlaceNow' : 'noPlaceThen' };
+  return { ...named, outcome, metres: Math.round(metres) };
 }
 
 /** "2.3 km from the last visit", or null unless a draft is elsewhere. The camera adds its live `fix`. */
