@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { deletePhoto } from '@/rules/review/slots';
-import { searchTerms, searchText } from '@/rules/visit/search';
 import { listVisits } from '@/services/storage/queries';
 import { fillIn, shootAll, startWithVisit, VISIT } from './field';
 import { FIELDS } from './samples';
@@ -51,11 +50,13 @@ test("a visit is found by its live photos' addresses, and by its fields as they 
   expect([await find('main rd'), await find('ramesh'), await find('suresh')]).toEqual([[], [], ['ramesh']]);
 });
 
-test('any part of a value finds it, in either case', () => {
+test('any part of a value finds it, in either case', async () => {
+  const { app, find } = await finder();
   const value = fc.string({ unit: fc.constantFrom(...'aZéßσς 01-२क'), minLength: 1 });
-  const property = fc.property(value, fc.nat(9), fc.nat(9), (text, from, length) => {
+  const property = fc.asyncProperty(value, fc.nat(9), fc.nat(9), async (text, from, length) => {
     const part = text.slice(from, from + length).replace(/^[ -]+|[ -]+$/g, '');
-    for (const term of searchTerms(part.toUpperCase())) expect(searchText([text])).toContain(term);
+    await fillIn(app, { borrower: text });
+    expect(await find(part.toUpperCase())).toContain(VISIT);
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -10,6 +10,8 @@ test.each([
   ['S. K. Traders', 'S.K. Traders'],
   ['Ram Nagar Dairy', 'ramnagar'],
   ['Ram Krishna', 'Ram-Krishna'],
+  ['Ramkrishna Nagar', 'Ram Krishnanagar'],
+  ['L & T', 'L&T'],
   ['Patil & Sons', 'patil and sons'],
   ['M&M Agro', 'M and M'],
   ['Steel P Ltd', 'Steel (P) Ltd'],
@@ -44,6 +46,13 @@ test.each([
   ['أحمد', 'محمد'],
   ['Patil & Sons', 'Patel & Sons'],
   ['Patil Sons', 'and'],
+  ['Mahatma Marg', 'amar'],
+  ['Mehra Villa', 'ravi'],
+  ['Pune,Maharashtra', 'nema'],
+  ['Khan & Sons', 'anand'],
+  ['Gupta Traders, Agra Mandi', 'Ram Traders'],
+  ['Kumar Traders', 'S. K. Traders'],
+  ['Patil Steel', 'L & T'],
 ])('%j is not found by %j', async (borrower, query) => {
   const app = await startWithVisit();
   await fillIn(app, { borrower }, 'one');

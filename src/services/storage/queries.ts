@@ -1,4 +1,4 @@
-import { searchReadings } from '@/rules/visit/search';
+import { searchPhrase, searchReadings, termOpenings } from '@/rules/visit/search';
 import type { PhotoKey } from '@/types/photo.types';
 import type { Visit, VisitSummary } from '@/types/visit.types';
 import type { Database } from './database';
@@ -8,8 +8,16 @@ const NAMES = ['activity', 'borrower', 'loanAccountNo']
   .map((name) => `substr(${name}, 1, 100) AS ${name}`)
   .join();
 const RECENT_ACTIVITY_COUNT = 6;
+const HOLDS = "instr(replace(searchText, ' ', ''), ?)";
+const HOLDS_ONE_OF = 'EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value))';
 
-function listMatching(database: Database, limit: number, terms: string[]): Promise<VisitSummary[]> {
+function listMatching(
+  database: Database,
+  limit: number,
+  terms: string[],
+  phrase: string | null,
+): Promise<VisitSummary[]> {
+  const ofEachTerm = (condition: string): string => `${condition} AND `.repeat(terms.length) + 'TRUE';
   return database((sql) =>
     sql.getAllAsync<VisitSummary>(
       `SELECT id, status, ${NAMES}, createdAt, createdOffset,
@@ -20,8 +28,9 @@ function listMatching(database: Database, limit: number, terms: string[]): Promi
           WHERE later.repeatedVisitId = visits.id AND later.earlierPhotosPrinted != '[]'
             AND later.status != 'erasing') AS laterReportCount
        FROM visits INDEXED BY visit_search
-       WHERE ${'instr(searchText, ?) AND '.repeat(terms.length)}status != 'erasing' ORDER BY seq DESC LIMIT ?`,
-      [...terms, limit],
+       WHERE ${ofEachTerm(HOLDS)} AND (${ofEachTerm(HOLDS_ONE_OF)} OR ${HOLDS})
+         AND status != 'erasing' ORDER BY seq DESC LIMIT ?`,
+      [...terms, ...terms.map((term) => JSON.stringify(termOpenings(term))), phrase, limit],
     ),
   );
 }
@@ -29,7 +38,7 @@ function listMatching(database: Database, limit: number, terms: string[]): Promi
 /** Newest first. `query` is text as typed, never SQL or a pattern. */
 export async function listVisits(database: Database, limit: number, query = ''): Promise<VisitSummary[]> {
   for (const terms of searchReadings(query)) {
-    const found = await listMatching(database, limit, terms);
+    const found = await listMatching(database, limit, terms, searchPhrase(query));
     if (found.length > 0) return found;
   }
   return [];
