@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { elsewhereText } from '@/rules/review/sameSite';
 import { deletePhoto } from '@/rules/review/slots';
 import { FOLDING_VERSION, searchText } from '@/rules/visit/search';
 import { startServices } from '@/services/start';
@@ -26,7 +27,7 @@ async function withRemovedPhoto() {
 }
 
 function foldOtherwise() {
-  rows("UPDATE visits SET searchText = 'stale'");
+  rows("UPDATE visits SET searchText = 'stale', accountKey = NULL");
   rows('UPDATE searchFolding SET version = version - 1');
 }
 
@@ -39,8 +40,8 @@ test('a change to the folding comes with a new FOLDING_VERSION', () => {
     'ＡＢ (x)',
   ];
   expect([FOLDING_VERSION, searchText(sample).normalize()]).toEqual([
-    2,
-    'josedsouzaandsons\ncc001234\nशरीगणेशजमीनटरेडरस\nοδυσσεασstrasse\nabx\n’&/-()',
+    3,
+    ' jose d souza and sons\n cc 00 12 34\n शरी गणेश जमीन टरेडरस\n οδυσσεασ strasse\n ab x\n’&/-()',
   ]);
 });
 
@@ -48,10 +49,20 @@ test("opening 0.1.0's data does not make a removed photo searchable, at any stag
   await withRemovedPhoto();
   await storeAsFormat(1);
   await migrate(await openDatabaseAsync(''), MIGRATIONS.slice(0, 2));
-  expect(texts()).toEqual([expect.stringContaining('4main')]);
-  expect(texts()[0]).not.toContain('9main');
+  expect(texts()).toEqual([expect.stringContaining('4 main')]);
+  expect(texts()[0]).not.toContain('9 main');
   const app = await restart();
   expect([await found(app, '4main'), await found(app, '9main')]).toEqual([[VISIT], []]);
+});
+
+test("what opening 0.1.0's data stores does not depend on the text that format 2's migration wrote", async () => {
+  await withRemovedPhoto();
+  const edited = texts();
+  await storeAsFormat1();
+  await migrate(await openDatabaseAsync(''), MIGRATIONS.slice(0, 2));
+  rows("UPDATE visits SET searchText = 'by another rule'");
+  await restart();
+  expect(texts()).toEqual(edited);
 });
 
 test('texts of another folding become those that editing gives, despite a kill or a failure at any step', () =>
@@ -77,6 +88,35 @@ test('a full disk opens all the same, and the texts are written at a later start
   expect(await found(await restart(), '')).toEqual([VISIT]);
   phone.freeBytes = 8e9;
   expect(await found(await restart(), '4main')).toEqual([VISIT]);
+});
+
+/** A draft 2.3 km from its account's last visit, after a start at which a full disk held up the account keys. */
+async function withoutAccountKeys() {
+  const before = await startWithVisit();
+  await fillIn(before, { loanAccountNo: '445566' });
+  await shootAll(before, 'then');
+  await before.reports.finalize(VISIT);
+  await fillIn(before, { ...FIELDS, loanAccountNo: '445566' }, 'today');
+  await shoot(before, 'now', { visitId: 'today', fix: { ...FIX, lat: FIX.lat + 0.0207 } });
+  await settle();
+  foldOtherwise();
+  phone.freeBytes = 0;
+  const app = await restart();
+  phone.freeBytes = 8e9;
+  expect(texts()).toEqual(['stale', 'stale']);
+  return app;
+}
+
+test('a report waits for the account keys, so that it cannot miss the last visit', async () => {
+  await (await withoutAccountKeys()).reports.finalize('today');
+  expect(phone.printed[1].html).toContain('Elsewhere: 2.3 km from the last visit');
+});
+
+test('saving a form has the account keys written, in time for the camera', async () => {
+  const app = await withoutAccountKeys();
+  await fillIn(app, { remarks: 'Seen' }, 'today');
+  await settle();
+  expect(elsewhereText(await app.visits.require('today'))).toBe('2.3 km from the last visit');
 });
 
 test('many visits take few statements, an edit meanwhile stands, and the next start does nothing', async () => {

@@ -128,6 +128,8 @@ export class Reporter {
     const report = (progress?: ReportProgress): void => void (isWanted() && this.report(visitId, progress));
     try {
       report({ step: 'stamping' });
+      // Until then, the account's earlier visits may not be found.
+      await this.visits.ensureDerived();
       const asked = await this.visits.edit(visitId, (record) => {
         requireReportable(record, signing);
         return withClockNow(record);

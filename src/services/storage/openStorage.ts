@@ -5,7 +5,6 @@ import { files } from './files';
 import { MIGRATIONS } from './migrations';
 import { openProfileStore, type ProfileStore } from './profileStore';
 import { holdReserve } from './reserve';
-import { renewSearchTexts } from './searchTexts';
 import { VisitFolders } from './visitFolders';
 import { VisitStore } from './visitStore';
 
@@ -23,7 +22,6 @@ export async function openStorage(): Promise<StorageServices> {
   const [database, profile] = await Promise.all([openDatabase(MIGRATIONS), openProfileStore()]);
   const visits = new VisitStore(database);
   holdReserve();
-  const renewed = renewSearchTexts(database).then((wasDue) => (wasDue ? visits.refreshDerived() : undefined));
-  bestEffort('renew the search texts', renewed);
+  bestEffort('renew the search texts', visits.ensureDerived());
   return { database, profile, visits, folders: new VisitFolders(visits) };
 }

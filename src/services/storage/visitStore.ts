@@ -7,6 +7,7 @@ import { Refusal } from '@/utils/refusal';
 import { inTransaction, type Database, type Sql } from './database';
 import { dropVisitRows } from './dropVisitRows';
 import { asksAnew, canDependOn, withHistory } from './history';
+import { renewSearchTexts } from './searchTexts';
 import { isDeletedId, selectLeastMissedPictures, selectRecord, writeChanges } from './visitRows';
 
 /** Undefined while loading, null for a visit that does not exist, or the reason it could not be read. */
@@ -37,6 +38,7 @@ export class VisitStore {
   readonly lastChange = createObservable<{ before: Photo[]; after: Photo[] }>({ before: [], after: [] });
   /** Counts the visits deleted since the start. */
   deletions = 0;
+  private deriving?: Promise<void>;
   private readonly watched = new Map<string, { state: Writable<WatchedRecord>; watchers: number }>();
 
   constructor(private readonly database: Database) {}
@@ -76,10 +78,19 @@ export class VisitStore {
     this.revision.set(this.revision.get() + 1);
   }
 
-  /** After the visits' search texts and account keys were written anew. */
-  refreshDerived(): Promise<void> {
+  /** Resolves once every visit's search text and account key are up to date. After a failure it tries again. */
+  ensureDerived(): Promise<void> {
+    this.deriving ??= this.derive().catch((error) => {
+      this.deriving = undefined;
+      throw error;
+    });
+    return this.deriving;
+  }
+
+  private async derive(): Promise<void> {
+    if (!(await renewSearchTexts(this.database))) return;
     this.refreshLists();
-    return this.database(async (sql) => {
+    await this.database(async (sql) => {
       for (const record of await this.withNewHistories(sql, () => true)) this.show(record.visit.id, record);
     });
   }

@@ -3,6 +3,7 @@ import { FIRST_VISIT, UNREPORTED, UNSIGNED } from '@/rules/visit/draftState';
 import { linkTo } from '@/rules/visit/repeat';
 import { FIELD_NAMES, fieldsOf, storedFields } from '@/rules/visit/visitFields';
 import { currentMoment, withClockNow } from '@/services/shared/clock';
+import { bestEffort } from '@/services/shared/errorLog';
 import type { StorageServices } from '@/services/storage/openStorage';
 import { patchVisit, requireDraft } from '@/services/storage/visitStore';
 import type { Visit, VisitFields } from '@/types/visit.types';
@@ -56,4 +57,6 @@ export async function saveFields(
     },
     () => ({ ...newVisit(visitId, prefilled), ...linkTo(repeated) }),
   );
+  // The camera needs the account keys. A full disk may have held them up, and there is room again.
+  bestEffort('renew the search texts', visits.ensureDerived());
 }
