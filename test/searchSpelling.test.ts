@@ -12,6 +12,7 @@ test.each([
   ['Ram Krishna', 'Ram-Krishna'],
   ['Ramkrishna Nagar', 'Ram Krishnanagar'],
   ['L & T', 'L&T'],
+  ['अ\u0945ग्रो', 'ॲग्रो'],
   ['Patil & Sons', 'patil and sons'],
   ['M&M Agro', 'M and M'],
   ['Steel P Ltd', 'Steel (P) Ltd'],
@@ -64,7 +65,7 @@ test('groups of digits are one number if a visit has it, and otherwise several',
   await fillIn(app, { loanAccountNo: '0012345678' });
   await shootAll(app, 'a');
   await fillIn(app, { loanAccountNo: '78/3456' }, 'other');
-  for (const query of ['345678 411001', '5678 411001', '3456 78'])
+  for (const query of ['345678 411001', '5678 411001', '345678,411001', 'pune/345678', '3456 78'])
     expect(await found(app, query)).toEqual([VISIT]);
   expect(await found(app, '345678 411002')).toEqual([]);
 });

@@ -58,7 +58,7 @@ test("opening 0.1.0's data does not make a removed photo searchable, at any stag
 test("what opening 0.1.0's data stores does not depend on the text that format 2's migration wrote", async () => {
   await withRemovedPhoto();
   const edited = texts();
-  await storeAsFormat1();
+  await storeAsFormat(1);
   await migrate(await openDatabaseAsync(''), MIGRATIONS.slice(0, 2));
   rows("UPDATE visits SET searchText = 'by another rule'");
   await restart();

@@ -13,7 +13,7 @@ const paired = (from: string, to: string): [string, string][] =>
 
 /** Letters that stand for each other, though Unicode does not decompose them. */
 const VARIANTS = new Map<string, string>([
-  ...Object.entries({ '&': 'and', æ: 'ae', œ: 'oe' }),
+  ...Object.entries({ '&': 'and', æ: 'ae', œ: 'oe', ॲ: 'अ\u0945' }),
   ...paired('øłđς', 'oldσ'),
   // The moon dots of Devanagari, Bengali, Gurmukhi, Gujarati and Odia are typed as plain dots.
   ...paired('\u0901\u0981\u0a70\u0a81\u0b01', '\u0902\u0982\u0a02\u0a82\u0b02'),

@@ -16,8 +16,8 @@ const MAX_VALUE_LENGTH = 500;
 /** `S. K.` and `L & T`. Apart, their letters would be found in almost any visit. */
 const INITIALS = /\b[a-z](?: (?:and )?[a-z]\b)+/g;
 
-/** The folded words, parted at signs too. */
-const partsOf = (text: string): string[] => foldedWords(text.replace(/[\p{P}\p{S}]/gu, ' $& '));
+const partedAtSigns = (text: string): string => text.replace(/[\p{P}\p{S}]/gu, ' $& ');
+const partsOf = (text: string): string[] => foldedWords(partedAtSigns(text));
 
 /** What a search looks through: a line for each value, with a space before each word, and then their signs. */
 export function searchText(values: (string | null)[]): string {
@@ -51,11 +51,11 @@ export function searchTerms(query: string): string[] {
   );
 }
 
-/** The terms to try until some find a visit: `3456 78` is one number if any visit has it, and otherwise two. */
+/** The terms to try until some find a visit: `3456 78` or `3456,78` is one number if any visit has it, and otherwise two. */
 export function searchReadings(query: string): string[][] {
   const terms = searchTerms(query);
   const joined = wordsJoinedAt(/\d (?=\d)/g, terms);
-  return uniqWith([uniq(joined), uniq(terms)], isEqual);
+  return uniqWith([joined, terms, searchTerms(partedAtSigns(query))].map(uniq), isEqual);
 }
 
 /**
