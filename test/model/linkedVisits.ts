@@ -61,7 +61,7 @@ async function act(
 ) {
   if (act === 'erase') return pick < 4 ? eraseVisit(app, visitId) : undefined;
   if (statusOf(visitId) === 'finalized') await reopenVisit(app, visitId);
-  if (act === 'finalize') return app.reports.finalize(visitId);
+  if (act === 'finalize') return app.reports.finalize(visitId, 'unsigned');
   if (act === 'sign') return app.signatures.save(visitId, `M10 10l0.1 0L200 ${90 + pick}`);
   const { photos } = await app.visits.require(visitId);
   const pool = photos.filter(({ state }) => state === (act === 'restore' ? 'removed' : 'live'));
@@ -96,7 +96,7 @@ export async function expectSoundReport(app: Services) {
 
 export async function expectTruePairs(app: Services, unpaired: Set<string>) {
   if (statusOf(NEW) === 'finalized') await reopenVisit(app, NEW);
-  await app.reports.finalize(NEW);
+  await app.reports.finalize(NEW, 'unsigned');
   expect(statusOf(NEW)).toBe('finalized');
   const pairs = liveRows(NEW).flatMap((now) => {
     const name = photoName(sceneOf(now));
