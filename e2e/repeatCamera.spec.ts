@@ -179,3 +179,25 @@ test('a turned photo’s ghost lies as the camera saw it, and what was hidden st
   await expectGhost(page, COLOURS.green, 0.6, 0.3);
   await expectGhost(page, COLOURS.blue, 0.1, 0.6);
 });
+
+test('with 200% text or on its side, a long caption leaves most of the picture free', async ({
+  app,
+  page,
+}) => {
+  await reviewOf(app, 'red');
+  await captionAndFinalize(app, 'North wall at lintel level, with shuttering for the slab. '.repeat(2));
+  await app.moveTo({ ...PUNE, latitude: PUNE.latitude + 0.00036 });
+  await visitAgain(app);
+  const cardHeight = async () => {
+    await expect(repeatCard(app)).toContainText('Taken 40 m away');
+    return (await repeatCard(app).boundingBox())!.height;
+  };
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect.poll(cardHeight).toBeLessThan(360 / 5);
+
+  await app.tap('Back');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await app.tap('Next');
+  await expect.poll(cardHeight).toBeLessThan(480 / 5);
+});

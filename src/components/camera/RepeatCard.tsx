@@ -5,10 +5,11 @@ import { SmallButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { announce } from '@/contexts/NoticeContext';
 import type { RepeatGuide } from '@/hooks/camera/useRepeatGuide';
+import { useIsWide } from '@/hooks/shared/useIsWide';
 import { awayText } from '@/rules/camera/repeatOrder';
 import { captureMoment, formatDay } from '@/rules/shared/time';
 import { palette } from '@/theme/colors';
-import { overlayCardStyle, RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import { overlayCardStyle, RADIUS, textScale, TOUCH_TARGET } from '@/theme/metrics';
 import type { Fix } from '@/types/place.types';
 
 const OVER_PICTURE = { maxFontSizeMultiplier: 1.5 };
@@ -23,6 +24,8 @@ interface RepeatCardProps {
 export function RepeatCard({ guide, fix, isBusy }: RepeatCardProps): ReactNode {
   const { photo, place, skip } = guide;
   const away = awayText(photo, fix);
+  // The card lies over the top of the ghost, where the roof is.
+  const captionLines = useIsWide() || textScale() > 1.2 ? 1 : 2;
   const spoken = [`Last visit's photo ${place}`, photo.caption].filter(Boolean).join(': ');
   useEffect(() => announce(spoken), [spoken]);
 
@@ -40,7 +43,7 @@ export function RepeatCard({ guide, fix, isBusy }: RepeatCardProps): ReactNode {
             </Label>
             {` · ${formatDay(captureMoment(photo))}`}
           </Label>
-          <Label bold size={14} numberOfLines={2} {...OVER_PICTURE}>
+          <Label bold size={14} numberOfLines={captionLines} {...OVER_PICTURE}>
             {photo.caption ?? 'Last visit’s photo'}
           </Label>
         </View>
