@@ -201,3 +201,20 @@ test('with 200% text or on its side, a long caption leaves most of the picture f
   await app.tap('Next');
   await expect.poll(cardHeight).toBeLessThan(480 / 5);
 });
+
+test('that the link has ended is in sight while the account is typed at the edge of the screen', async ({
+  app,
+  page,
+}) => {
+  await app.startVisit({ 'Loan account number': '0012 3456' });
+  await shootColours(app, 'red');
+  await app.review();
+  await finalize(app);
+  await app.tap('Visit again');
+  await app.field('Loan account number').click();
+  // What a keyboard leaves.
+  await page.setViewportSize({ width: 360, height: 360 });
+  await page.keyboard.type('7');
+  await expect(app.text('link to the last visit has ended')).toBeInViewport({ ratio: 0.99 });
+  await expect(app.field('Loan account number')).toBeInViewport({ ratio: 0.99 });
+});

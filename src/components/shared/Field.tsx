@@ -32,6 +32,8 @@ export interface FieldProps extends TextInputProps {
   problem?: string | null;
   /** Shown after the label. */
   note?: string;
+  /** Lies under the input, and is kept in view with it. */
+  below?: ReactNode;
   /** Shows the label inside the empty input, where there is no room above it. */
   isCompact?: boolean;
   ref?: Ref<FieldHandle>;
@@ -44,6 +46,7 @@ export function Field({
   value = '',
   problem: ownProblem,
   note,
+  below,
   isCompact,
   ref,
   ...props
@@ -110,6 +113,7 @@ export function Field({
           {problem}
         </Label>
       )}
+      {below}
       {/* Only what an earlier version stored can be this long. */}
       {value.length > maxLength && (
         <Label size={14} color="warning">

@@ -81,13 +81,13 @@ export function VisitForm({ navigation, route, record, repeated }: VisitFormProp
               ref={(input) => void (inputs.current[name] = input)}
               value={form.fields[name]}
               problem={form.problemOf(name)}
+              below={name === 'loanAccountNo' && record && <LinkEndedWarning visit={record.visit} />}
               returnKeyType="next"
               submitBehavior="submit"
               onChangeText={(text) => form.change(name, text)}
               onBlur={() => form.leave(name)}
               onSubmitEditing={() => focus(FIELD_NAMES[index + 1])}
             />
-            {name === 'loanAccountNo' && record && <LinkEndedWarning visit={record.visit} />}
             {name === 'activity' && (
               <Chips
                 labels={form.recentActivities}
