@@ -56,3 +56,40 @@ test('Review and the summary say that the visit is elsewhere', async () => {
   await tap('Continue');
   expect(sees('2.3 km from the last visit')).toBe(true);
 });
+
+describe('deleting the earlier visit', () => {
+  async function shootRepeat() {
+    await finalizeFirstVisit();
+    await tap('Visit again', 'Next');
+    await wait(2_000);
+    await take('new');
+  }
+
+  test('names the draft that repeats it beforehand, and that draft then says what it lost', async () => {
+    await shootRepeat();
+    await tap('Back', 'Save Draft', 'Remove Ganesh Traders');
+    expect(sees(/A draft repeats this visit, and will lose its “Then and now”/)).toBe(true);
+    await tap('Delete', /^Ganesh Traders/);
+    expect(sees('The visit that this one repeats was deleted')).toBe(true);
+    await tap('Photos (1)');
+    expect(sees(/^Photo 1 is no longer paired/)).toBe(true);
+    await tap(/^Photo 1/);
+    expect(sees(/Then and now|Pair with last visit/)).toBe(false);
+    await tap('Back', 'Continue');
+    expect(sees(/^Photo 1 is no longer paired/)).toBe(true);
+  });
+
+  test('does not call it the only copy while a later report has its photos', async () => {
+    phone.picksFolder = false;
+    phone.answers.gallery = 'denied';
+    await shootRepeat();
+    await tap('Review', 'Continue', 'Skip');
+    await wait(2_000);
+    await tap('Back', 'Remove Ganesh Traders');
+    expect([/Later reports keep copies/, /only full copy/, /A draft repeats/].map(sees)).toEqual([
+      true,
+      true,
+      false,
+    ]);
+  });
+});

@@ -7,12 +7,17 @@ import type { Services } from '@/services/services.types';
 import { logFailure } from '@/services/shared/errorLog';
 import { eraseVisit } from '@/services/storage/erase';
 import { earlierPdfs } from '@/services/storage/pdfFiles';
+import { findOpenRepeat } from '@/services/storage/repeatQueries';
 import type { VisitSummary } from '@/types/visit.types';
 
-async function readText({ copies }: Services, visit: VisitSummary): Promise<string> {
+async function readText({ copies, database }: Services, visit: VisitSummary): Promise<string> {
   try {
     const record = await copies.read(visit.id);
-    return deletionText(visit, { record, hasEarlierPdfs: (await earlierPdfs(record.visit)).length > 0 });
+    return deletionText(visit, {
+      record,
+      hasEarlierPdfs: (await earlierPdfs(record.visit)).length > 0,
+      hasOpenRepeat: (await findOpenRepeat(database, visit.id)) !== undefined,
+    });
   } catch (error) {
     // A visit that cannot be read must still be deletable.
     logFailure('read the visit to delete', error);
