@@ -116,8 +116,10 @@ async function previewRetakeAndDelete(app: Inspector, subjects: Subject[]): Prom
   await app.tap('Back');
   await app.page.getByRole('button', { name: 'Removed' }).click();
   await screenshot(app, 'removed');
-  if (subjects.length > 1) await app.button('Restore').first().click();
-  await expect(app.button('Restore')).toHaveCount(1);
+  if (subjects.length > 1) {
+    await app.button('Restore').first().click();
+    await app.text(`Photo ${subjects.length} restored`).waitFor();
+  }
   await app.tap('Back');
 }
 
