@@ -11,6 +11,7 @@ import { removePhoto, restorePhoto } from '@/services/review/photoCommands';
 import { saveMarks } from '@/services/review/saveMarks';
 import { sharePhoto } from '@/services/review/sharePhoto';
 import type { Services } from '@/services/services.types';
+import { erasePhoto, eraseRemovedPhotos } from '@/services/storage/erase';
 import type { Marks, Turns } from '@/types/marks.types';
 import type { Photo } from '@/types/photo.types';
 import { live, pass, restart, settle, shoot, shootAll, shown, startWithVisit, VISIT } from './field';
@@ -270,6 +271,38 @@ describe('what is hidden stays hidden', () => {
       expect([phone.shared.length, storedPaths().includes(path)]).toEqual([2, true]);
     },
   );
+
+  test.each([
+    ['Delete forever', 3],
+    ['Delete forever', 2],
+    ['Erase removed photos', 3],
+    ['Erase removed photos', 1],
+  ] as const)('%s does not let out a PDF of format %i that shows what the take hid', async (way, format) => {
+    let { app, photo } = await visitWith();
+    await app.reports.finalize(VISIT);
+    const unmarked = await pdfOf(app);
+    await reopenVisit(app, VISIT);
+    if (format !== 3) app = await storeAsFormat(format).then(restart);
+    await mark(app, photo, HIDDEN);
+    await app.reports.finalize(VISIT);
+    const marked = await pdfOf(app);
+    await reopenVisit(app, VISIT);
+    await shoot(app, 'desk', { lineageId: photo.lineageId });
+    if (way === 'Delete forever') await erasePhoto(app, photo);
+    else await app.reports.finalize(VISIT).then(() => eraseRemovedPhotos(app, [photo]));
+
+    const { visits } = await restart();
+    await expect(sheet(sharePdf(visits, VISIT, unmarked))).rejects.toThrow('a part of a deleted photo');
+    await sheet(sharePdf(visits, VISIT, marked));
+    expect(phone.shared.map(({ uri }) => uri)).toEqual([DOCUMENTS + marked]);
+  });
+});
+
+test('a photo that was shared on a full disk is known to have gone out', async () => {
+  const { app, photo } = await visitWith();
+  phone.freeBytes = 0;
+  await sheet(sharePhoto(app, photo));
+  expect(alreadySentText(await readSentCopies(app.visits, photo), HIDDEN)).toContain('by Share photo');
 });
 
 test('a new box is told where the photo has already gone without it', async () => {

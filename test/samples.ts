@@ -86,6 +86,7 @@ export const sampleVisit = (changes: Partial<Visit> = {}): Visit => ({
   ...UNSIGNED,
   ...UNREPORTED,
   issuedPdfs: [],
+  withheldPdfs: [],
   clock: { spans: [], events: {} },
   createdAt: FACTS.capturedAt,
   createdOffset: FACTS.tzOffset,

@@ -47,6 +47,8 @@ export interface Visit extends Omit<VisitFields, 'loanAccountNo' | 'loanType'> {
   pdfPath: string | null;
   /** Oldest first, the current one too. Read it through `issuedPdfsOf`, which adds those of earlier formats. */
   issuedPdfs: IssuedPdf[];
+  /** The paths of those that show a part which a photo hid when it was deleted forever. */
+  withheldPdfs: string[];
   /** Set while a PDF is being moved in. After a kill it names a file that never was a report. */
   pendingPdfPath: string | null;
   /** Whether the current PDF has a copy in public storage. */

@@ -23,7 +23,7 @@ export const marksFor = (pick: number): Marks => ({
 /** The invariant "nothing hidden ever leaves", judged by the files that the phone's fakes were handed. */
 export class HiddenParts {
   /** By scene, as of the last Done. */
-  private readonly marks: Record<string, Marks> = {};
+  private marks: Record<string, Marks> = {};
   private unsure?: { name: string; marks: Marks };
   private readonly seenInFolder = new Set<string>();
 
@@ -37,6 +37,11 @@ export class HiddenParts {
       this.unsure = { name, marks };
       throw error;
     }
+  }
+
+  /** For data of a release that had none. */
+  forgetMarks() {
+    this.marks = {};
   }
 
   verifySent() {

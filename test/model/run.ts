@@ -212,6 +212,7 @@ export class Run {
     await this.finish();
     await this.kill();
     await storeAsFormat(format);
+    this.hidden.forgetMarks();
     if (format === 1) this.model = this.modelInFormat1();
     return { work: () => this.launch(), after: this.model };
   }

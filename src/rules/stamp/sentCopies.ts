@@ -50,8 +50,16 @@ const covers = (outer: Box, inner: Box): boolean =>
   outer.x + outer.width >= inner.x + inner.width - ROUNDING &&
   outer.y + outer.height >= inner.y + inner.height - ROUNDING;
 
-export const showsWhatIsHidden = ({ hidden }: SentCopy, marks: Marks): boolean =>
+const showsWhatIsHidden = ({ hidden }: SentCopy, marks: Marks): boolean =>
   shapesOf(marks, 'hide').some((box) => !hidden.some((earlier) => covers(earlier, box)));
+
+/** Those of the visit's `pdfPaths` that show a part which `photo` now hides. */
+export function pdfsExposing(photo: Photo, visitPhotos: Photo[], pdfPaths: string[]): string[] {
+  const copies = sentCopiesOf(photo, visitPhotos, pdfPaths).filter((copy) =>
+    showsWhatIsHidden(copy, photo.marks),
+  );
+  return pdfPaths.filter((path) => copies.some(({ pdfPath }) => pdfPath === path));
+}
 
 /** What to say when `marks` hide something that is already out. Null if they do not. */
 export function alreadySentText(copies: SentCopy[], marks: Marks): string | null {

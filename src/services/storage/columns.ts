@@ -35,6 +35,7 @@ export const VISIT_COLUMNS: Columns<Visit> = {
   signedOffset: 'value',
   pdfPath: 'value',
   issuedPdfs: 'json',
+  withheldPdfs: 'json',
   pendingPdfPath: 'value',
   pdfCopied: 'flag',
   pdfCopiedTo: 'value',

@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import union from 'lodash/union';
 import { markErasing } from '@/rules/review/slots';
+import { pdfsExposing } from '@/rules/stamp/sentCopies';
 import { dropPhoto } from '@/services/camera/capture';
 import type { Services } from '@/services/services.types';
 import { logFailure } from '@/services/shared/errorLog';
@@ -11,6 +13,7 @@ import { Refusal } from '@/utils/refusal';
 import { inTransaction } from './database';
 import { dropVisitRows } from './dropVisitRows';
 import { despiteFullDisk } from './fullDisk';
+import { earlierPdfs } from './pdfFiles';
 import { holdReserve } from './reserve';
 import { patchVisit, requireDraft } from './visitStore';
 
@@ -42,6 +45,17 @@ export function finishErasingPhoto(services: Services, photo: Photo): Promise<vo
   );
 }
 
+/** A photo's boxes go with its row, so the visit has to remember which PDFs they kept in. */
+function withholdingPdfs(record: VisitRecord, pdfPaths: string[]): VisitRecord {
+  const { visit, photos } = record;
+  const exposing = photos.flatMap((photo) =>
+    photo.state === 'erasing' ? pdfsExposing(photo, photos, pdfPaths) : [],
+  );
+  return exposing.length > 0
+    ? patchVisit(record, { withheldPdfs: union(visit.withheldPdfs, exposing) })
+    : record;
+}
+
 /** Marks those of `ids` that are still removed, if `isAllowed`. Resolves to the photos being erased. */
 async function markPhotos(
   { visits }: Services,
@@ -49,8 +63,11 @@ async function markPhotos(
   ids: string[],
   isAllowed: (record: VisitRecord) => boolean,
 ): Promise<Photo[]> {
+  const pdfPaths = (await earlierPdfs((await visits.require(visitId)).visit)).map(({ path }) => path);
   const mark = (record: VisitRecord): VisitRecord =>
-    isAllowed(record) ? { ...record, photos: ids.reduce(markErasing, record.photos) } : record;
+    isAllowed(record)
+      ? withholdingPdfs({ ...record, photos: ids.reduce(markErasing, record.photos) }, pdfPaths)
+      : record;
   const { photos } = await despiteFullDisk(visits, { visitId, id: ids[0] }, () => visits.edit(visitId, mark));
   return photos.filter(({ id, state }) => ids.includes(id) && state === 'erasing');
 }

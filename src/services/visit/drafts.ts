@@ -19,6 +19,7 @@ function newVisit(id: string, fields: VisitFields): Visit {
     ...UNSIGNED,
     ...UNREPORTED,
     issuedPdfs: [],
+    withheldPdfs: [],
     ...times,
   };
   return withClockNow({ visit, photos: [], history: undefined }, 'started').visit;
