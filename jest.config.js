@@ -15,4 +15,9 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // The screens' tests grow a worker past 1.5 GB, which takes longer to free than the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '400MB',
+};

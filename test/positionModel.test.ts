@@ -105,4 +105,4 @@ test('no stamp has a fix older than 30 s or never reported, or a false GPS time'
   await fc.assert(property, { seed: 9, numRuns: 150 });
   expect(seen.fixes).toBeGreaterThan(1_000);
   expect(seen.corrections).toBeGreaterThan(100);
-}, 60_000);
+});

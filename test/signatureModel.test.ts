@@ -69,4 +69,4 @@ test('ink is printed exactly when the content is what was signed, and under the 
     playAndPrint([{ ...opening, act: 'sign' }, ...steps, ...steps.filter(({ act }) => act !== 'sign')]),
   );
   await fc.assert(property, { seed: 1, numRuns: 60 });
-}, 60_000);
+});
