@@ -379,10 +379,10 @@ describe('a blurred or dark shot', () => {
     expect([sees('Too dark'), sees('Photo 2')]).toEqual([true, true]);
   });
 
-  test('gives way to the next shot, unless its warning had not come yet', async () => {
+  test('stays pointed out after a good shot, also if its warning comes only then', async () => {
     await openCamera();
     await take('dark shed', 'gate');
-    expect(sees('Too dark')).toBe(false);
+    expect([sees('Too dark'), sees('Photo 1')]).toEqual([true, true]);
     let release = () => {};
     phone.decodeGate = new Promise((resolve) => (release = resolve));
     await take('blurred meter', 'yard');
