@@ -14,6 +14,8 @@ import { NoticeBar } from './NoticeBar';
 /** The filmstrip is the widest thing in the panel. */
 const PANEL_WIDTH = 6 * TOUCH_TARGET + 8;
 const RAIL_WIDTH = TOUCH_TARGET + 8;
+/** A larger title would wrap, and take its second line from the photo. */
+const TITLE_SCALE_BY_PHOTOS = 1.15;
 
 interface ScreenProps {
   title: string;
@@ -63,7 +65,7 @@ export function Screen(props: ScreenProps): ReactNode {
               size={isBeside ? 18 : 21}
               role="heading"
               aria-live="polite"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={showsPhotos ? TITLE_SCALE_BY_PHOTOS : 1.5}
               style={isRail ? onlyReadStyle : styles.fill}
             >
               {title}

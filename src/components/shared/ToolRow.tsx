@@ -45,9 +45,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, backgroundColor: palette.paper },
   tool: {
     flexGrow: 1,
-    minWidth: '19%',
+    // A thumb's width in the panel of a wide window.
+    minWidth: '16.6%',
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     alignItems: 'center',
     paddingVertical: 4,
     borderRadius: RADIUS,

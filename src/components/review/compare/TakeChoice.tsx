@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/shared/Button';
 import { useIsWide } from '@/hooks/shared/useIsWide';
 import type { Difference } from '@/rules/review/compareTakes';
+import { textScale } from '@/theme/metrics';
 import { TakeDifferences } from './TakeDifferences';
 
 /** Four lines of differences, and the height of the shutter that was here. */
 const FOOT_HEIGHT = 84;
+/** Larger text leaves no room for a word between two buttons. */
+const MOST_TEXT_BETWEEN_BUTTONS = 1.15;
 
 interface TakeChoiceProps {
   differences: Difference[];
@@ -17,7 +20,7 @@ interface TakeChoiceProps {
   onMark?: () => void;
 }
 
-/** In both layouts only words lie where the shutter was, under a finger that may press again. */
+/** In every layout only words lie where the shutter was, under a finger that may press again. */
 export function TakeChoice({
   differences,
   onKeepPrevious,
@@ -32,16 +35,31 @@ export function TakeChoice({
       <Button label="Keep new" kind="main" style={styles.keep} onPress={onKeepNew} />
     </ButtonRow>
   );
-  return useIsWide() ? (
-    <>
-      <View style={styles.wideWords}>{words}</View>
-      {keepButtons}
-      <ButtonRow>
-        {onMark && <Button label="Mark" icon="edit" style={styles.keep} onPress={onMark} />}
-        <Button label="Retake again" style={styles.keep} onPress={onRetakeAgain} />
-      </ButtonRow>
-    </>
-  ) : (
+  const otherButtons = (
+    <ButtonRow>
+      {onMark && <Button label="Mark" style={styles.other} onPress={onMark} />}
+      <Button label="Retake again" style={styles.other} onPress={onRetakeAgain} />
+    </ButtonRow>
+  );
+  if (useIsWide()) {
+    return (
+      <>
+        <View style={styles.wideWords}>{words}</View>
+        {keepButtons}
+        {otherButtons}
+      </>
+    );
+  }
+  if (onMark && textScale() > MOST_TEXT_BETWEEN_BUTTONS) {
+    return (
+      <>
+        {keepButtons}
+        {otherButtons}
+        <View style={styles.wideWords}>{words}</View>
+      </>
+    );
+  }
+  return (
     <>
       {keepButtons}
       <View style={styles.foot}>
@@ -61,6 +79,7 @@ export function TakeChoice({
 const styles = StyleSheet.create({
   // Both fit one row of the panel in a wide window.
   keep: { paddingHorizontal: 4 },
+  other: { minWidth: '30%', paddingHorizontal: 4 },
   wideWords: { minHeight: FOOT_HEIGHT },
   foot: { flexDirection: 'row', gap: 8 },
   words: { flex: 1 },
