@@ -19,7 +19,9 @@ import { useShownPhoto } from '@/hooks/review/useShownPhoto';
 import { useKeys } from '@/hooks/shared/useKeys';
 import { useStampCheck } from '@/hooks/stamp/useStampCheck';
 import { clockNote, nearestLocatedNote } from '@/rules/location/photoNotes';
+import { marksText } from '@/rules/review/mark/markWords';
 import { livePhotos } from '@/rules/review/slots';
+import { isMarked } from '@/rules/stamp/marks';
 import { withFailure } from '@/rules/stamp/photoStatus';
 import { pairOf } from '@/rules/visit/repeat';
 import type { Photo } from '@/types/photo.types';
@@ -33,8 +35,9 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
   const warningsOf = useReviewWarnings(record);
   const { remove, shift } = usePhotoActions(show);
   const [showsOriginal, setShowsOriginal] = useState(false);
-  const [showsDetails, setShowsDetails] = useState(false);
-  const [showsMore, setShowsMore] = useState(false);
+  // One at a time, so that the photo stays the largest thing.
+  const [opened, setOpened] = useState<'details' | 'more' | null>(null);
+  const [showsDetails, showsMore] = [opened === 'details', opened === 'more'];
   const [isFullScreen, setIsFullScreen] = useState(false);
   // What room a keyboard leaves goes to the photo that is being captioned.
   const isKeyboardUp = useIsKeyboardUp();
@@ -50,6 +53,12 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
     show(photo);
     shift(photo, places);
   };
+  const changeIn = (screen: 'Mark' | 'Retake'): void => {
+    // The inspector comes back to see the result, which the original never shows.
+    setShowsOriginal(false);
+    navigation.navigate(screen, { visitId, lineageId: photo.lineageId });
+  };
+  const stampText = isMarked(photo.marks) ? `with its stamp, ${marksText(photo.marks)}` : 'with its stamp';
   const remarksOn = (shown: Photo): { warnings: PhotoWarning[]; notes: string[] } => ({
     warnings: withFailure(warningsOf(shown), failures[shown.id]),
     notes: [nearestLocatedNote(shown, photos), clockNote(shown)].filter((note) => note !== null),
@@ -70,8 +79,8 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
       {!isKeyboardUp && (
         <PreviewActions
           onDelete={() => remove(photo)}
-          onMark={() => navigation.navigate('Mark', { visitId, lineageId: photo.lineageId })}
-          onRetake={() => navigation.navigate('Retake', { visitId, lineageId: photo.lineageId })}
+          onMark={() => changeIn('Mark')}
+          onRetake={() => changeIn('Retake')}
         />
       )}
     </>
@@ -90,12 +99,15 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
       headerEnd={
         hasControls && (
           <View style={styles.headerEnd}>
-            <DetailsButton isOpen={showsDetails} onChange={setShowsDetails} />
+            <DetailsButton
+              isOpen={showsDetails}
+              onChange={(isOpen) => setOpened(isOpen ? 'details' : null)}
+            />
             <IconButton
               label="More"
               icon={showsMore ? 'expand-less' : 'more-vert'}
               aria-expanded={showsMore}
-              onPress={() => setShowsMore(!showsMore)}
+              onPress={() => setOpened(showsMore ? null : 'more')}
             />
           </View>
         )
@@ -118,7 +130,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
             {(hasStrip || showsDetails) && (
               <StampDetails photo={photo} {...remarksOn(photo)} isOpen={showsDetails} isEditable={isDraft} />
             )}
-            <Filmstrip photos={photos} index={index} onPick={show} />
+            {!showsDetails && <Filmstrip photos={photos} index={index} onPick={show} />}
           </>
         )
       }
@@ -126,7 +138,7 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
     >
       <PhotoViewer
         photo={photo}
-        label={`${title}, ${showsOriginal ? 'without' : 'with'} its stamp`}
+        label={`${title}, ${showsOriginal ? 'without its stamp' : stampText}`}
         showsOriginal={showsOriginal}
         paging={{ previous, next, onTurn: show }}
         fullScreen={{ isOn: isFullScreen, onChange: setIsFullScreen }}
