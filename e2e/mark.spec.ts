@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { watchBlankFrames } from './support/blankFrames';
-import { expectColour, preview, reviewOf, test } from './support/fixtures';
+import { expectColour, preview, retakeAs, reviewOf, test } from './support/fixtures';
 import type { Inspector } from './support/inspector';
 import { quarteredScene } from './support/scenes';
 import { drag } from './support/touch';
@@ -142,4 +142,65 @@ test('a keyboard alone hides a part, in a wide window too, and axe finds nothing
     await expect(app.button(name)).toBeInViewport({ ratio: 1 });
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   expect(await blackPart(await stampAfterDone(app))).toEqual(about(0.32, 0.426, 0.68, 0.524));
+});
+
+test('Done shows the marks, and a retake its stamp, also if Original was on', async ({ app, page }) => {
+  await reviewOf(app, 'red');
+  await app.tile(1).click();
+  await app.tap('More', 'Original', 'Mark', 'Hide');
+  await page.touchscreen.tap(...(await spotsOn(app))(0.5, 0.42));
+  await app.tap('Done');
+  await expect(preview(app)).toHaveAccessibleName('Photo 1 of 1, with its stamp, 1 box');
+  await expectColour(preview(app), 'other');
+  await app.tap('Original');
+  await retakeAs(app, 'green');
+  await app.tap('Keep new');
+  await expect(preview(app)).toHaveAccessibleName('Photo 1 of 1, with its stamp');
+});
+
+test('the photo stays still under the finger when a box comes too late for a copy', async ({ app, page }) => {
+  await reviewOf(app, 'red');
+  await app.tile(1).click();
+  await Promise.all([page.waitForEvent('download'), app.tap('More', 'Share photo')]);
+  await app.tap('Mark', 'Hide');
+  const spot = (await spotsOn(app))(0.2, 0.6);
+  await page.touchscreen.tap(...spot);
+  await expect(app.text(/already went out/)).toBeInViewport({ ratio: 1 });
+  expect((await spotsOn(app))(0.2, 0.6)).toEqual(spot);
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await app.tap('Close');
+  await expect(app.text(/already went out/)).toBeHidden();
+  await expect(canvas(app)).toHaveAccessibleName('Photo 1, 1 box');
+});
+
+test('a circle that a turn puts under the band is pointed out', async ({ app, page }) => {
+  await openMark(app);
+  await page.touchscreen.tap(...(await spotsOn(app))(0.9, 0.4));
+  await expect(canvas(app)).toHaveAccessibleName('Photo 1, 1 circle');
+  const remark = app.text('The stamp will cover a circle');
+  await expect(remark).toBeHidden();
+  await app.tap('Rotate');
+  await expect(remark).toBeVisible();
+  await app.tap('Undo', 'Hide');
+  // A hint lets a finger through.
+  await page.touchscreen.tap(...(await spotsOn(app))(0.5, 0.965));
+  await expect(canvas(app)).toHaveAccessibleName('Photo 1, 1 circle, 1 box');
+});
+
+test('the comparison offers Mark with nothing overlapping at 200% text, and it opens ready to hide', async ({
+  app,
+  page,
+}) => {
+  await openMark(app);
+  await app.tap('Hide', 'Adjust with buttons', 'Add box', 'Done');
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await retakeAs(app, 'green');
+  await app.stamped();
+  const words = page.getByTestId('take-differences');
+  expect.soft(await words.evaluate((card) => card.scrollWidth - card.clientWidth)).toBe(0);
+  for (const part of [words, ...['Keep new', 'Mark', 'Retake again'].map((name) => app.button(name))])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  await app.tap('Mark');
+  await page.touchscreen.tap(...(await spotsOn(app))(0.5, 0.4));
+  await expect(canvas(app)).toHaveAccessibleName('Photo 1, 1 box');
 });

@@ -155,7 +155,9 @@ test('buttons alone place and adjust a shape, a screen reader hears where it is,
 
 test('leaving with changes asks first, by any way back, and a failed save keeps them', async () => {
   await openMark();
-  await tap('Rotate', 'Undo', 'Cancel');
+  await tap('Rotate', 'Undo');
+  expect(announced().at(-1)).toBe('The photo has no marks');
+  await tap('Cancel');
   expect(sees('Photo 1 of 1')).toBe(true);
   await tap('Mark', 'Rotate');
   for (const way of ['Cancel', 'Back']) {
@@ -227,11 +229,11 @@ describe('a retake of a photo that hid something', () => {
 
   test('starts bare, says so in the comparison, and is warned of until it has a box', async () => {
     expect([stamp().name, stamp().boxes ?? [], sees(WARNING)]).toEqual(['b', [], true]);
-    await tap('Mark');
+    await tap('Mark', 'Circle');
     await drag([0.2, 0.2]);
     await done();
     expect(sees(WARNING)).toBe(true);
-    await tap('Mark', 'Hide');
+    await tap('Mark');
     await drag([0.7, 0.6]);
     await done();
     expect(sees(WARNING)).toBe(false);

@@ -1,38 +1,61 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
+import { Pill } from '@/components/shared/Pill';
 import { Warning } from '@/components/shared/Warning';
 import { announce } from '@/contexts/NoticeContext';
+import type { MarkEditor } from '@/hooks/review/mark/useMarkEditor';
 import { useSentCopies } from '@/hooks/review/mark/useSentCopies';
-import type { Editing } from '@/rules/review/mark/markEdits';
-import { marksText, shapeText } from '@/rules/review/mark/markWords';
+import { coveredCircleText, marksText, shapeText } from '@/rules/review/mark/markWords';
+import { shapesOf } from '@/rules/stamp/marks';
 import { alreadySentText } from '@/rules/stamp/sentCopies';
+import { palette } from '@/theme/colors';
 import { GUTTER, onlyReadStyle } from '@/theme/metrics';
 import type { Photo } from '@/types/photo.types';
+
+const HOW_TO = {
+  circle: 'Drag across what matters, or tap it',
+  hide: 'Drag across what to hide, or tap it',
+};
 
 function useAnnounced(text: string | null): void {
   useEffect(() => void (text && announce(text)), [text]);
 }
 
-/** Says when a box comes too late for a copy that is already out, and tells a screen reader of each change. */
-export function MarkRemarks({
-  photo,
-  editing: { marks, picked },
-}: {
-  photo: Photo;
-  editing: Editing;
-}): ReactNode {
+/** Hints and warnings, also for a screen reader. They lie over the photo's foot, so that it never moves for them. */
+export function MarkRemarks({ photo, editor }: { photo: Photo; editor: MarkEditor }): ReactNode {
+  const { marks, picked, tool, isZoomed } = editor;
   const sent = alreadySentText(useSentCopies(photo), marks);
+  const [closedText, setClosedText] = useState<string | null>(null);
+  const covered = coveredCircleText(marks);
+  const howTo =
+    photo.stampedPath === null
+      ? 'It can be marked once it is stamped'
+      : !isZoomed && shapesOf(marks, tool).length === 0 && HOW_TO[tool];
   const state = [shapeText(marks, picked), `The photo has ${marksText(marks)}`].filter(Boolean).join('. ');
   // On opening, the title is being read.
-  useAnnounced(marks === photo.marks && picked === null ? null : state);
+  const [isTouched, setIsTouched] = useState(false);
+  if (!isTouched && (editor.earlier.length > 0 || picked !== null)) setIsTouched(true);
+  useAnnounced(isTouched ? state : null);
+  useAnnounced(covered);
   useAnnounced(sent);
   return (
-    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
+    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.foot}>
       <Label style={onlyReadStyle}>{state}</Label>
-      {sent && (
+      {(covered || howTo) && (
+        <View style={styles.hint}>
+          <Pill tone={covered ? 'warning' : 'white'} maxFontSizeMultiplier={1.4} style={styles.pill}>
+            {covered ?? howTo}
+          </Pill>
+        </View>
+      )}
+      {sent && sent !== closedText && (
         <View style={styles.sent}>
-          <Warning size={13} maxFontSizeMultiplier={1.5} text={sent} />
+          <View style={styles.words}>
+            <Warning size={13} maxFontSizeMultiplier={1.4} text={sent} />
+          </View>
+          <IconButton label="Close" icon="close" onPress={() => setClosedText(sent)} />
         </View>
       )}
     </View>
@@ -40,5 +63,9 @@ export function MarkRemarks({
 }
 
 const styles = StyleSheet.create({
-  sent: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  hint: { alignItems: 'center', padding: 6, pointerEvents: 'none' },
+  pill: { borderWidth: 0 },
+  sent: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.navy },
+  words: { flex: 1, paddingLeft: GUTTER, paddingVertical: 6 },
 });

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { Button, ButtonRow, IconButton } from '@/components/shared/Button';
-import { Pill } from '@/components/shared/Pill';
 import { Screen } from '@/components/shared/Screen';
 import { StoredImage } from '@/components/shared/StoredImage';
 import { Warning } from '@/components/shared/Warning';
@@ -14,7 +13,6 @@ import { useMarkEditor } from '@/hooks/review/mark/useMarkEditor';
 import { useLeaveGuard } from '@/hooks/shared/useLeaveGuard';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
 import { smallImageOf } from '@/rules/shared/paths';
-import { shapesOf } from '@/rules/stamp/marks';
 import { saveMarks } from '@/services/review/saveMarks';
 import { palette } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
@@ -22,11 +20,6 @@ import type { Photo } from '@/types/photo.types';
 import { MarkCanvas } from './MarkCanvas';
 import { MarkRemarks } from './MarkRemarks';
 import { AdjustTools, MarkTools } from './MarkTools';
-
-const HOW_TO = {
-  circle: 'Drag across what matters, or tap it',
-  hide: 'Drag across what to hide, or tap it',
-};
 
 function MissingOriginal(): ReactNode {
   return (
@@ -42,7 +35,7 @@ export function MarkWorkspace({ photo }: { photo: Photo }): ReactNode {
   const { attempt } = useNotices();
   const [area, onLayout] = useMeasuredSize();
   const editor = useMarkEditor(photo, area);
-  const { marks, tool, stage, isZoomed } = editor;
+  const { marks, stage, isZoomed } = editor;
   const [isAdjusting, setIsAdjusting] = useState(false);
   const hasChanges = !isEqual(marks, photo.marks);
   const { answer, leave } = useLeaveGuard(hasChanges);
@@ -50,10 +43,6 @@ export function MarkWorkspace({ photo }: { photo: Photo }): ReactNode {
   const finish = async (): Promise<void> => {
     if (!hasChanges || (await attempt('save the marks', () => saveMarks(services, photo, marks)))) leave();
   };
-  const howTo =
-    photo.stampedPath === null
-      ? 'It can be marked once it is stamped'
-      : shapesOf(marks, tool).length === 0 && HOW_TO[tool];
 
   return (
     <Screen
@@ -78,7 +67,6 @@ export function MarkWorkspace({ photo }: { photo: Photo }): ReactNode {
       }
       details={
         <>
-          <MarkRemarks photo={photo} editing={editor} />
           {isAdjusting && <AdjustTools editor={editor} />}
           <MarkTools editor={editor} />
         </>
@@ -98,11 +86,7 @@ export function MarkWorkspace({ photo }: { photo: Photo }): ReactNode {
         ) : (
           <StoredImage path={smallImageOf(photo)} />
         )}
-        {howTo && !isZoomed && (
-          <Pill tone="white" maxFontSizeMultiplier={1.5} style={styles.howTo}>
-            {howTo}
-          </Pill>
-        )}
+        <MarkRemarks photo={photo} editor={editor} />
       </View>
       {answer && (
         <ConfirmDialog
@@ -121,14 +105,6 @@ const styles = StyleSheet.create({
   headerEnd: { flexDirection: 'row' },
   // Not black, so that a box shows where it ends at the photo's edge.
   area: { flex: 1, overflow: 'hidden', backgroundColor: palette.card },
-  howTo: {
-    position: 'absolute',
-    bottom: 6,
-    maxWidth: '96%',
-    alignSelf: 'center',
-    borderWidth: 0,
-    pointerEvents: 'none',
-  },
   failure: { flex: 1, justifyContent: 'center', padding: 2 * GUTTER, backgroundColor: palette.black },
   foot: { paddingTop: 4 },
 });

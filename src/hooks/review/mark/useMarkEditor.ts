@@ -38,7 +38,10 @@ export interface MarkEditor extends Editing {
 
 export function useMarkEditor(photo: Photo, area: Size | null): MarkEditor {
   const { notify } = useNotices();
-  const [editing, edit] = useReducer(afterEdit, photo.marks, startEditing);
+  const [editing, edit] = useReducer(
+    afterEdit,
+    startEditing(photo.marks, photo.needsHiding ? 'hide' : 'circle'),
+  );
   const { marks, picked, tool } = editing;
   const pixels = markedSize({ ...photo, marks });
   const stage = pixels && area && { area, pixels, canvas: containIn(pixels, area) };

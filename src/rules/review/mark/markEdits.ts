@@ -18,7 +18,12 @@ export type Edit =
   | { type: 'place'; index: number | null; box: Box; canvas: Size }
   | { type: 'remove' | 'rotate' | 'undo' };
 
-export const startEditing = (marks: Marks): Editing => ({ marks, earlier: [], picked: null, tool: 'circle' });
+export const startEditing = (marks: Marks, tool: Editing['tool'] = 'circle'): Editing => ({
+  marks,
+  earlier: [],
+  picked: null,
+  tool,
+});
 
 const scaled = ({ x, y, width, height }: Box, across: number, down: number): Box => ({
   x: x * across,

@@ -1,7 +1,9 @@
 import { shapesOf, turnedBox } from '@/rules/stamp/marks';
+import { BAND_SHARE } from '@/rules/stamp/stampBand';
 import type { Marks } from '@/types/marks.types';
+import { middleOf } from './canvasView';
 
-// What a screen reader says in place of the picture.
+// What is said about the marks, mostly by a screen reader in place of the picture.
 
 const TURNS = ['', 'turned to the right', 'turned upside down', 'turned to the left'];
 
@@ -26,4 +28,12 @@ export function shapeText({ shapes, turns }: Marks, index: number | null): strin
   const { x, y, width, height } = turnedBox(shape, turns);
   const name = `${shape.kind === 'hide' ? 'Box' : 'Circle'}, shape ${index + 1} of ${shapes.length}`;
   return `${name}: ${percent(x)} to ${percent(x + width)} across, ${percent(y)} to ${percent(y + height)} down`;
+}
+
+/** The editor's band is faint and the stamp's is not, so what is circled under it would be lost unnoticed. */
+export function coveredCircleText(marks: Marks): string | null {
+  const isCovered = shapesOf(marks, 'circle').some(
+    (circle) => middleOf(turnedBox(circle, marks.turns)).y > 1 - BAND_SHARE,
+  );
+  return isCovered ? 'The stamp will cover a circle' : null;
 }
