@@ -106,6 +106,7 @@ test('the photo stays the largest thing beside More and all details, with 200% t
     expect(await height()).toBeGreaterThan(0.42 * 640);
   }
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await app.tap('Fewer details', 'All details');
   expect(await height()).toBeGreaterThan((await page.getByTestId('all-details').boundingBox())!.height);
 });
 
