@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { rows } from './phone/sqlite';
 import { phone } from './phone/state';
-import { fill, openCamera, sees, take, tap, wait } from './screens';
+import { fill, launch, openCamera, sees, take, tap, wait } from './screens';
 
 const LOAN = {
   'Borrower or site': 'Ganesh Traders',
@@ -55,6 +55,35 @@ test('Review and the summary say that the visit is elsewhere', async () => {
   expect(sees('2.3 km from the last visit')).toBe(true);
   await tap('Continue');
   expect(sees('2.3 km from the last visit')).toBe(true);
+});
+
+test('the camera says before the first shot that a visit typed by hand is elsewhere, and offers no ghost', async () => {
+  await finalizeFirstVisit();
+  await tap('Back', 'New Visit');
+  await fill({ Activity: 'Recovery', 'Loan account number': '001-234-56' });
+  phone.position = { ...phone.position, latitude: 18.5204 + 2_300 / 111_195 };
+  await tap('Next');
+  await wait(3_000);
+  expect([sees('2.3 km from the last visit'), screen.queryByTestId('ghost')]).toEqual([true, null]);
+});
+
+test("months later, the camera, the grid and Then and now give the earlier photo's own day", async () => {
+  await finalizeFirstVisit();
+  screen.unmount();
+  jest.clearAllTimers();
+  jest.advanceTimersByTime(90 * 24 * 3_600_000);
+  await launch();
+  await tap(/^Ganesh Traders/, 'Visit again', 'Next');
+  await wait(3_000);
+  expect(sees('1 of 1 · 06 Jan 2027')).toBe(true);
+  await tap('Review');
+  expect(sees('Last visit, 06 Jan 2027')).toBe(true);
+  await tap(/^Repeat the last visit's photo/);
+  await wait();
+  await take('new');
+  await tap('Open last photo', 'Then and now');
+  const labels = screen.getAllByText(/^(Then|Now|\d\d \w{3} \d{4})$/).map(({ props }) => props.children);
+  expect(labels).toEqual(['Then', '06 Jan 2027', 'Now', '06 Apr 2027']);
 });
 
 describe('deleting the earlier visit', () => {
