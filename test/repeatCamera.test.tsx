@@ -78,6 +78,26 @@ test("a retake has its own photo's ghost, and a deleted photo's earlier one is o
   expect(namesOf('ghost')).toEqual(['gate']);
 });
 
+test('pairings that are one out can all be put right, and a removed one made again', async () => {
+  await openCamera();
+  await take('gate', 'yard');
+  await tap('Review');
+  await finalizeAndRepeat();
+  await take('signboard', 'new gate', 'new yard');
+  const shownPair = () => [...namesOf('take-then'), ...namesOf('take-now')];
+
+  await tap('Review', /^Photo 2/, 'Then and now', 'Change pairing', 'Pair with earlier photo 1');
+  expect([shownPair(), sees(/also paired with photo 1$/)]).toEqual([['gate', 'new gate'], true]);
+  await tap('Back', 'Next photo', 'Pair with last visit', 'Pair with earlier photo 2');
+  expect([shownPair(), sees(/also paired/)]).toEqual([['yard', 'new yard'], false]);
+  await tap('Done', 'Remove pairing', 'Pair with last visit', 'Cancel', 'Pair with last visit');
+  await tap('Pair with earlier photo 2', 'Back', 'Back', /^Photo 1/, 'Then and now', 'Remove pairing');
+  // Every earlier photo has its repeat now.
+  expect(sees(/Then and now|Pair with last visit/)).toBe(false);
+  await tap('Back');
+  expect([count(), namesOf('earlier-tile')]).toEqual(['3/6', []]);
+});
+
 describe('an earlier photo that was turned, with a part hidden', () => {
   const CARD = { x: 0.2, y: 0.2, width: 0.3, height: 0.2 };
 

@@ -145,8 +145,10 @@ function Preview({ navigation, route, record }: VisitScreenProps<'Preview'>): Re
         failure={failures[photo.id]}
         testID="preview-image"
       />
-      {earlier && hasControls && (
+      {hasControls && (
         <ThenAndNowButton
+          record={record}
+          photo={photo}
           onPress={() => navigation.navigate('ThenAndNow', { visitId, lineageId: photo.lineageId })}
         />
       )}

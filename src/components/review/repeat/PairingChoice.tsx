@@ -16,19 +16,20 @@ interface PairingChoiceProps {
   photo: Photo;
   /** The last visit's photos. */
   choices: Photo[];
-  /** Called at the tap, so that the screen is left before it has nothing to show. */
-  onRemoved: () => void;
+  /** Called at a tap that leaves the photo without a pair. */
+  onLeave: () => void;
 }
 
-/** Changes or removes which of the last visit's photos this one repeats. */
-export function PairingChoice({ photo, choices, onRemoved }: PairingChoiceProps): ReactNode {
+/** Sets, changes or removes which of the last visit's photos this one repeats. */
+export function PairingChoice({ photo, choices, onLeave }: PairingChoiceProps): ReactNode {
   const { visits } = useServices();
   const { attempt, notify } = useNotices();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const hasPair = choices.some(({ lineageId }) => lineageId === photo.pairedWith);
+  const [isChoosing, setIsChoosing] = useState(!hasPair);
   const pairWith = (lineageId: string | null): Promise<boolean> =>
     attempt('change the pairing', () => pairPhoto(visits, photo, lineageId));
   const remove = async (): Promise<void> => {
-    onRemoved();
+    onLeave();
     if (await pairWith(null)) notify('Pairing removed', () => pairWith(photo.pairedWith));
   };
 
@@ -68,7 +69,11 @@ export function PairingChoice({ photo, choices, onRemoved }: PairingChoiceProps)
           );
         })}
       </View>
-      <Button label="Done" kind="main" onPress={() => setIsChoosing(false)} />
+      {hasPair ? (
+        <Button label="Done" kind="main" onPress={() => setIsChoosing(false)} />
+      ) : (
+        <Button label="Cancel" onPress={onLeave} />
+      )}
     </>
   );
 }
