@@ -142,6 +142,19 @@ test('a visit by hand goes by the nearest finalized visit of its account, throug
   expect(plan.join()).toContain('account_visits');
 });
 
+test("an account's mocked and removed photos place no visit, and a later visit is not the last one", async () => {
+  const app = await startWithVisit();
+  const [removed] = (await byHand(app, 'first', ACCOUNT, north(2_300))).photos;
+  await removePhoto(app.visits, removed);
+  await byHand(app, 'first', ACCOUNT, north(2_300, { mocked: true }));
+  await finalizedByHand(app, 'first', ACCOUNT);
+  await finalizedByHand(app, 'second', ACCOUNT, north(2_300));
+  expect(lastPrinted()).toContain('Elsewhere: 2.3 km');
+  await reopenVisit(app, 'first');
+  await app.reports.finalize('first');
+  expect(lastPrinted()).not.toContain('Last visit');
+});
+
 test('a visit that is surely here is named before a later one that only may be', async () => {
   const app = await startWithVisit();
   await finalizedByHand(app, 'shop', ACCOUNT);
@@ -225,6 +238,35 @@ test('a visit by hand keeps its signature while the visit that it was checked ag
   await reopenVisit(app, 'first');
   await app.reports.finalize('second');
   expect(lastPrinted()).toMatch(/Same place.*Signed by/s);
+});
+
+test('a visit by hand loses its signature with the visit that it was checked against', async () => {
+  const app = await startWithVisit();
+  await finalizedByHand(app, 'first', ACCOUNT);
+  await byHand(app, 'second', ACCOUNT, north(2_300));
+  await settle();
+  await app.signatures.save('second', INK);
+  await eraseVisit(app, 'first');
+  expect(lapseText(await app.visits.require('second'))).toContain('after signing: the last visit.');
+});
+
+test('a changed pairing ends the signature until it is taken back', async () => {
+  const app = await twoVisits();
+  const [first, second] = await photosOf(app, NEW);
+  await app.signatures.save(NEW, INK);
+  await pairPhoto(app.visits, first, second.pairedWith);
+  expect(lapseText(await app.visits.require(NEW))).toContain('a pairing. Sign again, or undo the change.');
+  await pairPhoto(app.visits, first, first.pairedWith);
+  expect(await app.signatures.read(NEW)).toBe(INK);
+});
+
+test('an earlier photo keeps its flag under Then and now', async () => {
+  const app = await startWithVisit();
+  await finalizedByHand(app, OLD, ACCOUNT, north(0, { accuracyM: 900 }));
+  await startRepeat(app, OLD, NEW);
+  await shoot(app, 'new', { visitId: NEW, pairedWith: (await photosOf(app, OLD))[0].lineageId });
+  await app.reports.finalize(NEW);
+  expect(lastPrinted()).toMatch(/>Then and now<.*>Flagged: Weak.*>Now, photo 1/s);
 });
 
 test('a draft drops the pairs that are gone, says so, and still makes its report', async () => {
