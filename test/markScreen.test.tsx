@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Rect } from 'react-native-svg';
+import * as photoCommands from '@/services/review/photoCommands';
 import { pictureIn } from './phone/picture';
 import { phone, storedBytes } from './phone/state';
 import {
@@ -173,6 +174,21 @@ test('leaving with changes asks first, by any way back, and a failed save keeps 
   await tap('Discard');
   await wait(1_000);
   expect([sees('Photo 1 of 1'), stamp().turns ?? 0]).toEqual([true, 0]);
+});
+
+test("Undo in Mark is the editor's alone, also when a slow delete ends there", async () => {
+  await openCamera();
+  await take('a', 'b');
+  const { removePhoto } = photoCommands;
+  let finish = () => {};
+  jest.spyOn(photoCommands, 'removePhoto').mockImplementationOnce(async (...args) => {
+    const slot = await removePhoto(...args);
+    return new Promise((resolve) => (finish = () => resolve(slot)));
+  });
+  await tap('Review', /^Photo 1/, 'Delete', 'Mark');
+  finish();
+  await wait(100);
+  expect(screen.getAllByRole('button', { name: 'Undo' })).toHaveLength(1);
 });
 
 test('after Done the marks show in Preview and on the tile while the new stamp is still being made', async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -19,12 +19,17 @@ interface MarkCanvasProps {
   photo: Photo;
   editor: MarkEditor;
   stage: NonNullable<MarkEditor['stage']>;
-  /** Shown if the photo's file cannot be drawn. */
-  failure: ReactNode;
+  /** The photo's file cannot be drawn. */
+  onFailure: () => void;
+}
+
+function CallWhenShown({ call }: { call: () => void }): ReactNode {
+  useEffect(call, [call]);
+  return null;
 }
 
 /** The photo as its stamp will show it, but for a faint band, under the inspector's fingers. */
-export function MarkCanvas({ photo, editor, stage, failure }: MarkCanvasProps): ReactNode {
+export function MarkCanvas({ photo, editor, stage, onFailure }: MarkCanvasProps): ReactNode {
   const { marks, view } = editor;
   const { canvas, pixels } = stage;
   const { gesture, activeBox, dragged } = useMarkTouches(editor, stage);
@@ -52,7 +57,7 @@ export function MarkCanvas({ photo, editor, stage, failure }: MarkCanvasProps): 
             <StoredImage
               path={cleanImageOf(photo)}
               zoomArea={turnedSize(canvas, marks.turns)}
-              failure={failure}
+              failure={<CallWhenShown call={onFailure} />}
               onSettled={isDrawn ? undefined : () => setIsDrawn(true)}
             />
           </Turned>

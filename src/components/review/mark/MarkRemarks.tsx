@@ -25,14 +25,14 @@ function useAnnounced(text: string | null): void {
 
 /** Hints and warnings, also for a screen reader. They lie over the photo's foot, so that it never moves for them. */
 export function MarkRemarks({ photo, editor }: { photo: Photo; editor: MarkEditor }): ReactNode {
-  const { marks, picked, tool, isZoomed } = editor;
+  const { marks, picked, tool, stage, isZoomed } = editor;
   const sent = alreadySentText(useSentCopies(photo), marks);
   const [closedText, setClosedText] = useState<string | null>(null);
   const covered = coveredCircleText(marks);
   const howTo =
     photo.stampedPath === null
       ? 'It can be marked once it is stamped'
-      : !isZoomed && shapesOf(marks, tool).length === 0 && HOW_TO[tool];
+      : stage && !isZoomed && shapesOf(marks, tool).length === 0 && HOW_TO[tool];
   const state = [shapeText(marks, picked), `The photo has ${marksText(marks)}`].filter(Boolean).join('. ');
   // On opening, the title is being read.
   const [isTouched, setIsTouched] = useState(false);

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/shared/Icon';
 import { Tool, ToolRow } from '@/components/shared/ToolRow';
+import { useCurrentNotice, useNotices } from '@/contexts/NoticeContext';
 import type { MarkEditor } from '@/hooks/review/mark/useMarkEditor';
 import type { Box } from '@/types/geometry.types';
 
@@ -41,6 +42,7 @@ export function AdjustTools({ editor }: { editor: MarkEditor }): ReactNode {
           label="Add"
           aria-label={tool === 'hide' ? 'Add box' : 'Add circle'}
           icon="add"
+          disabled={!editor.stage}
           onPress={editor.addInMiddle}
         />
         {MOVES.map(nudgeTool)}
@@ -60,8 +62,16 @@ export function AdjustTools({ editor }: { editor: MarkEditor }): ReactNode {
   );
 }
 
+/** A delete that is slow to store offers its Undo after Mark has opened, where it would pass for the editor's. */
+function useOnlyUndo(): void {
+  const isOffered = useCurrentNotice()?.undo !== undefined;
+  const { dismiss } = useNotices();
+  useEffect(() => void (isOffered && dismiss()), [isOffered, dismiss]);
+}
+
 export function MarkTools({ editor }: { editor: MarkEditor }): ReactNode {
   const { tool, picked, earlier, edit } = editor;
+  useOnlyUndo();
   return (
     <ToolRow>
       <Tool
@@ -76,7 +86,13 @@ export function MarkTools({ editor }: { editor: MarkEditor }): ReactNode {
         isOn={tool === 'hide'}
         onPress={() => edit({ type: 'choose', tool: 'hide' })}
       />
-      <Tool repeatable label="Rotate" icon="rotate-90-degrees-cw" onPress={() => edit({ type: 'rotate' })} />
+      <Tool
+        repeatable
+        label="Rotate"
+        icon="rotate-90-degrees-cw"
+        disabled={!editor.stage}
+        onPress={() => edit({ type: 'rotate' })}
+      />
       <Tool
         label="Remove"
         aria-label="Remove shape"

@@ -12,7 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useMarkEditor } from '@/hooks/review/mark/useMarkEditor';
 import { useLeaveGuard } from '@/hooks/shared/useLeaveGuard';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
-import { smallImageOf } from '@/rules/shared/paths';
+import { cleanImageOf, smallImageOf } from '@/rules/shared/paths';
 import { saveMarks } from '@/services/review/saveMarks';
 import { palette } from '@/theme/colors';
 import { GUTTER } from '@/theme/metrics';
@@ -34,7 +34,10 @@ export function MarkWorkspace({ photo }: { photo: Photo }): ReactNode {
   const services = useServices();
   const { attempt } = useNotices();
   const [area, onLayout] = useMeasuredSize();
-  const editor = useMarkEditor(photo, area);
+  const [failedPath, setFailedPath] = useState<string>();
+  // Marks that cannot be drawn would put a good stamp out of date for ever.
+  const isDamaged = failedPath === cleanImageOf(photo);
+  const editor = useMarkEditor(photo, isDamaged ? null : area);
   const { marks, stage, isZoomed } = editor;
   const [isAdjusting, setIsAdjusting] = useState(false);
   const hasChanges = !isEqual(marks, photo.marks);
@@ -82,7 +85,14 @@ export function MarkWorkspace({ photo }: { photo: Photo }): ReactNode {
     >
       <View testID="mark-area" style={styles.area} onLayout={onLayout}>
         {stage ? (
-          <MarkCanvas photo={photo} editor={editor} stage={stage} failure={<MissingOriginal />} />
+          <MarkCanvas
+            photo={photo}
+            editor={editor}
+            stage={stage}
+            onFailure={() => setFailedPath(cleanImageOf(photo))}
+          />
+        ) : isDamaged ? (
+          <MissingOriginal />
         ) : (
           <StoredImage path={smallImageOf(photo)} />
         )}
