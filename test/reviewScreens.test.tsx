@@ -42,6 +42,16 @@ test('a delete is announced only once it is stored, and one that fails offers no
   expect(sees('Undo')).toBe(false);
 });
 
+test("a delete that is stored after Mark has opened puts no Undo beside Mark's own", async () => {
+  await reviewOf('a', 'b');
+  await tap(/^Photo 1/);
+  fireEvent.press(button('Delete'));
+  fireEvent.press(button('Next photo'));
+  await tap('Mark');
+  expect([scenes(), sees('Mark photo 1')]).toEqual([['b'], true]);
+  expect(screen.getAllByText('Undo')).toHaveLength(1);
+});
+
 test('a notice stays with its screen however soon that is left, unless it was sent ahead', async () => {
   await reviewOf('a');
   await tap(/^Photo 1/, 'Delete');

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '@/components/shared/CrashBoundary';
-import { useNotices } from '@/contexts/NoticeContext';
+import { UNDO_SCREENS, useNotices } from '@/contexts/NoticeContext';
 import { usePositionFollowing } from '@/hooks/location/usePositionFollowing';
 import { cameraMemory } from '@/services/camera/cameraMemory';
 import { palette } from '@/theme/colors';
@@ -28,8 +28,6 @@ const Stack = createNativeStackNavigator<Routes>();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
 // iOS's back swipe would take a stroke, a pan or a capture in progress.
 const NO_SWIPE_BACK = { gestureEnabled: false };
-
-const UNDO_SCREENS = ['Review', 'Preview', 'Removed'];
 
 export function Navigator(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';

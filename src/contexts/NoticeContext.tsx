@@ -3,6 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 import { GLANCE_MS, READING_MS_PER_CHARACTER, UNDO_MS } from '@/constants/notices';
 import { describeFailure } from '@/services/shared/failures';
 
+/** Where a notice with an Undo belongs. */
+export const UNDO_SCREENS = ['Review', 'Preview', 'Removed'];
+
 export interface Notice {
   message: string;
   undo?: () => void;

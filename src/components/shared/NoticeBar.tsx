@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentNotice, useNotices } from '@/contexts/NoticeContext';
+import { UNDO_SCREENS, useCurrentNotice, useNotices } from '@/contexts/NoticeContext';
 import { palette } from '@/theme/colors';
 import { GUTTER, SLIM_NOTICE_HEIGHT, textSize, TOUCH_TARGET } from '@/theme/metrics';
 import { IconButton } from './Button';
@@ -15,13 +15,15 @@ export function NoticeBar({ floats }: { floats?: boolean }): ReactNode {
   const notice = useCurrentNotice();
   const { dismiss } = useNotices();
   const isFocused = useIsFocused();
+  // A change can be stored, and told, after its screen was left.
+  const belongsHere = UNDO_SCREENS.includes(useRoute().name) || !notice?.undo;
   const undo = (): void => {
     dismiss();
     notice?.undo?.();
   };
   return (
     <View aria-live="polite" style={floats && styles.floating}>
-      {notice && isFocused && (
+      {notice && isFocused && belongsHere && (
         <View style={[styles.bar, !floats && styles.inFlow]} role="alert">
           <Label
             bold
