@@ -188,9 +188,11 @@ test('11. Location denied', async ({ app, page }) => {
 test('12. Delete visit', async ({ app, page }) => {
   await reviewOf(app, 'red');
   await finalize(app);
+  await app.tap('Save to storage');
+  await expect(app.text(/PDF saved/i)).toBeVisible();
   await app.tap('Back');
   await page.getByTestId('visit-card').click({ delay: 800 });
-  await expect(app.text('Files already copied to the gallery or downloads are kept')).toBeVisible();
+  await expect(app.text(/Copies of the PDF.* that were saved to storage are kept/)).toBeVisible();
   await app.confirm('Delete');
   await expect(app.text('Visit deleted')).toBeVisible();
   await page.reload();
