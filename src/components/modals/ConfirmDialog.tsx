@@ -4,6 +4,7 @@ import { Button, ButtonRow } from '@/components/shared/Button';
 import { Label } from '@/components/shared/Label';
 import { TapShield } from '@/components/shared/TapShield';
 import { announce } from '@/contexts/NoticeContext';
+import { useIsWide } from '@/hooks/shared/useIsWide';
 import { palette } from '@/theme/colors';
 
 interface ConfirmDialogProps {
@@ -21,6 +22,7 @@ export function ConfirmDialog({
   isDestructive,
   onAnswer,
 }: ConfirmDialogProps): ReactNode {
+  const isWide = useIsWide();
   return (
     <Modal
       transparent
@@ -30,8 +32,8 @@ export function ConfirmDialog({
       onShow={() => announce(title)}
       onRequestClose={() => onAnswer(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
-        <View style={styles.dialog} onAccessibilityEscape={() => onAnswer(false)}>
+      <ScrollView style={styles.scrim} contentContainerStyle={[styles.centred, isWide && styles.lowMargin]}>
+        <View style={[styles.dialog, isWide && styles.low]} onAccessibilityEscape={() => onAnswer(false)}>
           <Label bold size={20} role="heading" style={styles.title}>
             {title}
           </Label>
@@ -70,5 +72,7 @@ const styles = StyleSheet.create({
     borderColor: palette.cardEdge,
     backgroundColor: palette.navy,
   },
+  lowMargin: { paddingVertical: 16 },
+  low: { maxWidth: 540, gap: 10, paddingVertical: 12 },
   title: { textAlign: 'center', paddingBottom: 10, borderBottomWidth: 1, borderColor: palette.cardEdge },
 });
