@@ -16,6 +16,7 @@ import {
   tap,
   wait,
 } from './screens';
+import { plainFunctionsIn } from './worklets';
 
 // A portrait photo fills the editor's area, so points are given as shares of it.
 const [WIDTH, HEIGHT] = [390, 520];
@@ -122,21 +123,11 @@ test('two fingers zoom and pan without leaving a shape, and a drag is then finer
   expect(stamp().boxes).toEqual([about(0.25, 0.25, 0.1, 0.05)]);
 });
 
-test('all that a touch calls can run on the UI thread', async () => {
+test('all that a touch calls can run on the UI thread, here and in the grid', async () => {
   await openMark();
-  const isWorklet = (callee) => '__workletHash' in callee;
-  // A function that is not a worklet may only be handed back to React's thread.
-  const strays = (worklet) =>
-    Object.entries<any>(worklet.__closure)
-      .filter(([name, value]) => typeof value === 'function' && name !== 'scheduleOnRN')
-      .flatMap(([name, value]) => (isWorklet(value) ? strays(value) : [name]));
-  const callbacks = Object.values<any>((getByGestureTestId('mark-touches') as any).handlers).filter(
-    (value) => typeof value === 'function' && isWorklet(value),
-  );
-  expect(callbacks).toHaveLength(4);
-  expect(new Set(callbacks.flatMap(strays))).toEqual(
-    new Set(['drop', 'edit', 'noteZoom', 'place', 'setDragged']),
-  );
+  expect(plainFunctionsIn('mark-touches')).toEqual(['drop', 'edit', 'noteZoom', 'place', 'setDragged']);
+  await tap('Cancel', 'Back');
+  expect(plainFunctionsIn('drag photo 1')).toEqual(['onDrag', 'onRelease']);
 });
 
 test('buttons alone place and adjust a shape, a screen reader hears where it is, and a 13th is refused', async () => {

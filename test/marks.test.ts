@@ -237,6 +237,26 @@ describe('what is hidden stays hidden', () => {
     });
   });
 
+  test('a box that is added while Share photo is under way is in the file', async () => {
+    const { app, photo } = await visitWith();
+    const noting = jest.spyOn(app.visits, 'updatePhotoRows').mockImplementationOnce(async (...args) => {
+      noting.mockRestore();
+      await saveMarks(app, photo, HIDDEN);
+      return app.visits.updatePhotoRows(...args);
+    });
+    await sheet(sharePhoto(app, photo));
+    expect(sentHidden()).toEqual([true]);
+  });
+
+  test("a reopened draft's photo goes to the gallery again, with its box", async () => {
+    const { app, photo } = await visitWith();
+    await app.reports.finalize(VISIT);
+    await reopenVisit(app, VISIT);
+    await saveMarks(app, photo, HIDDEN);
+    await app.reports.finalize(VISIT);
+    expect(phone.gallery.flatMap(picturesIn).map((picture) => hides(picture, CARD))).toEqual([false, true]);
+  });
+
   test('a box that is added while the report prints leaves a draft', async () => {
     const { app, photo } = await visitWith();
     const edit = jest.spyOn(app.folders, 'guard').mockImplementationOnce(async (...args) => {

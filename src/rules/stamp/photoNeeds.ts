@@ -19,7 +19,7 @@ export const isStampCurrent = (photo: Photo): boolean =>
 export const stampShowsMarks = (photo: Photo): boolean =>
   photo.stampedPath !== null && isEqual(photo.stampedFrom?.marks, photo.marks);
 
-/** Changes what a stamp shows. The flag lets the next start find the photo, should the app be killed. */
+/** Changes what a stamp shows. `needsSweep` lets the next start find the photo, should the app be killed. */
 export function withStampInputs(photos: Photo[], id: string, changes: Partial<Photo>): Photo[] {
   return photos.map((photo) => {
     const changed = { ...photo, ...changes };

@@ -50,6 +50,7 @@ export async function openWorkingCopy(originalPath: string): Promise<WorkingCopy
     async stamp(facts) {
       await bestEffort('load the fonts', loadFonts());
       const band = paintBand(layoutBand(facts, turnedSize(size, facts.marks.turns)));
+      // The worker takes its calls in order, so `draw` has painted the boxes before `encode` begins.
       const [thumbnail, stamped] = await Promise.all([
         inSideWorker(async (work) =>
           work.thumbnail(handedOver(await photo.draw(facts.marks, handedOver(band)))),

@@ -12,7 +12,7 @@ async function removeStrays(folder: string, isStray: (path: string) => boolean):
   for (const path of paths.filter(isStray)) await files.remove(path);
 }
 
-/** A photo whose stamp is still to come keeps its flag, by which the next start would find it. */
+/** A photo whose stamp is still to come keeps `needsSweep`, by which the next start would find it. */
 function afterSweeping({ visit, photos, history }: VisitRecord, swept: Photo[]): VisitRecord {
   const isDone = (photo: Photo): boolean => swept.some(({ id }) => id === photo.id) && isStampCurrent(photo);
   return {

@@ -6,7 +6,7 @@ import { files } from './files';
 import { sweep } from './sweep';
 import type { VisitStore } from './visitStore';
 
-/** Guards the visits' folders. Only the shutter goes round it, since it never waits: its photo's folder is new. */
+/** Guards the visits' folders. Only the shutter, whose photo's folder is new, and `despiteFullDisk` go round it. */
 export class VisitFolders {
   private readonly oneAtATime = createQueue();
   private readonly swept = new Set<string>();
