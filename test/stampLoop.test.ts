@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
+import { patchPhoto } from '@/rules/review/slots';
 import { isStampCurrent, needsOf, withStampInputs } from '@/rules/stamp/photoNeeds';
 import { currentStamp } from '@/services/stamp/currentStamp';
 import { eraseVisit } from '@/services/storage/erase';
@@ -34,13 +35,18 @@ test('a stamp is due exactly when what it shows differs from the row', () => {
 
 test('a change that was stored just before a kill is stamped at the next start', async () => {
   const app = await startWithVisit();
-  const [{ id }] = await shootAll(app, 'gate');
+  const [{ id }, other] = await shootAll(app, 'gate', 'shed');
+  holdDecodes();
+  // A sweep for the other photo's sake must not clear this one's `needsSweep`.
+  await app.visits.updatePhotoRows(VISIT, (photos) => patchPhoto(photos, other.id, { needsSweep: true }));
   await app.visits.updatePhotoRows(VISIT, (photos) => withStampInputs(photos, id, { address: '9 Mill Rd' }));
   await app.folders.sweep(VISIT);
+  await settle();
+  phone.decodeGate = Promise.resolve();
   const [photo] = await live(await restart());
   expect([shown(photo.stampedPath).bands, storedPaths().length]).toEqual([
     [expect.stringContaining('9 Mill Rd')],
-    4,
+    8,
   ]);
 });
 

@@ -3,7 +3,7 @@ import type { Box, Point, Size } from '@/types/geometry.types';
 // The canvas is the turned photo as it lies, unzoomed, in the middle of the editor's area. These rules also run
 // on the UI thread, where a function can call only those above it.
 
-export const MAX_MARK_ZOOM = 8;
+const MAX_MARK_ZOOM = 8;
 
 export interface Stage {
   area: Size;
