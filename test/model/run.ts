@@ -200,7 +200,7 @@ export class Run {
   }
 
   private async eraseAllRemoved() {
-    await this.app.reports.finalize(VISIT);
+    await this.app.reports.finalize(VISIT, 'unsigned');
     assert.equal((await this.app.visits.require(VISIT)).visit.status, 'finalized');
     await eraseRemovedPhotos(this.app, await listRemovedOfFinalized(this.app.database));
     await reopenVisit(this.app, VISIT);
