@@ -92,7 +92,7 @@ test('a draft whose last visit is deleted keeps its photos, and says that the pa
   await finalize(app);
   await app.tap('Visit again', 'Next');
   await shootColours(app, 'green');
-  await deleteFirstVisit(app, /are kept\.(?! Later)/);
+  await deleteFirstVisit(app, /only copy, unless you shared it\.(?! Later)/);
   await expect(app.text('The visit that this one repeats was deleted')).toBeVisible();
   await app.tap('Photos (1)');
   await expect(app.text('Photo 1 is no longer paired: its earlier photo was deleted')).toBeVisible();
