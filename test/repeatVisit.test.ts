@@ -134,7 +134,7 @@ test('a visit by hand goes by the nearest finalized visit of its account, throug
   const record = await byHand(app, 'today', ACCOUNT, north(2_300));
   expect(siteCheck(record)).toMatchObject({ visitId: 'shop', outcome: 'elsewhere', isLatest: false });
   expect([elsewhereText(record), elsewhereText(record, north(9_010))]).toEqual([
-    '2.3 km from the last visit',
+    '2.3 km from the last visit to the nearest site',
     null,
   ]);
   const plan = rows(`EXPLAIN QUERY PLAN ${ACCOUNT_SITES}`).map(({ detail }) => detail);
@@ -153,6 +153,21 @@ test("an account's mocked and removed photos place no visit, and a later visit i
   await reopenVisit(app, 'first');
   await app.reports.finalize('first');
   expect(lastPrinted()).not.toContain('Last visit');
+});
+
+test("the last visit's date is marked if its own report marked it", async () => {
+  const app = await twoVisits(1);
+  const measured = { id: 'a', from: 0, to: 0, followsPause: true, errorMs: -3 * DAY_MS, isAgreed: false };
+  const afterSleep = { ...measured, id: 'b', from: 900_000, to: 900_000, errorMs: null };
+  const clock = { spans: [measured, afterSleep], events: { started: { spanId: 'b', wall: 900_000 } } };
+  rows('UPDATE visits SET clock = ? WHERE id = ?', [JSON.stringify(clock), OLD]);
+  await finalizedByHand(app, 'by hand', ACCOUNT);
+  await app.reports.finalize(NEW);
+  expect(phone.printed.map(({ html }) => html.includes('>06 Jan 2027 (clock may be wrong)<'))).toEqual([
+    false,
+    true,
+    true,
+  ]);
 });
 
 test('a visit that is surely here is named before a later one that only may be', async () => {

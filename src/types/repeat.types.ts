@@ -6,6 +6,8 @@ import type { Located, Moment } from './place.types';
 export interface EarlierSite {
   id: string;
   started: Moment;
+  /** It was by a clock that may have been wrong. */
+  isStartUnsure: boolean;
   photos: Located[];
 }
 
@@ -27,7 +29,7 @@ export type PlaceOutcome = 'same' | 'maybeSame' | 'elsewhere';
 /** Whether a visit is where the last one was. */
 export type SiteCheck =
   | { outcome: 'deleted' }
-  | ({ visitId: string; started: Moment; isLatest: boolean } & (
+  | ({ visitId: string; started: Moment; isStartUnsure: boolean; isLatest: boolean } & (
       { outcome: PlaceOutcome; metres: number } | { outcome: 'noPlaceNow' | 'noPlaceThen' }
     ));
 

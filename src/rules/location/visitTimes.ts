@@ -9,7 +9,7 @@ import { correctionOf, isWrong, verdictOn } from './clockVerdict';
 // stamped, and gets a mark instead.
 
 /** Whether the time of `event` is by a clock that may have been wrong. */
-export function isEventUnsure({ clock }: Visit, event: VisitEvent): boolean {
+export function isEventUnsure({ clock }: Pick<Visit, 'clock'>, event: VisitEvent): boolean {
   return verdictOn(clock.spans, clock.events[event]?.spanId)?.isSure === false;
 }
 

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { distanceText } from '@/rules/location/coordinates';
 import { formatDay } from '@/rules/shared/time';
+import { UNSURE_TIME_TEXT } from '@/rules/stamp/stampText';
 import type { SiteCheck } from '@/types/repeat.types';
 import type { ReportContent } from '@/types/report.types';
 
@@ -32,7 +33,9 @@ export function lastVisitRows({ history }: ReportContent): [label: string, value
   const { check, isOutsideSignature } = history;
   const day =
     check.outcome !== 'deleted' &&
-    formatDay(check.started) + (check.isLatest ? '' : ' (a visit to this account, but not its latest)');
+    formatDay(check.started) +
+      (check.isStartUnsure ? ` (${UNSURE_TIME_TEXT})` : '') +
+      (check.isLatest ? '' : ' (a visit to this account, but not its latest)');
   const lines = compact([day, findingOf(check), isOutsideSignature && 'This check was added after signing.']);
   return [['Last visit', lines.join('\n'), check.outcome === 'elsewhere']];
 }

@@ -10,7 +10,7 @@ import type { IssuedPdf, Visit } from '@/types/visit.types';
 const minuteOf = (path: string): string => nameOf(path).slice(-17, -4);
 
 /** `06 Jan 2027 10:42` */
-export function printedTimeOf(path: string): string {
+function printedTimeOf(path: string): string {
   const at = minuteOf(path).replace(/(....)(..)(..)_(..)(..)/, '$1-$2-$3T$4:$5:00Z');
   const moment = { at, tzOffset: '+00:00' };
   return `${formatDay(moment)} ${formatMinute(moment)}`;

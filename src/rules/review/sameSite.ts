@@ -47,7 +47,12 @@ export function siteCheck({ visit, photos, history }: VisitRecord, fix?: Located
 
   const { site, metres, outcome } = best;
   const isLastDeleted = isLinked(visit) && !history?.repeated;
-  const named = { visitId: site.id, started: site.started, isLatest: site === sites[0] && !isLastDeleted };
+  const named = {
+    visitId: site.id,
+    started: site.started,
+    isStartUnsure: site.isStartUnsure,
+    isLatest: site === sites[0] && !isLastDeleted,
+  };
   if (metres === Infinity)
     return { ...named, outcome: realSpots(here).length === 0 ? 'noPlaceNow' : 'noPlaceThen' };
   return { ...named, outcome, metres: Math.round(metres) };
@@ -56,7 +61,8 @@ export function siteCheck({ visit, photos, history }: VisitRecord, fix?: Located
 /** "2.3 km from the last visit", or null unless a draft is elsewhere. The camera adds its live `fix`. */
 export function elsewhereText(record: VisitRecord, fix?: Located | null): string | null {
   const check = siteCheck(record, fix);
-  return check?.outcome === 'elsewhere' ? `${distanceText(check.metres)} from the last visit` : null;
+  if (check?.outcome !== 'elsewhere') return null;
+  return `${distanceText(check.metres)} from the last visit${check.isLatest ? '' : ' to the nearest site'}`;
 }
 
 /** What Review and the summary before signing say of a draft as a whole. */
