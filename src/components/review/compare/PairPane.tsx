@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom, type CommonZoomState } from 'react-native-zoom-toolkit';
@@ -59,11 +59,13 @@ export function PairPane({
   const [isDrawn, setIsDrawn] = useState(false);
   // The words and the thumbnail show first: the zoom's gestures take a while to set up.
   const isZoomable = useDeferredValue(true, false);
+  // Not its name: a pane that returns after the other's full screen must count as new.
+  const id = useId();
   const { moved } = zoom;
-  const lead = (): void => zoom.lead(name);
+  const lead = (): void => zoom.lead(id);
   const onUpdate = (state: CommonZoomState<number>): void => {
     'worklet';
-    scheduleOnRN(moved, name, state);
+    scheduleOnRN(moved, id, state);
   };
 
   return (
@@ -75,7 +77,7 @@ export function PairPane({
       )}
       {isZoomable && (
         <ResumableZoom
-          ref={(pane) => zoom.attach(name, pane && { zoom: pane, isTurned: turns > 0 })}
+          ref={(pane) => zoom.attach(id, pane && { zoom: pane, isTurned: turns > 0 })}
           extendGestures
           maxScale={MAX_ZOOM}
           onPinchStart={lead}

@@ -19,10 +19,10 @@ interface Pane {
 export interface LinkedZoom {
   isZoomed: boolean;
   toggle: () => void;
-  attach: (name: string, pane: Pane | null) => void;
+  attach: (id: string, pane: Pane | null) => void;
   /** The pane under the inspector's fingers leads, and the other follows it. */
-  lead: (name: string) => void;
-  moved: (name: string, state: CommonZoomState<number>) => void;
+  lead: (id: string) => void;
+  moved: (id: string, state: CommonZoomState<number>) => void;
 }
 
 function show({ zoom, isTurned }: Pane, { scale, x, y }: Spot): void {
@@ -42,20 +42,20 @@ export function useLinkedZoom(): LinkedZoom {
   const goTo = useCallback((next: Spot): void => {
     spot.current = next;
     setIsZoomed(next.scale > ZOOMED_SCALE);
-    panes.current.forEach((pane, name) => name !== leader.current && show(pane, next));
+    panes.current.forEach((pane, id) => id !== leader.current && show(pane, next));
   }, []);
   const moved = useCallback<LinkedZoom['moved']>(
-    (name, { scale, translateX, translateY, childSize, containerSize }) => {
-      const pane = panes.current.get(name);
+    (id, { scale, translateX, translateY, childSize, containerSize }) => {
+      const pane = panes.current.get(id);
       if (!pane) return;
       // A pane that is new, resized or turned goes to the shared spot, also if it was still gliding.
       const layout = [childSize, containerSize, pane.isTurned];
-      if (!isEqual(layouts.current.get(name), layout)) {
-        layouts.current.set(name, layout);
+      if (!isEqual(layouts.current.get(id), layout)) {
+        layouts.current.set(id, layout);
         leader.current = null;
         show(pane, spot.current);
       }
-      if (name !== leader.current) return;
+      if (id !== leader.current) return;
       const [across, down] = [translateX / childSize.width, translateY / childSize.height];
       goTo(pane.isTurned ? { scale, x: down, y: -across } : { scale, x: across, y: down });
     },
@@ -70,7 +70,7 @@ export function useLinkedZoom(): LinkedZoom {
     isZoomed,
     moved,
     toggle,
-    attach: (name, pane) => void (pane ? panes.current.set(name, pane) : panes.current.delete(name)),
-    lead: (name) => void (leader.current = name),
+    attach: (id, pane) => void (pane ? panes.current.set(id, pane) : panes.current.delete(id)),
+    lead: (id) => void (leader.current = id),
   };
 }
