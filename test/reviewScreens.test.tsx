@@ -52,6 +52,19 @@ test("a delete that is stored after Mark has opened puts no Undo beside Mark's o
   expect(screen.getAllByText('Undo')).toHaveLength(1);
 });
 
+test('a delete that is stored after the next one was tapped offers no Undo, which would pass for that one', async () => {
+  await reviewOf('a', 'b', 'c');
+  await tap(/^Photo 3/);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  fireEvent.press(button('Delete'));
+  fireEvent.press(button('Previous photo'));
+  fireEvent.press(button('Delete'), { nativeEvent: { pageX: 90, pageY: 0 } });
+  await wait();
+  expect(announced().filter((text) => text.endsWith('deleted'))).toEqual(['Photo 2 deleted']);
+  await tap('Undo');
+  expect(scenes()).toEqual(['a', 'b']);
+});
+
 test('a notice stays with its screen however soon that is left, unless it was sent ahead', async () => {
   await reviewOf('a');
   await tap(/^Photo 1/, 'Delete');

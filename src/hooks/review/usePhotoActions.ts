@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { announce, useNotices } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import {
@@ -25,26 +26,28 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
   const { visits } = services;
   const { attempt, dismiss, notify, notifyAhead } = useNotices();
 
-  // A change shows before it is stored and told. Meanwhile the last one's Undo would pass for its own.
-  const change: typeof attempt = (action, work) => {
+  // A change shows before it is stored and told. Meanwhile an earlier one's Undo would pass for its own.
+  const changes = useRef(0);
+  const change = (action: string, work: (tell: typeof notify) => Promise<void>): Promise<boolean> => {
+    const own = (changes.current += 1);
     dismiss();
-    return attempt(action, work);
+    return attempt(action, () => work((message, undo) => own === changes.current && notify(message, undo)));
   };
 
   const restore = (photo: Photo): Promise<boolean> =>
-    change('restore the photo', async () => {
+    change('restore the photo', async (tell) => {
       const { slot, replaced } = await restorePhoto(visits, photo);
-      if (replaced) notify(`Photo ${slot} restored. The other take is in Removed.`, () => restore(replaced));
+      if (replaced) tell(`Photo ${slot} restored. The other take is in Removed.`, () => restore(replaced));
       else notifyAhead(`Photo ${slot} restored`);
     });
 
   return {
     restore,
     remove: (photo) =>
-      change('delete the photo', async () => {
+      change('delete the photo', async (tell) => {
         const slot = await removePhoto(visits, photo);
         if (slot === null) return;
-        notify(`Photo ${slot} deleted`, () => {
+        tell(`Photo ${slot} deleted`, () => {
           onUndone?.(photo);
           restore(photo);
         });
@@ -60,9 +63,9 @@ export function usePhotoActions(onUndone?: (photo: Photo) => void): PhotoActions
         if (slot !== null) announce(`Moved to place ${slot}`);
       }),
     keepAsItIs: (photo, warning) =>
-      change('dismiss the warning', async () => {
+      change('dismiss the warning', async (tell) => {
         await dismissWarning(visits, photo, warning);
-        notify('Warning dismissed', () =>
+        tell('Warning dismissed', () =>
           attempt('bring the warning back', () => dismissWarning(visits, photo, warning, false)),
         );
       }),
