@@ -44,6 +44,27 @@ test('another account ends the link and says so, and Visit again then starts ane
   expect(valueOf('Loan account number')).toBe('0012 3456');
 });
 
+test('a photo that repeats one with a box is warned of, through a retake, until it has a box too', async () => {
+  const hide = () => tap(/^Photo 1/, 'Mark', 'Hide', 'Adjust with buttons', 'Add box', 'Done', 'Back');
+  const warned = () =>
+    [1, 2].map((slot) =>
+      /Earlier photo hid something/.test(screen.getByTestId(`photo-tile-${slot}`).props.accessibilityLabel),
+    );
+  await openCamera();
+  await take('card', 'gate');
+  await tap('Review');
+  await hide();
+  await tap('Continue', 'Skip', 'Visit again', 'Next');
+  await wait(3_000);
+  await take('card again', 'gate again');
+  await tap('Review');
+  expect(warned()).toEqual([true, false]);
+  await tap(/^Photo 1/, 'Retake', 'Take photo', 'Keep new', 'Back');
+  expect(warned()).toEqual([true, false]);
+  await hide();
+  expect(warned()).toEqual([false, false]);
+});
+
 test('Review and the summary say that the visit is elsewhere', async () => {
   await finalizeFirstVisit();
   await tap('Visit again');

@@ -69,7 +69,7 @@ export interface Photo extends StampFacts {
   sharpness: number | null;
   /** The inspector has accepted that it looks blurred or dark. */
   isQualityAccepted: boolean;
-  /** It replaced a take that hid something, and the inspector has not dismissed that. */
+  /** It replaced or repeats a photo that hid something, and the inspector has not dismissed that. */
   needsHiding: boolean;
   /** Set while a new stamp is due, or the photo's folder may hold files that this row does not point to. */
   needsSweep: boolean;

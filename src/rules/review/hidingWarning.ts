@@ -9,8 +9,9 @@ export function needsHidingAfter(take: Photo, replaced: Photo | undefined): bool
 }
 
 /** Only a box answers it. A circle or a turn hides nothing. */
-export function hidingWarning({ needsHiding, marks }: Photo): PhotoWarning | null {
+export function hidingWarning({ needsHiding, marks, pairedWith }: Photo): PhotoWarning | null {
   if (!needsHiding || hidesSomething(marks)) return null;
   const advice = 'Mark this one to hide it again.';
-  return { kind: 'unhidden', text: 'Previous take hid something', advice, remedy: 'mark' };
+  const text = `${pairedWith ? 'Earlier photo' : 'Previous take'} hid something`;
+  return { kind: 'unhidden', text, advice, remedy: 'mark' };
 }

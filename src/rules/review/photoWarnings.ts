@@ -21,7 +21,7 @@ export const UNKNOWN_ACCURACY_TEXT = 'Accuracy unknown';
 const KINDS: Record<WarningKind, [one: string, several: string]> = {
   lost: ['is missing its file', 'are missing their files'],
   stampFailed: ['has no stamp yet', 'have no stamp yet'],
-  unhidden: ['may show what its previous take hid', 'may show what their previous takes hid'],
+  unhidden: ['may show what an earlier one hid', 'may show what earlier ones hid'],
   dark: ['is too dark', 'are too dark'],
   blurred: ['looks blurred', 'look blurred'],
   wrongTime: ['has a wrong time', 'have a wrong time'],

@@ -2,8 +2,9 @@ import { MAX_MEGAPIXELS, PHOTO_LIMIT_MESSAGE } from '@/constants/limits';
 import { addPending, hasSlotFor, placePhoto, setAside } from '@/rules/review/slots';
 import { originalPathOf, photoFolder } from '@/rules/shared/paths';
 import { wholeJpegSize } from '@/rules/stamp/jpeg';
-import { NO_MARKS } from '@/rules/stamp/marks';
+import { hidesSomething, NO_MARKS } from '@/rules/stamp/marks';
 import { shutterFacts } from '@/rules/stamp/stampText';
+import { pairOf } from '@/rules/visit/repeat';
 import type { FoundAddress } from '@/services/location/addressBook';
 import type { Services } from '@/services/services.types';
 import { currentMoment, withClockNow } from '@/services/shared/clock';
@@ -112,7 +113,8 @@ export async function capturePhoto(services: Services, shot: Shot): Promise<void
   const recorded = services.visits.edit(shot.visitId, (record) => {
     requireDraft(record);
     if (!hasSlotFor(record.photos, photo.lineageId)) throw new Refusal(PHOTO_LIMIT_MESSAGE);
-    return withClockNow({ ...record, photos: addPending(record.photos, photo) });
+    const needsHiding = hidesSomething(pairOf(record, photo)?.marks ?? NO_MARKS);
+    return withClockNow({ ...record, photos: addPending(record.photos, { ...photo, needsHiding }) });
   });
   const taken = shot.takePicture();
   const picture = withDeadline(taken, CAMERA_TIMEOUT_MS, new Error('the camera did not answer'));
