@@ -12,6 +12,10 @@ test.each([
   ['Ram Krishna', 'Ram-Krishna'],
   ['Ramkrishna Nagar', 'Ram Krishnanagar'],
   ['L & T', 'L&T'],
+  ['S. K. Traders', 'M/s. S K Traders'],
+  ['HL/0012-345678', 'a/c no. 345678'],
+  ['HL/0012-345678', 'Account HL/0012-345678'],
+  ['HL/0012-345678', 'XXXX XXXX5678'],
   ['अ\u0945ग्रो', 'ॲग्रो'],
   ['Patil & Sons', 'patil and sons'],
   ['M&M Agro', 'M and M'],
@@ -72,6 +76,7 @@ test('groups of digits are one number if a visit has it, and otherwise several',
 
 test('accounts link as they are found', () => {
   expect(accountKey('(GL_77 81)')).toBe(accountKey('gl7781'));
+  expect(accountKey('A/c No: GL7781')).toBe(accountKey('gl7781'));
   expect(accountKey('GL7781')).not.toBe(accountKey('GL7782'));
 });
 

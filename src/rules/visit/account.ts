@@ -1,4 +1,4 @@
-import { foldedWords } from './folding';
+import { foldedWords, withoutLabels } from './folding';
 
 // Each visit stores its key, so a change here needs `FOLDING_VERSION` raised.
 
@@ -8,7 +8,7 @@ const MAX_KEY_LENGTH = 500;
 
 /** Equal for account numbers that a search does not tell apart. */
 export const foldedAccount = (accountNo: string | null): string =>
-  foldedWords(accountNo?.slice(0, MAX_KEY_LENGTH) ?? '').join('');
+  foldedWords(withoutLabels(accountNo?.slice(0, MAX_KEY_LENGTH) ?? '')).join('');
 
 /** What links the visits of one loan. Null for stand-ins such as `NA`, `123` or `0000`, which many loans share. */
 export function accountKey(accountNo: string | null): string | null {

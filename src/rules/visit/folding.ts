@@ -40,5 +40,9 @@ export function foldedWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Drops what letters and statements put before a name or an account: `M/s`, `A/c No.` */
+export const withoutLabels = (text: string): string =>
+  text.replace(/\b(?:m\/s|a\/c|acct|account)[\s.:]+(?:(?:no|number)[\s.:]+)?(?=[^\s.:])/gi, '');
+
 /** What folding drops of punctuation and symbols. */
 export const signsOf = (text: string): string[] => text.match(/[\p{P}\p{S}]/gu) ?? [];

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq';
 import uniqWith from 'lodash/uniqWith';
 import { livePhotos } from '@/rules/review/slots';
 import type { VisitRecord } from '@/types/visit.types';
-import { foldedWords, signsOf } from './folding';
+import { foldedWords, signsOf, withoutLabels } from './folding';
 
 /** Raise it with any change to what `searchText` gives or is given. Each visit's stored text is then written anew. */
 export const FOLDING_VERSION = 3;
@@ -15,6 +15,8 @@ const MAX_VALUE_LENGTH = 500;
 
 /** `S. K.` and `L & T`. Apart, their letters would be found in almost any visit. */
 const INITIALS = /\b[a-z](?: (?:and )?[a-z]\b)+/g;
+/** The hidden digits of `XXXX XXXX 5678`. */
+const MASK = /\bxx[x\s-]*(?=\d)/gi;
 
 const partedAtSigns = (text: string): string => text.replace(/[\p{P}\p{S}]/gu, ' $& ');
 const partsOf = (text: string): string[] => foldedWords(partedAtSigns(text));
@@ -55,7 +57,8 @@ export function searchTerms(query: string): string[] {
 export function searchReadings(query: string): string[][] {
   const terms = searchTerms(query);
   const joined = wordsJoinedAt(/\d (?=\d)/g, terms);
-  return uniqWith([joined, terms, searchTerms(partedAtSigns(query))].map(uniq), isEqual);
+  const loosest = searchTerms(partedAtSigns(withoutLabels(query).replace(MASK, '')));
+  return uniqWith([joined, terms, loosest].map(uniq), isEqual);
 }
 
 /**
