@@ -12,10 +12,6 @@ test.each([
   ['Ram Krishna', 'Ram-Krishna'],
   ['Ramkrishna Nagar', 'Ram Krishnanagar'],
   ['L & T', 'L&T'],
-  ['S. K. Traders', 'M/s. S K Traders'],
-  ['HL/0012-345678', 'a/c no. 345678'],
-  ['HL/0012-345678', 'Account HL/0012-345678'],
-  ['HL/0012-345678', 'XXXX XXXX5678'],
   ['अ\u0945ग्रो', 'ॲग्रो'],
   ['Patil & Sons', 'patil and sons'],
   ['M&M Agro', 'M and M'],
@@ -106,3 +102,13 @@ test('a name is found however each side writes it, and not with a word that it l
   });
   await fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test.each(['M/s. S K Traders', 'a/c no. 345678', 'Account HL/0012-345678', 'XXXX XXXX5678'])(
+  'a label or a mask does not keep %j from finding its visit',
+  async (query) => {
+    const app = await startWithVisit();
+    await fillIn(app, { borrower: 'S. K. Traders', loanAccountNo: 'HL/0012-345678' });
+    await fillIn(app, { borrower: 'Rao Mills', loanAccountNo: 'HL/0012-999999' }, 'other');
+    expect(await found(app, query)).toEqual([VISIT]);
+  },
+);
