@@ -7,14 +7,14 @@ import { deletePhoto, livePhotos, placePhoto, removedPhotos } from '@/rules/revi
 import { readSignature, reopenVisit } from '@/services/report/signatures';
 import { needsOf } from '@/rules/stamp/photoNeeds';
 import { progressText, uncheckedFailures } from '@/rules/stamp/photoStatus';
-import { lastPhotos } from '@/rules/visit/repeat';
+import { lastPhotos, pairsOf } from '@/rules/visit/repeat';
 import { patchVisit } from '@/services/storage/visitStore';
 import { startServices } from '@/services/start';
 import { listRecentActivities, listVisits } from '@/services/storage/queries';
 import { atEveryStep, fillIn, restart, shoot } from './field';
 import { databaseBytes, resetDatabase, rows } from './phone/sqlite';
 import { DOCUMENTS, phone, storedBytes, storedPaths } from './phone/state';
-import { NEW, startRepeat } from './repeats';
+import { NEW, previewHtml, startRepeat } from './repeats';
 import { launch, sees, tap } from './screens';
 
 // What released versions stored, written by scripts/saveReleasedData.ts. Never edit those files, and
@@ -300,4 +300,40 @@ test("0.2.0's photos lose their old measures and are due a check if reopened, an
     [['check'], true],
     [['check'], false],
   ]);
+});
+
+test('what 0.3.0 stored opens whole', async () => {
+  await install('0.3.0');
+  const files = storedPaths();
+  const app = await restart();
+  const records = await Promise.all(
+    (await listVisits(app.database, 9)).map(({ id }) => app.visits.require(id)),
+  );
+  const [draft, repeat, first] = records;
+
+  expect(draft.visit).toMatchObject({ status: 'draft', activity: 'Site survey', loanAmountText: '1,5' });
+  expect([patchVisit(draft, { loanAmountText: '' }), repeat, first].map(signatureHolds)).toEqual([
+    true,
+    true,
+    true,
+  ]);
+  const [marked] = livePhotos(first.photos);
+  expect(marked).toMatchObject({
+    caption: 'கடை முகப்பு',
+    marks: { turns: 1, shapes: [{ kind: 'hide' }, { kind: 'circle' }] },
+  });
+  expect(removedPhotos(first.photos).map(({ removedAs }) => removedAs)).toEqual(['deleted', 'replaced']);
+  expect(pairsOf(repeat).map(({ earlier }) => earlier.id)).toEqual([marked.id]);
+  expect(repeat.visit.issuedPdfs).toMatchObject([
+    { revision: 1, isSigned: false },
+    { revision: 2, isSigned: true },
+  ]);
+  expect(await previewHtml(app, repeat.visit.id)).toMatch(/Revision 2.*Same place.*Then and now.*Signed by/s);
+
+  for (const { visit, photos } of records) {
+    for (const photo of photos) await app.stamps.ensure(photo);
+    await app.folders.sweepOnce(visit.id);
+  }
+  expect(storedPaths()).toEqual(files);
+  expect(await listVisits(app.database, 9, 'गणेश 000123 pune')).toHaveLength(2);
 });
