@@ -1,6 +1,6 @@
 import { pointOf } from '@/rules/location/coordinates';
 import { keptPhoto } from '@/rules/review/slots';
-import { needsOf, withStampInputs, type PhotoNeed } from '@/rules/stamp/photoNeeds';
+import { isStampCurrent, needsOf, withStampInputs, type PhotoNeed } from '@/rules/stamp/photoNeeds';
 import type { AddressAnswer, AddressBook } from '@/services/location/addressBook';
 import { bestEffort } from '@/services/shared/errorLog';
 import type { VisitFolders } from '@/services/storage/visitFolders';
@@ -92,10 +92,10 @@ export class PhotoJob {
 
   private async lookAtFiles(photo: Photo): Promise<void> {
     this.hasLookedAtFiles = true;
-    const [hasStamp, hasThumbnail, hasCleanCopy] = await Promise.all(
-      [photo.stampedPath, photo.thumbPath, photo.cleanPath].map(isWholeJpeg),
-    );
-    if (!hasCleanCopy) await this.tools.photoFiles.forget(photo, 'cleanPath');
+    if (!(await isWholeJpeg(photo.cleanPath))) await this.tools.photoFiles.forget(photo, 'cleanPath');
+    // One that is out of date is drawn anew, whole or not.
+    if (!isStampCurrent(photo)) return;
+    const [hasStamp, hasThumbnail] = await Promise.all([photo.stampedPath, photo.thumbPath].map(isWholeJpeg));
     // A thumbnail is made only with a stamp, and is not worth a photo whose original is lost.
     if (!hasStamp || (!hasThumbnail && (await isWholeJpeg(photo.originalPath)))) {
       this.damagedStamp = photo.stampedPath;
