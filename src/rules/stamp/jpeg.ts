@@ -9,8 +9,8 @@ const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 const TAIL_CHUNK = 4096;
-// Holds all the headers of a stamp, since each read costs a browser a message to another process.
-const HEAD_CHUNK = 2048;
+// Holds all the headers of most files, since each read costs a browser a message to another process.
+const HEAD_CHUNK = 1024;
 
 export function sourceOf(bytes: Uint8Array): ByteSource {
   return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
